@@ -1,0 +1,32 @@
+-- name: LockSignInEmail :exec
+SELECT pg_advisory_xact_lock(hashtextextended('sign-in:' || @email::text, 0));
+
+-- name: CountRecentSignInTokens :one
+SELECT count(*) FROM sign_in_tokens WHERE email = @email AND created_at > @created_after;
+
+-- name: CreateSignInToken :one
+INSERT INTO sign_in_tokens (email, created_at, expires_at) VALUES ($1, $2, $3) RETURNING id;
+
+-- name: SetSignInSecrets :one
+UPDATE sign_in_tokens
+SET token_hash = @token_hash, code_hash = @code_hash
+WHERE id = @id AND used_at IS NULL AND expires_at > @now
+RETURNING email;
+
+-- name: ConsumeSignInToken :one
+UPDATE sign_in_tokens
+SET used_at = @now::timestamptz
+WHERE token_hash = @token_hash AND used_at IS NULL AND expires_at > @now
+RETURNING email;
+
+-- name: RecordSignInCodeAttempt :many
+UPDATE sign_in_tokens
+SET code_attempt_count = code_attempt_count + 1
+WHERE email = @email AND used_at IS NULL AND expires_at > @now AND code_attempt_count < @max_attempt_count
+RETURNING token_hash, code_hash;
+
+-- name: DeleteSignInTokensByEmail :exec
+DELETE FROM sign_in_tokens WHERE email = $1;
+
+-- name: DeleteOldSignInTokens :exec
+DELETE FROM sign_in_tokens WHERE created_at <= @created_before;
