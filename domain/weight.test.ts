@@ -11,7 +11,7 @@ import {
 
 const PROPERTY_OPTIONS = { seed: 151, numRuns: 1000 };
 const anyWeightLb = fc.integer({ min: 100, max: 1_500_000 }).map(toPounds);
-const anyUnit = fc.constantFrom('decimal', 'poundsOunces');
+const anyUnit = fc.constantFrom('decimalPounds', 'poundsOunces');
 
 describe('parseWeight', () => {
   test.each([
@@ -59,13 +59,13 @@ describe('parseWeight', () => {
 
 describe('formatWeight', () => {
   test.each([
-    [0.75, 'decimal', '0.75 lb'],
+    [0.75, 'decimalPounds', '0.75 lb'],
     [0.75, 'poundsOunces', '12 oz'],
     [3.5, 'poundsOunces', '3 lb 8 oz'],
     [3, 'poundsOunces', '3 lb'],
     [0.01, 'poundsOunces', '0.2 oz'],
     [3.999, 'poundsOunces', '4 lb'],
-    [1.005, 'decimal', '1.01 lb'],
+    [1.005, 'decimalPounds', '1.01 lb'],
   ] as const)('formats %d lb in %s as "%s"', (weightLb, unit, expected) => {
     expect(formatWeight(weightLb, unit)).toBe(expected);
   });

@@ -1,5 +1,5 @@
 /** How an angler types and reads weights: "3.50 lb" or "3 lb 8 oz". */
-export type WeightUnit = 'decimal' | 'poundsOunces';
+export type WeightUnit = 'decimalPounds' | 'poundsOunces';
 
 export type WeightParseResult = { isValid: true; weightLb: number } | { isValid: false; message: string };
 
@@ -64,26 +64,26 @@ function rejectWeight(message: string): WeightParseResult {
 }
 
 /** Formats a weight with its unit: "3.50 lb", "3 lb 8 oz", "12 oz". */
-export function formatWeight(weightLb: number, unit: WeightUnit = 'decimal'): string {
-  if (unit === 'decimal') return `${formatHundredths(weightLb)} lb`;
+export function formatWeight(weightLb: number, unit: WeightUnit = 'decimalPounds'): string {
+  if (unit === 'decimalPounds') return `${formatHundredths(weightLb)} lb`;
   const { pounds, ounces } = splitWeight(weightLb);
   if (ounces === 0) return `${pounds} lb`;
   return pounds === 0 ? `${ounces} oz` : `${pounds} lb ${ounces} oz`;
 }
 
 /** Formats the number alone, for a column or figure that shows `getWeightUnitLabel`: "3.50" or "3-08". */
-export function formatWeightFigure(weightLb: number, unit: WeightUnit = 'decimal'): string {
-  if (unit === 'decimal') return formatHundredths(weightLb);
+export function formatWeightFigure(weightLb: number, unit: WeightUnit = 'decimalPounds'): string {
+  if (unit === 'decimalPounds') return formatHundredths(weightLb);
   const { pounds, ounces } = splitWeight(weightLb);
   return `${pounds}-${ounces < 10 ? '0' : ''}${ounces}`;
 }
 
 export function getWeightUnitLabel(unit: WeightUnit): string {
-  return unit === 'decimal' ? 'lb' : 'lb-oz';
+  return unit === 'decimalPounds' ? 'lb' : 'lb-oz';
 }
 
 /** Formats the initial text of a weight field. `parseWeight` reads it back unchanged, so re-saving never rounds. */
-export function formatWeightInput(weightLb: number, unit: WeightUnit = 'decimal'): string {
+export function formatWeightInput(weightLb: number, unit: WeightUnit = 'decimalPounds'): string {
   const weightUnits = toWeightUnits(weightLb);
   if (unit === 'poundsOunces' && weightUnits % UNITS_PER_OUNCE === 0) return formatWeight(weightLb, unit);
   return weightUnits % UNITS_PER_HUNDREDTH === 0 ? formatHundredths(weightLb) : String(toPounds(weightUnits));
