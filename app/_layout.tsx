@@ -1,0 +1,51 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ServerDataProvider } from '@/components/app/ServerDataProvider';
+
+void SplashScreen.preventAutoHideAsync();
+
+// Puts the tabs under a screen that a link opens from a cold start, so that Back works.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const fonts = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  Inter_800ExtraBold,
+  ...MaterialCommunityIcons.font,
+};
+
+export default function RootLayout() {
+  const [areFontsLoaded, fontError] = useFonts(fonts);
+  // The system font is better than a splash screen that never ends.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={DarkTheme}>
+        <ServerDataProvider>
+          <StatusBar style="light" />
+          <Stack screenOptions={{ headerShown: false }} />
+        </ServerDataProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

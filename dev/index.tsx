@@ -1,0 +1,29 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { Root } from '@/Root';
+import type { Adapters } from '@/services/adapters/Adapters';
+import { deviceAdapters } from '@/services/adapters/deviceAdapters';
+
+import { browserAdapters } from './adapters/browserAdapters';
+import { getDevServerUrl } from './getDevServerUrl';
+import { PhoneFrame } from './PhoneFrame';
+
+const isBrowser = Platform.OS === 'web';
+
+const adapters: Adapters = {
+  ...(isBrowser ? browserAdapters : deviceAdapters),
+  apiUrl: getDevServerUrl(),
+};
+
+function DevApp() {
+  return (
+    <PhoneFrame>
+      <Root adapters={adapters} />
+    </PhoneFrame>
+  );
+}
+
+registerRootComponent(DevApp);

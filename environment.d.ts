@@ -1,0 +1,9 @@
+/// <reference types="expo/types" />
+
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_API_PORT?: string;
+    EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN?: string;
+  }
+}

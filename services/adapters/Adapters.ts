@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import type { DateTimePickerProps } from './DateTimePicker';
+import type { FileStorage } from './fileStorage';
+import type { SecureStorage } from './secureStorage';
+import type { Sharing } from './sharing';
+
+/** Everything that needs a device, an account or an address. The entry point supplies it. */
+export interface Adapters {
+  /** The server's origin, without a trailing slash. */
+  apiUrl: string;
+
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+
+  fileStorage: FileStorage;
+
+  secureStorage: SecureStorage;
+
+  sharing: Sharing;
+}
