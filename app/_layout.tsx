@@ -5,13 +5,15 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
-import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ServerDataProvider } from '@/components/app/ServerDataProvider';
+import { navigationTheme } from '@/components/navigation/navigationTheme';
+import { ToastHost } from '@/components/ui/Toast';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -40,10 +42,11 @@ export default function RootLayout() {
 
   return (
     <GestureHandlerRootView>
-      <ThemeProvider value={DarkTheme}>
+      <ThemeProvider value={navigationTheme}>
         <ServerDataProvider>
           <StatusBar style="light" />
           <Stack screenOptions={{ headerShown: false }} />
+          <ToastHost />
         </ServerDataProvider>
       </ThemeProvider>
     </GestureHandlerRootView>

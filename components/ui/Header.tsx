@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import { useGoBack } from '@/hooks/useGoBack';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
+  return (
+    <Row>
+      <Column gap="none" isFlexible>
+        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+interface StackHeaderProps extends Partial<TabHeaderProps> {
+  /** `close` is for modal screens. */
+  variant?: 'back' | 'close';
+  /** Replaces the default, which leaves the screen. */
+  onBack?: () => void;
+}
+
+export function StackHeader({ title, subtitle, actions, variant = 'back', onBack }: StackHeaderProps) {
+  const goBack = useGoBack();
+  const isClose = variant === 'close';
+  return (
+    <Row gap="md">
+      <IconButton
+        icon={isClose ? 'close' : 'chevron-left'}
+        label={isClose ? 'Close' : 'Back'}
+        onPress={onBack ?? goBack}
+      />
+      <Column gap="none" isFlexible>
+        {title ? (
+          <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {actions ? <Row>{actions}</Row> : null}
+    </Row>
+  );
+}

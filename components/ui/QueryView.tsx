@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+
+import { formatAge } from '@/domain/time';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+import { getErrorMessage } from '@/services/api/ApiError';
+
+import { Banner, OfflineBanner } from './Banner';
+import { ErrorState } from './ErrorState';
+import { SkeletonLines, SkeletonRows } from './Skeleton';
+
+/** The part of a TanStack query result, plain or infinite, that decides what to show. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  dataUpdatedAt: number;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+interface QueryProps<Data> {
+  query: QueryState<Data>;
+  /** `block` goes inside a titled `Card`, and leaves the offline banner to its screen. */
+  variant?: 'screen' | 'block';
+  skeleton?: ReactNode;
+  /** What the query holds, for "Showing {subject} from 3 h ago". */
+  subject?: string;
+}
+
+/** The loading, error or offline state of a query without data. Suits `ListEmptyComponent`. */
+export function QueryFallback({ query, variant = 'screen', skeleton }: QueryProps<unknown>) {
+  const isOnline = useIsOnline();
+  const retry = () => void query.refetch();
+
+  if (!isOnline) {
+    return (
+      <ErrorState
+        isOffline
+        variant={variant}
+        message="This will load when you're back in signal."
+        onRetry={retry}
+      />
+    );
+  }
+  if (query.error && !query.isFetching) {
+    return <ErrorState variant={variant} message={getErrorMessage(query.error)} onRetry={retry} />;
+  }
+  return skeleton ?? (variant === 'screen' ? <SkeletonRows /> : <SkeletonLines />);
+}
+
+/** Gives the age of saved data while offline or after a failed refresh. Suits `listHeader`. */
+export function QueryNotice({ query, variant = 'screen', subject = 'saved data' }: QueryProps<unknown>) {
+  const isOnline = useIsOnline();
+  const now = useNow();
+
+  if (query.data === undefined) return null;
+  if (!isOnline)
+    return variant === 'screen' && <OfflineBanner subject={subject} updatedAt={query.dataUpdatedAt} />;
+  if (!query.error) return null;
+  return (
+    <Banner
+      icon="cloud-alert-outline"
+      message={`Showing ${subject} from ${formatAge(query.dataUpdatedAt, now)}.`}
+      action={{
+        label: variant === 'block' ? 'Unavailable, retry' : 'Retry',
+        onPress: () => void query.refetch(),
+      }}
+    />
+  );
+}
+
+/** Renders a query's loading, error, offline and content states. Saved data is shown whenever it exists. */
+export function QueryView<Data>({
+  children,
+  ...props
+}: QueryProps<Data> & { children: (data: Data) => ReactNode }) {
+  const { data } = props.query;
+  if (data === undefined) return <QueryFallback {...props} />;
+  return (
+    <>
+      <QueryNotice {...props} />
+      {children(data)}
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { colors, spacing } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet; it must set `isOpen` to false. */
+  onClose: () => void;
+  /** Called once the sheet is off screen. iOS cannot present another sheet or a picker before then. */
+  onHidden?: () => void;
+  title: string;
+  subtitle?: string;
+  /** Replaces the close button. */
+  accessory?: ReactNode;
+  /** Pinned below the title, such as a search field. */
+  header?: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  /** Keeps a fixed height, for content that changes as the user types. */
+  isTall?: boolean;
+  children?: ReactNode;
+}
+
+export function Sheet({
+  isOpen,
+  onClose,
+  onHidden,
+  title,
+  subtitle,
+  accessory,
+  header,
+  footer,
+  isTall,
+  children,
+}: SheetProps) {
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const isMotionReduced = useReducedMotion();
+  // The library keeps the onClose of an earlier render, so the current props are read through a ref.
+  const latestProps = useRef({ isOpen, onClose, onHidden });
+  useEffect(() => {
+    latestProps.current = { isOpen, onClose, onHidden };
+  });
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.show();
+    else if (sheetRef.current?.isOpen()) sheetRef.current.hide();
+  }, [isOpen]);
+
+  const handleHidden = () => {
+    if (latestProps.current.isOpen) latestProps.current.onClose();
+    latestProps.current.onHidden?.();
+  };
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      animated={!isMotionReduced}
+      onClose={handleHidden}
+      overlayColor={colors.shadow}
+      defaultOverlayOpacity={0.6}
+      backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+      containerStyle={[styles.sheet, isTall && styles.tall]}
+      indicatorStyle={styles.indicator}
+    >
+      <View role="dialog" aria-label={title} style={[styles.body, isTall && styles.tallBody]}>
+        <Column style={styles.inset}>
+          <Row>
+            <Column gap="none" isFlexible>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+            </Column>
+            {accessory ?? <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />}
+          </Row>
+          {header}
+        </Column>
+        {children ? (
+          <ScrollView keyboardShouldPersistTaps="handled" indicatorStyle="white">
+            <Column style={styles.inset}>{children}</Column>
+          </ScrollView>
+        ) : null}
+        {footer ? (
+          <Column gap="sm" style={styles.inset}>
+            {footer}
+          </Column>
+        ) : null}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: 28, borderTopRightRadius: 28, backgroundColor: colors.surface },
+  tall: { height: '88%' },
+  indicator: { width: 38, height: 4, marginTop: spacing.sm, backgroundColor: colors.track },
+  body: { flexShrink: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  tallBody: { flexGrow: 1 },
+  inset: { paddingHorizontal: spacing.lg },
+});

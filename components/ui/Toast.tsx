@@ -1,0 +1,65 @@
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { colors, getTint, radius, spacing } from '@/constants/theme';
+import { playHaptic } from '@/services/haptics';
+
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const appearances = {
+  success: { icon: 'check-circle', color: 'primary' },
+  error: { icon: 'alert-circle', color: 'danger' },
+  info: { icon: 'information', color: 'info' },
+} as const;
+
+type ToastType = keyof typeof appearances;
+
+/** Reports the outcome of an action, with a haptic for success and error. */
+export function showToast(message: string, type: ToastType = 'success'): void {
+  if (type !== 'info') playHaptic(type);
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2500 });
+}
+
+function createRenderer(type: ToastType) {
+  return function renderToast({ text1 }: ToastConfigParams<unknown>) {
+    if (!text1) return null;
+    return (
+      <Row role="status" style={styles.toast}>
+        <Icon name={appearances[type].icon} color={appearances[type].color} />
+        <Text variant="label" style={styles.message}>
+          {text1}
+        </Text>
+      </Row>
+    );
+  };
+}
+
+const config: ToastConfig = {
+  success: createRenderer('success'),
+  error: createRenderer('error'),
+  info: createRenderer('info'),
+};
+
+/** Rendered once, as the last child of the root layout. */
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={config} topOffset={top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 8px 24px ${getTint('shadow', 0.45)}`,
+  },
+  message: { flexShrink: 1 },
+});
