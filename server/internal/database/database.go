@@ -1,0 +1,50 @@
+// Package database opens PostgreSQL, migrates it and runs transactions.
+package database
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"weighpoint/server/internal/db"
+)
+
+const connectTimeout = 5 * time.Second
+
+// Open connects to url and checks that the server answers.
+func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
+	config, err := pgxpool.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	config.ConnConfig.ConnectTimeout = connectTimeout
+	config.AfterConnect = scanTimesAsUTC
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, &UnreachableError{Cause: err}
+	}
+	return pool, nil
+}
+
+// scanTimesAsUTC keeps responses independent of the host's time zone.
+func scanTimesAsUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+// WithTransaction commits if run returns nil and rolls back otherwise.
+func WithTransaction(ctx context.Context, pool *pgxpool.Pool, run func(tx pgx.Tx, queries *db.Queries) error) error {
+	return pgx.BeginFunc(ctx, pool, func(tx pgx.Tx) error { return run(tx, db.New(tx)) })
+}

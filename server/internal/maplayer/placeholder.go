@@ -1,0 +1,4 @@
+package maplayer
+
+// Service is replaced by its owner, who deletes this file.
+type Service struct{}
