@@ -1,0 +1,15 @@
+version: '2'
+linters:
+  enable:
+    [bodyclose, copyloopvar, errorlint, gocritic, intrange, misspell, modernize, nilerr, unconvert, unparam]
+  exclusions:
+    presets: [std-error-handling]
+  settings:
+    misspell:
+      # The specification's name for the action.
+      ignore-rules: [finalise]
+formatters:
+  enable: [gofmt]
+issues:
+  max-issues-per-linter: 0
+  max-same-issues: 0
