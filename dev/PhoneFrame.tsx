@@ -1,6 +1,8 @@
 import { type CSSProperties, type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { colors } from '@/constants/theme';
+
 const MAX_UNFRAMED_WIDTH = 600;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
@@ -34,7 +36,7 @@ const styles = {
     paddingBottom: SAFE_AREA_INSETS.bottom,
     borderRadius: 48,
     outline: '8px solid #1B2735',
-    background: '#06121E',
+    background: colors.background,
   },
   screen: { width: '100%', height: '100%', border: 0 },
   camera: {
@@ -53,6 +55,6 @@ const styles = {
     width: 134,
     height: 5,
     borderRadius: 3,
-    background: '#829CB3',
+    background: colors.textMuted,
   },
 } satisfies Record<string, CSSProperties>;

@@ -4,6 +4,7 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import type { CSSProperties } from 'react';
 
+import { colors } from '@/constants/theme';
 import type { DateTimePickerProps } from '@/services/adapters/DateTimePicker';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -35,8 +36,8 @@ const inputStyle: CSSProperties = {
   padding: 16,
   border: 0,
   borderRadius: 16,
-  background: '#15283F',
-  color: '#F0F6FC',
+  background: colors.surfaceRaised,
+  color: colors.textPrimary,
   colorScheme: 'dark',
   font: '600 22px system-ui, sans-serif',
 };

@@ -1,5 +1,8 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
+
+import { colors } from '@/constants/theme';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -9,22 +12,37 @@ export interface DateTimePickerProps {
   minimumDate?: Date;
   maximumDate?: Date;
   onChange: (value: Date) => void;
-  /** Called when Android's dialog is cancelled. */
+  /** Called when Android's dialog closes, with or without a value. */
   onDismiss: () => void;
 }
 
-/** A dialog that opens on mount on Android, and an inline control on iOS. */
-export function DeviceDateTimePicker({ timeZone, onChange, ...props }: DateTimePickerProps) {
-  const iosDisplay = props.mode === 'date' ? 'inline' : 'spinner';
+function InlinePicker({ timeZone, onChange, ...props }: DateTimePickerProps) {
   return (
     <NativeDateTimePicker
       {...props}
-      display={Platform.OS === 'ios' ? iosDisplay : 'default'}
+      display={props.mode === 'date' ? 'inline' : 'spinner'}
       themeVariant="dark"
+      accentColor={colors.primary}
       timeZoneName={timeZone}
-      onValueChange={(_event, value) => {
-        onChange(value);
-      }}
+      onValueChange={(_event, value) => onChange(value)}
     />
   );
 }
+
+// Opens once, on mount: the library's component resets the user's selection on every render.
+function DialogPicker({ timeZone, onChange, ...props }: DateTimePickerProps) {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      ...props,
+      timeZoneName: timeZone,
+      onValueChange: (_event, value) => {
+        props.onDismiss();
+        onChange(value);
+      },
+    });
+  });
+  useEffect(() => openDialog(), []);
+  return null;
+}
+
+export const DeviceDateTimePicker = Platform.OS === 'android' ? DialogPicker : InlinePicker;
