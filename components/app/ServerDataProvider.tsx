@@ -1,20 +1,40 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { currentUserQueryKey } from '@/hooks/account/useCurrentUser';
 import { useAdapters } from '@/services/adapters/AdaptersContext';
 import { ApiContext } from '@/services/api/ApiContext';
 import { createApiClient } from '@/services/api/client';
 import { subscribeToDeviceState } from '@/services/query/deviceState';
 import { createQueryClient } from '@/services/query/queryClient';
 import { evictOldestQueries } from '@/services/query/queryStorage';
+import { subscribeToAccountChanges } from '@/services/session/accountCache';
+import { expireSession, useSessionStore } from '@/store/session';
 
-/** Provides the API client and the query cache. */
+function createSessionApiClient(baseUrl: string, queryClient: QueryClient) {
+  return createApiClient({
+    baseUrl,
+    getToken: () => useSessionStore.getState().token,
+    onUnauthenticated() {
+      expireSession();
+      router.navigate('/sign-in');
+    },
+    onProRequired() {
+      void queryClient.invalidateQueries({ queryKey: currentUserQueryKey });
+      router.navigate('/upgrade');
+    },
+  });
+}
+
+/** Provides the API client and the query cache, both bound to the current session. */
 export function ServerDataProvider({ children }: { children: ReactNode }) {
   const { apiUrl } = useAdapters();
-  const [api] = useState(() => createApiClient({ baseUrl: apiUrl, getToken: () => null }));
-  const [queryClient] = useState(() => createQueryClient(() => null));
+  const [queryClient] = useState(() => createQueryClient(() => useSessionStore.getState().accountId));
+  const [api] = useState(() => createSessionApiClient(apiUrl, queryClient));
 
   useEffect(() => subscribeToDeviceState(apiUrl), [apiUrl]);
+  useEffect(() => subscribeToAccountChanges(queryClient), [queryClient]);
   useEffect(() => {
     void evictOldestQueries();
   }, []);
