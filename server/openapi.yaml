@@ -615,6 +615,7 @@ paths:
       tags: [media]
       x-access: signedIn
       x-owner: true
+      x-max-body-bytes: 10551296 # 10 MB and 64 KB for the multipart framing
       parameters:
         - name: id
           in: query

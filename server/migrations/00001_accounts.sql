@@ -20,6 +20,7 @@ CREATE INDEX sessions_user_id_idx ON sessions (user_id);
 CREATE TABLE sign_in_tokens (
     id                 uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     email              text NOT NULL,
+    client_address     text NOT NULL,
     -- The mail job sets both hashes, so that the job queue never holds a secret.
     token_hash         bytea UNIQUE,
     code_hash          bytea,
@@ -29,6 +30,7 @@ CREATE TABLE sign_in_tokens (
     used_at            timestamptz
 );
 CREATE INDEX sign_in_tokens_email_idx ON sign_in_tokens (email, created_at);
+CREATE INDEX sign_in_tokens_client_address_idx ON sign_in_tokens (client_address, created_at);
 
 -- +goose Down
 DROP TABLE sign_in_tokens, sessions, users;

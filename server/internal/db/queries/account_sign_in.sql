@@ -2,10 +2,13 @@
 SELECT pg_advisory_xact_lock(hashtextextended('sign-in:' || @email::text, 0));
 
 -- name: CountRecentSignInTokens :one
-SELECT count(*) FROM sign_in_tokens WHERE email = @email AND created_at > @created_after;
+SELECT count(*) FILTER (WHERE email = @email) AS email_count,
+       count(*) FILTER (WHERE client_address = @client_address) AS client_address_count
+FROM sign_in_tokens
+WHERE (email = @email OR client_address = @client_address) AND created_at > @created_after;
 
 -- name: CreateSignInToken :one
-INSERT INTO sign_in_tokens (email, created_at, expires_at) VALUES ($1, $2, $3) RETURNING id;
+INSERT INTO sign_in_tokens (email, client_address, created_at, expires_at) VALUES ($1, $2, $3, $4) RETURNING id;
 
 -- name: SetSignInSecrets :one
 UPDATE sign_in_tokens
