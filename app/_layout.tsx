@@ -11,9 +11,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { CurrentUserRefresher } from '@/components/account/CurrentUserRefresher';
 import { ServerDataProvider } from '@/components/app/ServerDataProvider';
 import { navigationTheme } from '@/components/navigation/navigationTheme';
 import { ToastHost } from '@/components/ui/Toast';
+import { useSavedSession } from '@/hooks/account/useSavedSession';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -30,9 +32,10 @@ const fonts = {
 };
 
 export default function RootLayout() {
+  const isSessionRestored = useSavedSession();
   const [areFontsLoaded, fontError] = useFonts(fonts);
   // The system font is better than a splash screen that never ends.
-  const isReady = areFontsLoaded || fontError !== null;
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -44,6 +47,7 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <ThemeProvider value={navigationTheme}>
         <ServerDataProvider>
+          <CurrentUserRefresher />
           <StatusBar style="light" />
           <Stack screenOptions={{ headerShown: false }} />
           <ToastHost />

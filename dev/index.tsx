@@ -8,6 +8,7 @@ import type { Adapters } from '@/services/adapters/Adapters';
 import { deviceAdapters } from '@/services/adapters/deviceAdapters';
 
 import { browserAdapters } from './adapters/browserAdapters';
+import { consoleCrashReporter } from './adapters/consoleCrashReporter';
 import { getDevServerUrl } from './getDevServerUrl';
 import { PhoneFrame } from './PhoneFrame';
 
@@ -16,6 +17,7 @@ const isBrowser = Platform.OS === 'web';
 const adapters: Adapters = {
   ...(isBrowser ? browserAdapters : deviceAdapters),
   apiUrl: getDevServerUrl(),
+  crashReporter: consoleCrashReporter,
 };
 
 function DevApp() {

@@ -30,19 +30,15 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
   return {
     // Port 0 cannot be connected to, so a test without a fake server is offline.
     apiUrl: 'http://127.0.0.1:0',
-
+    crashReporter: { recordError: jest.fn() },
     DateTimePicker: TestDateTimePicker,
-
     fileStorage: {
       saveFile: jest.fn((_sourceUri: string, name: string) => Promise.resolve(`file:///documents/${name}`)),
       readFile: jest.fn(() => Promise.resolve(new Blob(['photo'], { type: 'image/jpeg' }))),
       deleteFile: jest.fn(() => Promise.resolve()),
     },
-
     secureStorage: createMemoryStorage(),
-
     sharing: { shareFile: jest.fn(() => Promise.resolve()), shareLink: jest.fn(() => Promise.resolve()) },
-
     ...overrides,
   };
 }

@@ -6,6 +6,8 @@ import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 
+import { useSessionStore } from '@/store/session';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -22,6 +24,7 @@ configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
   onlineManager.setOnline(true);
+  useSessionStore.setState(useSessionStore.getInitialState());
   await AsyncStorage.clear();
 });
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { CrashReporter } from './CrashReporter';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { FileStorage } from './fileStorage';
 import type { SecureStorage } from './secureStorage';
@@ -9,12 +10,9 @@ import type { Sharing } from './sharing';
 export interface Adapters {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
-
+  crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
-
   fileStorage: FileStorage;
-
   secureStorage: SecureStorage;
-
   sharing: Sharing;
 }
