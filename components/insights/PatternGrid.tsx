@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { formatWeight, type WeightUnit } from '@/domain/weight';
+import { useSession } from '@/hooks/account/useSession';
+import type { InsightGroup, InsightReport } from '@/services/api/schema';
+
+import { formatFishCount, formatRate } from './labels';
+import { type Pattern, patterns } from './patterns';
+import { PatternSheet } from './PatternSheet';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+function describeBest(best: InsightGroup, pattern: Pattern, weightUnit: WeightUnit) {
+  const fishCount = formatFishCount(best.catchCount);
+  if (pattern.measure === 'rate') return `${formatRate(best.catchesPerHour)} an hour, ${fishCount}`;
+  return best.averageWeightLb === null
+    ? fishCount
+    : `${fishCount}, avg ${formatWeight(best.averageWeightLb, weightUnit)}`;
+}
+
+/** Shows the best group of a pattern, and opens all of its groups. */
+function PatternTile({ report, pattern }: { report: InsightReport; pattern: Pattern }) {
+  const { weightUnit } = useSession();
+  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const [isOpen, setIsOpen] = useState(false);
+  const { best } = report[pattern.breakdown];
+  const value = best ? pattern.formatKey(best.key) : 'No pattern';
+  const detail = best ? describeBest(best, pattern, weightUnit) : 'Needs more fish';
+
+  return (
+    <>
+      <Card
+        aria-label={`${pattern.title}: ${value}. ${detail}`}
+        onPress={() => setIsOpen(true)}
+        style={[styles.tile, isSingleColumn && styles.wideTile]}
+      >
+        <Row gap="xs" align="flex-start">
+          <Text variant="overline" style={styles.title}>
+            {pattern.title}
+          </Text>
+          <Icon name={pattern.icon} size={16} color={pattern.color} />
+        </Row>
+        <Column gap="none">
+          <Text variant="heading" color={best ? 'textPrimary' : 'textMuted'} numberOfLines={2}>
+            {value}
+          </Text>
+          <Text variant="caption">{detail}</Text>
+        </Column>
+      </Card>
+      <PatternSheet report={report} pattern={pattern} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+export function PatternGrid({ report }: { report: InsightReport }) {
+  return (
+    <Row isWrapping gap="md" align="stretch">
+      {patterns.map((pattern) => (
+        <PatternTile key={pattern.breakdown} report={report} pattern={pattern} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: '40%', flexGrow: 1, gap: spacing.sm, padding: spacing.md + 2 },
+  wideTile: { flexBasis: '100%' },
+  title: { flex: 1 },
+});
