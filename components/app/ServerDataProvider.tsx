@@ -2,6 +2,7 @@ import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { WriteQueueProvider } from '@/components/sync/WriteQueueProvider';
 import { currentUserQueryKey } from '@/hooks/account/useCurrentUser';
 import { useAdapters } from '@/services/adapters/AdaptersContext';
 import { ApiContext } from '@/services/api/ApiContext';
@@ -41,7 +42,9 @@ export function ServerDataProvider({ children }: { children: ReactNode }) {
 
   return (
     <ApiContext value={api}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <WriteQueueProvider>{children}</WriteQueueProvider>
+      </QueryClientProvider>
     </ApiContext>
   );
 }
