@@ -64,3 +64,21 @@ test('eviction bounds the cache and keeps the logbook', async () => {
   expect((await AsyncStorage.getAllKeys()).length).toBeLessThan(MAX_EVICTABLE_COUNT);
   await expect(fetchOfflineAfterRestart('dana', ['logbook', 'trips'])).resolves.toBe('saved');
 });
+
+test('persists data that was set by hand', async () => {
+  createQueryClient(() => 'dana').setQueryData(['logbook', 'spots'], 'acknowledged');
+  await waitForKeyCount(1);
+
+  await expect(fetchOfflineAfterRestart('dana', ['logbook', 'spots'])).resolves.toBe('acknowledged');
+});
+
+test('keeps the first pages of an infinite query that exceeds the entry limit', async () => {
+  const page = 'x'.repeat(600_000);
+  const data = { pages: [page, page, page], pageParams: [0, 1, 2] };
+  createQueryClient(() => 'dana').setQueryData(['logbook', 'trips'], data);
+  await waitForKeyCount(1);
+
+  const restored = await fetchOfflineAfterRestart('dana', ['logbook', 'trips']);
+
+  expect(restored).toHaveProperty('pageParams', [0, 1]);
+});

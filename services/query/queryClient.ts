@@ -1,7 +1,7 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { noop, QueryClient, type Query, type QueryMeta } from '@tanstack/react-query';
 
-import { createQueryStorage } from './queryStorage';
+import { createQueryStorage, serializeQuery } from './queryStorage';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -13,19 +13,22 @@ declare module '@tanstack/react-query' {
 const CACHE_VERSION = '1';
 const DEFAULT_STALE_TIME_MS = 30_000;
 
+const isPersisted = (query: { meta?: QueryMeta }) => query.meta?.isPersisted !== false;
+
 export function createQueryClient(getAccountId: () => string | null): QueryClient {
   const persister = experimental_createQueryPersister({
     storage: createQueryStorage(getAccountId),
+    serialize: serializeQuery,
     prefix: 'query',
     buster: CACHE_VERSION,
     maxAge: Infinity,
     refetchOnRestore: 'always',
-    filters: { predicate: (query) => query.meta?.isPersisted !== false },
+    filters: { predicate: isPersisted },
   });
 
   // Offline requests fail at once instead of pausing, so a screen shows its saved data or an error
   // with a retry button, and never an endless skeleton.
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         persister: persister.persisterFn,
@@ -37,4 +40,12 @@ export function createQueryClient(getAccountId: () => string | null): QueryClien
       mutations: { networkMode: 'always' },
     },
   });
+
+  // The persister saves only fetched data. This adds `setQueryData`, such as an acknowledged trip.
+  queryClient.getQueryCache().subscribe((event) => {
+    const isManualUpdate = event.type === 'updated' && event.action.type === 'success' && event.action.manual;
+    // A failed write costs only the offline copy, which the next fetch replaces.
+    if (isManualUpdate && isPersisted(event.query)) persister.persistQuery(event.query as Query).catch(noop);
+  });
+  return queryClient;
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AsyncStorage as PersisterStorage, PersistedQuery } from '@tanstack/query-persist-client-core';
+import type { InfiniteData } from '@tanstack/react-query';
 
 const KEY_PREFIX = 'cache/';
 // Android cannot read an entry over 2 MB. This leaves room for multi-byte characters.
@@ -11,6 +12,23 @@ const getAccountPrefix = (accountId: string | null) => `${KEY_PREFIX}${accountId
 
 // A key ends with the JSON of its query key. The logbook must stay readable offline.
 const isEvictable = (key: string) => key.startsWith(KEY_PREFIX) && !key.includes('-["logbook"');
+
+const isInfiniteData = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+
+/** Drops the last pages of an infinite query until it fits in one entry. */
+export function serializeQuery(query: PersistedQuery): string {
+  const json = JSON.stringify(query);
+  const { data } = query.state;
+  if (json.length <= MAX_ENTRY_LENGTH || !isInfiniteData(data) || data.pages.length <= 1) return json;
+
+  const pageCount = Math.max(1, Math.floor((data.pages.length * MAX_ENTRY_LENGTH) / json.length));
+  const firstPages = {
+    pages: data.pages.slice(0, pageCount),
+    pageParams: data.pageParams.slice(0, pageCount),
+  };
+  return serializeQuery({ ...query, state: { ...query.state, data: firstPages } });
+}
 
 /** Stores each query under its own key, scoped to the current account. */
 export function createQueryStorage(getAccountId: () => string | null): PersisterStorage {
