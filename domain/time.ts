@@ -27,6 +27,11 @@ export function getStartOfDay(instant: Instant, timeZone: string, dayOffset = 0)
   return new TZDate(local.getFullYear(), local.getMonth(), local.getDate() + dayOffset, timeZone).getTime();
 }
 
+/** Returns the time at which the local clock shows `hour` on the day of `instant`. */
+export function getLocalHour(instant: Instant, timeZone: string, hour: number): number {
+  return new TZDate(toMilliseconds(instant), timeZone).setHours(hour, 0, 0, 0);
+}
+
 /** Formats with a date-fns `pattern` in the IANA zone `timeZone`. */
 export function formatInTimeZone(instant: Instant, timeZone: string, pattern: string): string {
   return format(new TZDate(toMilliseconds(instant), timeZone), pattern);

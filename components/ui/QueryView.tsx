@@ -30,22 +30,19 @@ interface QueryProps<Data> {
 /** The loading, error or offline state of a query without data. Suits `ListEmptyComponent`. */
 export function QueryFallback({ query, variant = 'screen', skeleton }: QueryProps<unknown>) {
   const isOnline = useIsOnline();
-  const retry = () => void query.refetch();
 
-  if (!isOnline) {
-    return (
-      <ErrorState
-        isOffline
-        variant={variant}
-        message="This will load when you're back in signal."
-        onRetry={retry}
-      />
-    );
+  if (query.isFetching || (isOnline && !query.error)) {
+    return skeleton ?? (variant === 'screen' ? <SkeletonRows /> : <SkeletonLines />);
   }
-  if (query.error && !query.isFetching) {
-    return <ErrorState variant={variant} message={getErrorMessage(query.error)} onRetry={retry} />;
-  }
-  return skeleton ?? (variant === 'screen' ? <SkeletonRows /> : <SkeletonLines />);
+  const message = isOnline ? getErrorMessage(query.error) : "This will load when you're back in signal.";
+  return (
+    <ErrorState
+      variant={variant}
+      isOffline={!isOnline}
+      message={message}
+      onRetry={() => void query.refetch()}
+    />
+  );
 }
 
 /** Gives the age of saved data while offline or after a failed refresh. Suits `listHeader`. */

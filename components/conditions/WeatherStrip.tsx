@@ -1,0 +1,56 @@
+import type { IconName } from '@/components/ui/Icon';
+import { StatStrip, type Stat } from '@/components/ui/StatStrip';
+import type { Moon } from '@/domain/astronomy';
+import { formatNumber } from '@/domain/numbers';
+import type { SkyKind, Trend, WeatherConditions } from '@/services/api/schema';
+
+const skyIcons: Record<SkyKind, IconName> = {
+  clear: 'weather-sunny',
+  partlyCloudy: 'weather-partly-cloudy',
+  cloudy: 'weather-cloudy',
+  fog: 'weather-fog',
+  rain: 'weather-pouring',
+  snow: 'weather-snowy',
+  thunderstorm: 'weather-lightning',
+};
+
+const trendIcons: Record<Trend, IconName> = {
+  rising: 'trending-up',
+  steady: 'trending-neutral',
+  falling: 'trending-down',
+};
+
+interface WeatherStripProps {
+  weather: WeatherConditions;
+  /** Adds a fourth cell. */
+  moon?: Moon;
+  variant?: 'card' | 'raised' | 'plain';
+}
+
+export function WeatherStrip({ weather, moon, variant }: WeatherStripProps) {
+  const { airTempF, sky, skyKind, windMph, windDirection, pressureHpa, pressureTrend } = weather;
+  const stats: Stat[] = [
+    {
+      icon: skyKind ? skyIcons[skyKind] : 'thermometer',
+      value: formatNumber(airTempF),
+      unit: '°F',
+      label: sky ?? 'Air',
+    },
+    {
+      icon: 'weather-windy',
+      value: formatNumber(windMph),
+      unit: 'mph',
+      label: windDirection ? `From ${windDirection}` : 'Wind',
+    },
+    {
+      icon: pressureTrend ? trendIcons[pressureTrend] : 'gauge',
+      value: pressureHpa === null ? null : Math.round(pressureHpa),
+      label: pressureTrend ? `hPa, ${pressureTrend}` : 'hPa',
+    },
+  ];
+  if (moon)
+    stats.push({ icon: 'moon-waning-crescent', value: moon.illumination, unit: '%', label: moon.phaseName });
+  return (
+    <StatStrip aria-label={variant === 'plain' ? undefined : 'Weather'} stats={stats} variant={variant} />
+  );
+}
