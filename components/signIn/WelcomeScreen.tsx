@@ -1,0 +1,38 @@
+import { useWatch } from 'react-hook-form';
+
+import { DisplayNameField } from '@/components/account/DisplayNameField';
+import { MessageHero } from '@/components/account/MessageHero';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Contours } from '@/components/ui/Contours';
+import { StackHeader } from '@/components/ui/Header';
+import { IconTile } from '@/components/ui/IconTile';
+import { Screen } from '@/components/ui/Screen';
+import { useDisplayNameForm } from '@/hooks/account/useDisplayNameForm';
+import { useGoBack } from '@/hooks/useGoBack';
+
+const ARTWORK_SIZE = 72;
+
+/** Asks a new user for a name. Closing it keeps the name that the server generated. */
+export function WelcomeScreen() {
+  const form = useDisplayNameForm('', useGoBack());
+  const typedName = useWatch({ control: form.control, name: 'displayName' }).trim();
+  const artwork = typedName ? (
+    <Avatar name={typedName} size={ARTWORK_SIZE} />
+  ) : (
+    <IconTile icon="account-outline" size={ARTWORK_SIZE} isRound />
+  );
+
+  return (
+    <Screen
+      backdrop={<Contours />}
+      header={<StackHeader variant="close" />}
+      footer={<Button label="Continue" isLoading={form.isSaving} onPress={form.save} />}
+    >
+      <MessageHero artwork={artwork} title="What should we call you?">
+        Other anglers see this name on scoreboards and shared catches, never your e-mail.
+      </MessageHero>
+      <DisplayNameField form={form} />
+    </Screen>
+  );
+}
