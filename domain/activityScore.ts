@@ -16,7 +16,10 @@ export interface ScoreInputs extends ScoreWeather {
   nearbyPhase: 'new' | 'full' | null;
 }
 
+export type Factor = 'pressure' | 'wind' | 'solunar' | 'moon';
+
 export interface Contribution {
+  factor: Factor;
   description: string;
   /** Null when the input is unknown, which adds nothing. */
   points: number | null;
@@ -25,12 +28,11 @@ export interface Contribution {
 export interface Activity {
   score: number;
   label: ActivityLabel;
-  /** Always pressure, wind, solunar window and moon, in that order. */
   contributions: Contribution[];
 }
 
 export const BASE_SCORE = 50;
-const MOON_MARGIN_MS = 2 * DAY_MS;
+export const MOON_MARGIN_MS = 2 * DAY_MS;
 
 const pressureContributions = {
   falling: { description: 'Falling pressure', points: 15 },
@@ -51,7 +53,7 @@ const moonContributions = {
   none: { description: 'Between new and full moon', points: 0 },
 };
 
-function getWindContribution(windMph: number | null): Contribution {
+function getWindContribution(windMph: number | null): Omit<Contribution, 'factor'> {
   if (windMph === null) return { description: 'Wind unknown', points: null };
   const displayedMph = Math.round(windMph);
   if (displayedMph < 5) return { description: 'Calm wind', points: 0 };
@@ -67,15 +69,20 @@ export function getActivityLabel(score: number): ActivityLabel {
 }
 
 export function scoreActivity({ pressureTrend, windMph, solunarKind, nearbyPhase }: ScoreInputs): Activity {
-  const contributions = [
-    pressureContributions[pressureTrend ?? 'unknown'],
-    getWindContribution(windMph),
-    solunarContributions[solunarKind ?? 'none'],
-    moonContributions[nearbyPhase ?? 'none'],
+  const contributions: Contribution[] = [
+    { factor: 'pressure', ...pressureContributions[pressureTrend ?? 'unknown'] },
+    { factor: 'wind', ...getWindContribution(windMph) },
+    { factor: 'solunar', ...solunarContributions[solunarKind ?? 'none'] },
+    { factor: 'moon', ...moonContributions[nearbyPhase ?? 'none'] },
   ];
   const total = contributions.reduce((sum, { points }) => sum + (points ?? 0), BASE_SCORE);
   const score = Math.min(100, Math.max(0, total));
   return { score, label: getActivityLabel(score), contributions };
+}
+
+export function getNearbyPhase(time: number): ScoreInputs['nearbyPhase'] {
+  const moon = getNextNewOrFullMoon(time - MOON_MARGIN_MS);
+  return moon.time <= time + MOON_MARGIN_MS ? moon.phase : null;
 }
 
 /** Scores `position` at `instant`. Returns null when there is no weather at all. */
@@ -88,10 +95,9 @@ export function calculateActivityScore(
     return null;
 
   const time = toMilliseconds(instant);
-  const moon = getNextNewOrFullMoon(time - MOON_MARGIN_MS);
   return scoreActivity({
     ...weather,
     solunarKind: getActiveWindow(position, time)?.kind ?? null,
-    nearbyPhase: moon.time <= time + MOON_MARGIN_MS ? moon.phase : null,
+    nearbyPhase: getNearbyPhase(time),
   });
 }

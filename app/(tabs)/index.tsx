@@ -1,6 +1,1 @@
-import { TabHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-
-export default function HomeRoute() {
-  return <Screen header={<TabHeader title="Waters" />}>{null}</Screen>;
-}
+export { HomeScreen as default } from '@/components/home/HomeScreen';

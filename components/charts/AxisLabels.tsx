@@ -17,13 +17,20 @@ function getPlacement(position: number) {
 }
 
 /** The horizontal axis of a chart. Labels at the edges align inwards. */
-export function AxisLabels({ labels }: { labels: readonly AxisLabel[] }) {
+export function AxisLabels({
+  labels,
+  isEmphasized,
+}: {
+  labels: readonly AxisLabel[];
+  isEmphasized?: boolean;
+}) {
   return (
     <View style={styles.axis}>
       {labels.map(({ position, text }) => (
         <Text
           key={position}
           variant="caption"
+          {...(isEmphasized && { color: 'textPrimary', weight: 'semibold' })}
           maxFontSizeMultiplier={1.2}
           style={[styles.label, getPlacement(position)]}
         >

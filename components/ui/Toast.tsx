@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { colors, getTint, radius, spacing } from '@/constants/theme';
+import { getErrorMessage } from '@/services/api/ApiError';
 import { playHaptic } from '@/services/haptics';
 
 import { Icon } from './Icon';
@@ -22,6 +23,10 @@ export function showToast(message: string, type: ToastType = 'success'): void {
   if (type !== 'info') playHaptic(type);
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2500 });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
 }
 
 function createRenderer(type: ToastType) {

@@ -6,9 +6,8 @@ import { useApi } from '@/hooks/useApi';
 import { unwrapResponse, type ApiClient } from '@/services/api/client';
 import type { Conditions, ConditionsBlock } from '@/services/api/schema';
 
-export type ConditionsTarget = { waterId: string } | Position;
-
-export const CONDITIONS_QUERY_KEY = 'conditions';
+/** A water, or a point. The `waterId` of a point selects its gauge and tides. */
+export type ConditionsTarget = { waterId: string } | (Position & { waterId?: string });
 
 async function fetchBlock<Block extends ConditionsBlock>(
   api: ApiClient,
@@ -16,15 +15,14 @@ async function fetchBlock<Block extends ConditionsBlock>(
   target: ConditionsTarget,
   signal: AbortSignal,
 ): Promise<NonNullable<Conditions[Block]>> {
-  const conditions: Conditions =
-    'waterId' in target
-      ? await unwrapResponse(
-          api.GET('/waters/{id}/conditions', {
-            params: { path: { id: target.waterId }, query: { block } },
-            signal,
-          }),
-        )
-      : await unwrapResponse(api.GET('/conditions', { params: { query: { ...target, block } }, signal }));
+  const conditions: Conditions = await unwrapResponse(
+    'lat' in target
+      ? api.GET('/conditions', { params: { query: { ...target, block } }, signal })
+      : api.GET('/waters/{id}/conditions', {
+          params: { path: { id: target.waterId }, query: { block } },
+          signal,
+        }),
+  );
   const content = conditions[block];
   if (content === null) throw new Error(`The response has no block "${block}"`);
   return content;
@@ -32,7 +30,12 @@ async function fetchBlock<Block extends ConditionsBlock>(
 
 // The server rounds to 0.01 degrees too, so nearby points share one query and exact spots stay out of URLs.
 function normalizeTarget(target: ConditionsTarget): ConditionsTarget {
-  if ('lat' in target) return { lat: Number(target.lat.toFixed(2)), lon: Number(target.lon.toFixed(2)) };
+  if ('lat' in target)
+    return {
+      lat: Number(target.lat.toFixed(2)),
+      lon: Number(target.lon.toFixed(2)),
+      waterId: target.waterId,
+    };
   return { waterId: target.waterId };
 }
 
@@ -44,7 +47,7 @@ export function useConditionsBlock<Block extends ConditionsBlock>(
   const api = useApi();
   const normalizedTarget = target && normalizeTarget(target);
   return useQuery({
-    queryKey: [CONDITIONS_QUERY_KEY, normalizedTarget, block],
+    queryKey: ['conditions', normalizedTarget, block],
     queryFn: normalizedTarget ? ({ signal }) => fetchBlock(api, block, normalizedTarget, signal) : skipToken,
     staleTime: 2 * MINUTE_MS,
     refetchInterval: 10 * MINUTE_MS,

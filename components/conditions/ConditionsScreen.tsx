@@ -1,0 +1,79 @@
+import { useRouter } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { CommunitySpeciesBlock } from '@/components/logbook/CommunitySpeciesBlock';
+import { OfflineBanner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackHeader } from '@/components/ui/Header';
+import { QueryFallback } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ReachPicker } from '@/components/waters/ReachPicker';
+import { waterTypes } from '@/components/waters/waterTypes';
+import { stateNames } from '@/constants/states';
+import { joinDetails } from '@/domain/numbers';
+import { formatZoneName, getTimeZoneAt } from '@/domain/time';
+import { useWeather } from '@/hooks/conditions/useWeather';
+import { useNow } from '@/hooks/useNow';
+import { useRefetchAll } from '@/hooks/useRefetchAll';
+import { useWater } from '@/hooks/waters/useWaters';
+import { ApiError } from '@/services/api/ApiError';
+import type { Water } from '@/services/api/schema';
+import { addRecentWater } from '@/store/recentWaters';
+
+import { BestWindowsBlock } from './BestWindowsBlock';
+import { MoonBlock } from './MoonBlock';
+import { TidesBlock } from './TidesBlock';
+import { WaterBlock } from './WaterBlock';
+import { WeatherBlock } from './WeatherBlock';
+
+function WaterConditions({ water }: { water: Water }) {
+  const [dayOffset, setDayOffset] = useState(0);
+  const now = useNow();
+  const refetchAll = useRefetchAll();
+  const weather = useWeather({ waterId: water.id });
+  useEffect(() => addRecentWater(water), [water]);
+
+  const timeZone = getTimeZoneAt(water.lat, water.lon);
+  const subtitle = joinDetails(
+    waterTypes[water.type].label,
+    stateNames[water.state] ?? water.state,
+    `times in ${formatZoneName(now, timeZone)}`,
+  );
+  const blockProps = { water, timeZone, now };
+  const dayProps = { dayOffset, onDayOffsetChange: setDayOffset };
+
+  return (
+    <Screen header={<StackHeader title={water.name} subtitle={subtitle} />} onRefresh={refetchAll}>
+      <OfflineBanner subject="conditions" updatedAt={weather.data?.fetchedAt} />
+      <ReachPicker water={water} />
+      <WeatherBlock {...blockProps} />
+      <BestWindowsBlock {...blockProps} {...dayProps} />
+      <MoonBlock {...blockProps} dayOffset={dayOffset} />
+      <WaterBlock {...blockProps} />
+      {water.type !== 'lake' && <TidesBlock {...blockProps} {...dayProps} />}
+      <CommunitySpeciesBlock waterId={water.id} />
+    </Screen>
+  );
+}
+
+export function ConditionsScreen({ waterId }: { waterId: string }) {
+  const router = useRouter();
+  const query = useWater(waterId);
+  if (query.data) return <WaterConditions key={waterId} water={query.data} />;
+
+  const isUnknown = query.error instanceof ApiError && query.error.code === 'notFound';
+  return (
+    <Screen header={<StackHeader title="Conditions" />}>
+      {isUnknown ? (
+        <EmptyState
+          icon="map-search-outline"
+          title="We can't find that water"
+          message="The link may be out of date."
+          action={{ label: 'Search waters', onPress: () => router.replace('/search') }}
+        />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}

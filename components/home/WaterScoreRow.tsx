@@ -1,0 +1,44 @@
+import { ActivityFigure } from '@/components/conditions/ActivityFigure';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { waterTypes } from '@/components/waters/waterTypes';
+import { calculateActivityScore } from '@/domain/activityScore';
+import { getLocalDay } from '@/domain/astronomy';
+import { getNextBestSegment } from '@/domain/bestWindows';
+import { joinDetails } from '@/domain/numbers';
+import { formatInTimeZone, formatTime, getTimeZoneAt, HOUR_MS, toMilliseconds } from '@/domain/time';
+import { useWeather } from '@/hooks/conditions/useWeather';
+import { useOpenWater } from '@/hooks/waters/useOpenWater';
+import type { Water } from '@/services/api/schema';
+
+// The row has no room for an age, so it shows no score from weather older than this.
+const MAX_WEATHER_AGE_MS = 3 * HOUR_MS;
+
+function describeBestTime(water: Water, now: number): string | undefined {
+  const best = getNextBestSegment(water, now);
+  if (!best) return undefined;
+  if (best.start <= now) return 'best now';
+  const timeZone = getTimeZoneAt(water.lat, water.lon);
+  const isToday = best.start < getLocalDay(water, now).end;
+  return isToday
+    ? `best at ${formatTime(best.start, timeZone)}`
+    : `best ${formatInTimeZone(best.start, timeZone, 'EEE h:mm a')}`;
+}
+
+export function WaterScoreRow({ water, now }: { water: Water; now: number }) {
+  const openWater = useOpenWater();
+  const weather = useWeather({ waterId: water.id }).data;
+  const isCurrent = weather !== undefined && now - toMilliseconds(weather.fetchedAt) <= MAX_WEATHER_AGE_MS;
+  const activity = isCurrent ? calculateActivityScore(weather, water, now) : null;
+  const { label, icon, color } = waterTypes[water.type];
+
+  return (
+    <ListRow
+      title={water.name}
+      subtitle={joinDetails(label, water.state, describeBestTime(water, now))}
+      leading={<IconTile icon={icon} color={color} />}
+      trailing={activity ? <ActivityFigure activity={activity} /> : undefined}
+      onPress={() => openWater(water)}
+    />
+  );
+}

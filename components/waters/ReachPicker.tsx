@@ -1,0 +1,70 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { formatCount } from '@/domain/numbers';
+import { useWaterReaches } from '@/hooks/waters/useWaters';
+import type { Water } from '@/services/api/schema';
+import { addRecentWater } from '@/store/recentWaters';
+
+import { WaterList } from './WaterList';
+
+const riverText = {
+  title: 'Choose your reach',
+  singular: 'gauged reach',
+  plural: 'gauged reaches',
+  parentNote: 'These conditions are for the mouth',
+  order: 'Upstream to downstream',
+};
+
+const coastText = {
+  title: 'Choose your area',
+  singular: 'tide station',
+  plural: 'tide stations',
+  parentNote: 'Tides differ across this water',
+  order: 'Each has its own tides and weather',
+};
+
+/** Offers the parts of a long river or a large bay. Renders nothing for a water without any. */
+export function ReachPicker({ water }: { water: Water }) {
+  const router = useRouter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const reaches = useWaterReaches(water.id).data?.filter(({ id }) => id !== water.id) ?? [];
+  if (reaches.length === 0) return null;
+
+  const text = water.type === 'river' ? riverText : coastText;
+  const subtitle =
+    water.parentId === null
+      ? `${text.parentNote}. ${formatCount(reaches.length, text.singular, text.plural)}.`
+      : formatCount(reaches.length, `other ${text.singular}`, `other ${text.plural}`);
+
+  const openReach = (reach: Water) => {
+    setIsSheetOpen(false);
+    addRecentWater(reach);
+    router.setParams({ id: reach.id });
+  };
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          title={text.title}
+          subtitle={subtitle}
+          leading={<IconTile icon="map-marker-path" color="info" />}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListGroup>
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={text.title}
+        subtitle={text.order}
+      >
+        <WaterList waters={reaches} onSelect={openReach} />
+      </Sheet>
+    </>
+  );
+}
