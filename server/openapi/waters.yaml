@@ -93,6 +93,7 @@ components:
         parentId: { type: string, nullable: true, description: The water of which this one is a reach. }
         gaugeSiteId: { type: string, nullable: true, description: The USGS gauge that defines this reach. }
         tideStationId: { type: string, nullable: true, description: The CO-OPS station that defines this reach. }
+        alias: { type: string, description: A former or popular name; present on a few waters., example: Lake Ontario }
         distanceKm: { type: number, format: double, description: Present only in a search by coordinate. }
     WaterList:
       type: object

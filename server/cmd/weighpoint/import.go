@@ -1,5 +1,47 @@
 package main
 
-import "github.com/spf13/cobra"
+import (
+	"log/slog"
+	"strings"
 
-func newImportCommand() *cobra.Command { return &cobra.Command{Use: "import"} }
+	"github.com/caarlos0/env/v11"
+	"github.com/jonboulle/clockwork"
+	"github.com/spf13/cobra"
+
+	"weighpoint/server/internal/app"
+	"weighpoint/server/internal/importer"
+)
+
+type importConfig struct {
+	Waters     app.WatersConfig
+	Conditions app.ConditionsConfig
+}
+
+func newImportCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:       "import [" + strings.Join(importer.DatasetNames, " | ") + "]...",
+		Short:     "Import the named reference datasets now, or all of them",
+		ValidArgs: importer.DatasetNames,
+		Args:      cobra.OnlyValidArgs,
+		RunE:      runImport,
+	}
+}
+
+func runImport(command *cobra.Command, datasetNames []string) error {
+	config, err := env.ParseAs[importConfig]()
+	if err != nil {
+		return err
+	}
+	pool, err := openMigratedDatabase(command.Context())
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+
+	if len(datasetNames) == 0 {
+		datasetNames = importer.DatasetNames
+	}
+	logger := slog.New(slog.NewTextHandler(command.OutOrStdout(), nil))
+	dependencies := app.Dependencies{Pool: pool, Clock: clockwork.NewRealClock(), Logger: logger}
+	return app.NewImporter(config.Waters, config.Conditions, dependencies).Import(command.Context(), datasetNames...)
+}

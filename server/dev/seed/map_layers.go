@@ -1,5 +1,18 @@
 package seed
 
-import "context"
+import (
+	"context"
 
-func (s seeder) seedMapLayers(context.Context) error { return nil }
+	"weighpoint/server/internal/importer"
+)
+
+func (s seeder) seedMapLayers(ctx context.Context) error {
+	// Against the live services this import is slow, and the scheduled job runs it in the background.
+	if s.Config.RunScheduledJobs {
+		return nil
+	}
+	if err := s.NewImporter().Import(ctx, importer.Waterways); err != nil {
+		return err
+	}
+	return s.forgetDemoImports(ctx)
+}

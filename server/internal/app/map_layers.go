@@ -1,5 +1,12 @@
 package app
 
-import "context"
+import (
+	"context"
 
-func (a *App) wireMapLayers(context.Context) error { return nil }
+	"weighpoint/server/internal/maplayer"
+)
+
+func (a *App) wireMapLayers(context.Context) error {
+	a.MapLayers = maplayer.NewService(a.Pool, a.Clock)
+	return nil
+}

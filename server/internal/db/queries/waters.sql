@@ -1,0 +1,56 @@
+-- name: GetWater :one
+SELECT * FROM waters WHERE id = $1;
+
+-- Typing a whole name adds 1 to the score, so an obscure exact match can outrank a prominent partial one.
+-- name: SearchProminentWaters :many
+SELECT sqlc.embed(waters), (prominence + (search_terms @@ (sqlc.arg(exact)::text)::tsquery)::int)::float8 AS score
+FROM waters
+WHERE is_listed
+  AND (prominence >= 1 AND search_terms @@ (sqlc.arg(match)::text)::tsquery OR search_terms @@ (sqlc.arg(exact)::text)::tsquery)
+ORDER BY score DESC, length(name), id
+LIMIT sqlc.arg(row_limit);
+
+-- name: SearchAllWaters :many
+SELECT sqlc.embed(waters), (prominence + (search_terms @@ (sqlc.arg(exact)::text)::tsquery)::int)::float8 AS score
+FROM waters
+WHERE is_listed AND search_terms @@ (sqlc.arg(match)::text)::tsquery
+ORDER BY score DESC, length(name), id
+LIMIT sqlc.arg(row_limit);
+
+-- name: FilterKnownWordPrefixes :many
+SELECT prefix::text
+FROM unnest(sqlc.arg(prefixes)::text[]) AS prefix
+WHERE starts_with((SELECT word FROM water_words WHERE word >= prefix ORDER BY word LIMIT 1), prefix);
+
+-- Dividing by prominence lets a well-known lake displace the many ditches that are nearer.
+-- name: ListWatersInBox :many
+SELECT *
+FROM waters
+WHERE is_listed
+  AND lat BETWEEN sqlc.arg(south) AND sqlc.arg(north)
+  AND lon BETWEEN sqlc.arg(west) AND sqlc.arg(east)
+ORDER BY (point(lon * cosd(sqlc.arg(center_lat)::float8), lat)
+          <-> point(sqlc.arg(center_lon)::float8 * cosd(sqlc.arg(center_lat)::float8), sqlc.arg(center_lat)::float8))
+         / power(10, least(prominence, 1.5))
+LIMIT sqlc.arg(row_limit);
+
+-- Rivers and oceans are left out, because one point does not represent them.
+-- name: ListPopularWaters :many
+SELECT *
+FROM waters
+WHERE id IN (
+    SELECT DISTINCT ON (state) id
+    FROM waters
+    WHERE is_listed AND prominence >= 0.6 AND type IN ('lake', 'bay') AND parent_id IS NULL
+    ORDER BY state, prominence DESC, id
+)
+ORDER BY prominence DESC, id
+LIMIT $1;
+
+-- name: ListWaterReaches :many
+SELECT reaches.*
+FROM waters AS reaches
+JOIN waters AS parent ON parent.id = reaches.parent_id
+WHERE parent.id = $1 AND reaches.is_listed
+ORDER BY CASE WHEN parent.type = 'river' THEN point(reaches.lon, reaches.lat) <-> point(parent.lon, parent.lat) ELSE reaches.lat END DESC,
+         reaches.id;

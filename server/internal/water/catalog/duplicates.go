@@ -1,0 +1,44 @@
+package catalog
+
+import (
+	"cmp"
+	"slices"
+)
+
+const (
+	samePositionKm = 1
+	// GNIS lists some large waters twice, far apart. A rare name and many ramps tell them from two ponds.
+	largeWaterDistanceKm   = 100
+	largeWaterMinRampCount = 5
+	rareNameMaxCount       = 4
+)
+
+// markDuplicates marks every further id of a water, and moves its ramps to the id that stays.
+func markDuplicates(index nameIndex) {
+	for _, waters := range index {
+		slices.SortStableFunc(waters, func(a, b *Water) int {
+			return cmp.Or(len(b.States)-len(a.States), b.rampCount-a.rampCount)
+		})
+		isRareName := len(waters) <= rareNameMaxCount
+		for position, water := range waters {
+			if water.Type == River || water.isDuplicate {
+				continue
+			}
+			for _, other := range waters[position+1:] {
+				if other != water && !other.isDuplicate && isSameWater(water, other, isRareName) {
+					other.isDuplicate = true
+					water.rampCount += other.rampCount
+				}
+			}
+		}
+	}
+}
+
+func isSameWater(a, b *Water, isRareName bool) bool {
+	if a.Name != b.Name || b.Type == River || !slices.Contains(a.States, b.States[0]) {
+		return false
+	}
+	distanceKm := a.Point.DistanceKm(b.Point)
+	isLarge := a.rampCount+b.rampCount >= largeWaterMinRampCount
+	return distanceKm <= samePositionKm || isRareName && isLarge && distanceKm <= largeWaterDistanceKm
+}
