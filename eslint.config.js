@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-// A directory imports only from those after it.
+// A directory imports only from those after it. The generated API types are open to all.
 const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'domain', 'constants'];
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 
@@ -15,7 +15,7 @@ const restrictImports = (files, directories) => ({
       {
         patterns: [
           {
-            regex: `^(@|\\.)/(${directories.join('|')})/`,
+            regex: `^(@|\\.)/(${directories.join('|')})/(?!api/schema$)`,
             message: 'Imports run one way; see docs/architecture.md.',
           },
         ],
