@@ -74,7 +74,7 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer server.Close()
-	if err := seedEmptyDatabase(ctx, server.App); err != nil {
+	if err := loadSampleData(ctx, server.App); err != nil {
 		return err
 	}
 
@@ -86,13 +86,13 @@ func runServer(ctx context.Context) error {
 	return server.Run(ctx, listener, allowBrowserPreview(server.Handler()))
 }
 
-func seedEmptyDatabase(ctx context.Context, application *app.App) error {
+func loadSampleData(ctx context.Context, application *app.App) error {
 	var hasUsers bool
 	if err := application.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM users)").Scan(&hasUsers); err != nil {
 		return fmt.Errorf("check for existing users: %w", err)
 	}
 	if hasUsers {
-		return nil
+		return seed.ImportNationalData(ctx, application)
 	}
 	return seed.Load(ctx, application)
 }
