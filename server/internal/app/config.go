@@ -26,7 +26,6 @@ type Config struct {
 	Billing    BillingConfig
 	Conditions ConditionsConfig
 	Waters     WatersConfig
-	Social     SocialConfig
 }
 
 // ParseConfig reads environment and reports every missing or invalid variable at once.

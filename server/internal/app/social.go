@@ -1,8 +1,12 @@
 package app
 
-import "context"
+import (
+	"context"
 
-// SocialConfig holds the settings of this feature.
-type SocialConfig struct{}
+	"weighpoint/server/internal/social"
+)
 
-func (a *App) wireSocial(context.Context) error { return nil }
+func (a *App) wireSocial(context.Context) error {
+	a.Social = social.NewService(a.Pool, a.Clock, a.Jobs, a.Config.Accounts.Web.SupportEmail)
+	return nil
+}

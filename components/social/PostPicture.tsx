@@ -1,0 +1,65 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { Photo } from '@/components/media/Photo';
+import { Contours } from '@/components/ui/Contours';
+import { Figure } from '@/components/ui/Figure';
+import { FishArtwork } from '@/components/ui/FishArtwork';
+import { Text } from '@/components/ui/Text';
+import { colors, getTint, radius, spacing } from '@/constants/theme';
+import { joinDetails } from '@/domain/numbers';
+import { formatWeightFigure, getWeightUnitLabel } from '@/domain/weight';
+import { useSession } from '@/hooks/account/useSession';
+import type { Post } from '@/services/api/schema';
+
+import { getAnglerColor } from './anglerColor';
+
+/** The catch's photo, or artwork, under its weight and details. */
+export function PostPicture({ post }: { post: Post }) {
+  const { weightUnit } = useSession();
+  const color = getAnglerColor(post.angler.id);
+  const details = joinDetails(post.lengthIn !== null && `${post.lengthIn} in`, post.bait);
+
+  return (
+    <View style={[styles.picture, post.photoUrl !== null && styles.photo]}>
+      <Contours color={color} />
+      {post.photoUrl ? (
+        <>
+          <Photo url={post.photoUrl} alt={`Photo of the ${post.species}`} style={StyleSheet.absoluteFill} />
+          <LinearGradient
+            colors={[getTint('background', 0), getTint('background', 0.9)]}
+            locations={[0.45, 0.85]}
+            style={StyleSheet.absoluteFill}
+          />
+        </>
+      ) : (
+        <View style={styles.artwork}>
+          <FishArtwork color={color} />
+        </View>
+      )}
+      {post.weightLb !== null && (
+        <Figure
+          variant="hero"
+          value={formatWeightFigure(post.weightLb, weightUnit)}
+          unit={getWeightUnitLabel(weightUnit)}
+        />
+      )}
+      <Text weight="bold">
+        {post.species}
+        {details ? <Text variant="label" color="textSecondary">{` · ${details}`}</Text> : null}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    justifyContent: 'flex-end',
+    padding: spacing.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+    overflow: 'hidden',
+  },
+  photo: { minHeight: 320 },
+  artwork: { alignItems: 'flex-end', paddingTop: spacing.sm },
+});

@@ -1,0 +1,90 @@
+package social_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+
+	"weighpoint/server/dev/demodata"
+	"weighpoint/server/internal/contract"
+	"weighpoint/server/test/apitest"
+)
+
+const (
+	secretLat   = 34.543219
+	secretLon   = -86.117653
+	secretNotes = "Brush pile at 18 ft"
+	secretSpot  = "North ledge"
+)
+
+// community is a server on which viewer follows author.
+type community struct {
+	*apitest.Server
+	viewer apitest.User
+	author apitest.User
+}
+
+func startCommunity(t *testing.T) community {
+	t.Helper()
+	server := apitest.Start(t)
+	server.ImportWaters()
+	c := community{Server: server, viewer: server.CreateProUser(), author: server.CreateProUser()}
+	followAngler(c.viewer, c.author).ExpectStatus(http.StatusNoContent)
+	return c
+}
+
+func followAngler(follower, angler apitest.User) apitest.Response {
+	return follower.Put("/anglers/"+angler.ID.String()+"/follow", nil)
+}
+
+func blockAngler(blocker, angler apitest.User) {
+	blocker.Put("/anglers/"+angler.ID.String()+"/block", nil).ExpectStatus(http.StatusNoContent)
+}
+
+func (c community) saveSpot(owner apitest.User) uuid.UUID {
+	spot := contract.SpotInput{
+		ID: uuid.New(), Name: secretSpot, Lat: secretLat, Lon: secretLon, WaterID: new(demodata.GuntersvilleID), UpdatedAt: c.Clock.Now(),
+	}
+	owner.Post("/spots", spot).ExpectStatus(http.StatusOK)
+	return spot.ID
+}
+
+// buildTrip returns a trip with one shared catch that was made age ago.
+func (c community) buildTrip(species string, age time.Duration) contract.TripInput {
+	now := c.Clock.Now()
+	caughtAt := now.Add(-age)
+	return contract.TripInput{
+		ID: uuid.New(), WaterID: new(demodata.GuntersvilleID), Lat: secretLat, Lon: secretLon, Notes: secretNotes,
+		Start: caughtAt.Add(-time.Hour), End: caughtAt, TimeZone: "America/Chicago", UpdatedAt: now,
+		Catches:        []contract.CatchInput{{ID: uuid.New(), Species: species, WeightLb: new(4.25), CaughtAt: caughtAt, IsPublic: true, UpdatedAt: now}},
+		DeletedCatches: []contract.CatchDeletion{},
+	}
+}
+
+func (c community) shareCatch(owner apitest.User, species string, age time.Duration) contract.TripInput {
+	trip := c.buildTrip(species, age)
+	owner.Post("/trips", trip).ExpectStatus(http.StatusOK)
+	return trip
+}
+
+func getFeed(viewer apitest.User) []contract.Post {
+	return apitest.Decode[contract.PostPage](viewer.Get("/feed")).Posts
+}
+
+func listSpecies(posts []contract.Post) []string {
+	species := []string{}
+	for _, post := range posts {
+		species = append(species, post.Species)
+	}
+	return species
+}
+
+func listAnglerIDs(viewer apitest.User, path string) []uuid.UUID {
+	ids := []uuid.UUID{}
+	for _, listed := range apitest.Decode[contract.AnglerList](viewer.Get(path)).Anglers {
+		ids = append(ids, listed.Angler.ID)
+	}
+	return ids
+}
