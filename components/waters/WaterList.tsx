@@ -27,7 +27,12 @@ export function WaterList({ waters, onSelect }: WaterListProps) {
           <ListRow
             key={water.id}
             title={water.name}
-            subtitle={joinDetails(label, water.state, formatCounty(water))}
+            subtitle={joinDetails(
+              label,
+              water.state,
+              formatCounty(water),
+              water.alias && `also ${water.alias}`,
+            )}
             leading={<IconTile icon={icon} color={color} />}
             trailing={
               water.distanceKm === undefined ? undefined : (
