@@ -1868,7 +1868,7 @@ components:
       maxLength: 60
     EntrantStatus:
       type: string
-      description: "`weighed` without a bag or a weigh means no fish. A result is `weighed` as soon as it has either."
+      description: '`weighed` without a bag or a weigh means no fish. A result is `weighed` as soon as it has either.'
       enum: [pending, weighed, didNotWeigh, disqualified]
     EntryInput:
       type: object
@@ -3220,7 +3220,7 @@ components:
             $ref: '#/components/schemas/Tournament'
         liveCount:
           type: integer
-          description: "All live tournaments, whatever the filters."
+          description: 'All live tournaments, whatever the filters.'
         nextCursor:
           type: string
           nullable: true

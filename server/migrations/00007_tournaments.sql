@@ -44,6 +44,8 @@ CREATE TABLE tournaments (
     club_rules jsonb,
     -- A published tournament is upcoming before start_at and live from then on.
     state text NOT NULL DEFAULT 'draft' CHECK (state IN ('draft', 'published', 'final')),
+    -- Made final before its start, so it has no results.
+    is_cancelled boolean NOT NULL DEFAULT false,
     version bigint NOT NULL DEFAULT 1,
     updated_at timestamptz NOT NULL
 );

@@ -177,7 +177,7 @@ components:
     TeamName: { type: string, minLength: 1, maxLength: 60 }
     EntrantStatus:
       type: string
-      description: "`weighed` without a bag or a weigh means no fish. A result is `weighed` as soon as it has either."
+      description: '`weighed` without a bag or a weigh means no fish. A result is `weighed` as soon as it has either.'
       enum: [pending, weighed, didNotWeigh, disqualified]
     EntryInput:
       type: object
@@ -204,7 +204,11 @@ components:
           minimum: 1
           maximum: 9999
           description: When omitted, the current number, or the next one for a new entrant.
-        isGuest: { type: boolean, description: "When omitted, the current value, or the roster's for a new entrant." }
+        isGuest:
+          {
+            type: boolean,
+            description: "When omitted, the current value, or the roster's for a new entrant.",
+          }
         updatedAt: { type: string, format: date-time }
     Entrant:
       type: object
@@ -213,7 +217,8 @@ components:
         id: { type: string, format: uuid }
         tournamentId: { type: string, format: uuid }
         userId: { type: string, format: uuid, nullable: true }
-        teamId: { type: string, format: uuid, nullable: true, description: The roster team; null outside a series. }
+        teamId:
+          { type: string, format: uuid, nullable: true, description: The roster team; null outside a series. }
         teamName: { type: string }
         boatNumber: { type: integer }
         isGuest: { type: boolean }
@@ -252,8 +257,10 @@ components:
       type: object
       required: [fishCount, weightLb, bigFishLb, enteredAt]
       properties:
-        fishCount: { type: integer, minimum: 1, maximum: 10, description: At most the tournament's `maxFish`. }
-        weightLb: { type: number, format: double, minimum: 0.01, maximum: 1500, description: Before penalties. }
+        fishCount:
+          { type: integer, minimum: 1, maximum: 10, description: At most the tournament's `maxFish`. }
+        weightLb:
+          { type: number, format: double, minimum: 0.01, maximum: 1500, description: Before penalties. }
         bigFishLb: { type: number, format: double, minimum: 0.01, maximum: 150, nullable: true }
         enteredAt: { type: string, format: date-time }
     Deduction:

@@ -298,7 +298,12 @@ components:
       required: [seriesId, version, updatedAt, events, results]
       properties:
         seriesId: { type: string, format: uuid }
-        version: { type: integer, format: int64, description: Increases with every change to the series or its events. }
+        version:
+          {
+            type: integer,
+            format: int64,
+            description: Increases with every change to the series or its events.,
+          }
         updatedAt: { type: string, format: date-time }
         events:
           type: array
@@ -318,7 +323,8 @@ components:
         status: { $ref: '#/components/schemas/TournamentStatus' }
     Standing:
       type: object
-      required: [teamId, teamName, place, isTied, previousPlace, points, totalLb, winCount, adjustment, scores]
+      required:
+        [teamId, teamName, place, isTied, previousPlace, points, totalLb, winCount, adjustment, scores]
       properties:
         teamId: { type: string, format: uuid }
         teamName: { type: string }

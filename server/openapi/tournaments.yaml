@@ -218,7 +218,13 @@ components:
         - shareUrl
       properties:
         id: { type: string, format: uuid }
-        hostId: { type: string, format: uuid, nullable: true, description: Null after the host's account is deleted. }
+        hostId:
+          {
+            type: string,
+            format: uuid,
+            nullable: true,
+            description: Null after the host's account is deleted.,
+          }
         hostName: { type: string, description: '"Former host" when `hostId` is null.' }
         seriesId: { type: string, format: uuid, nullable: true }
         seriesName: { type: string, nullable: true }
@@ -234,7 +240,8 @@ components:
         status: { $ref: '#/components/schemas/TournamentStatus' }
         rulesText: { type: string }
         clubRules: { $ref: '#/components/schemas/ClubRules' }
-        inheritsClubRules: { type: boolean, description: Whether `clubRules` are the series' or the defaults. }
+        inheritsClubRules:
+          { type: boolean, description: Whether `clubRules` are the series' or the defaults. }
         ruleSentences:
           type: array
           description: The scoring rules in plain sentences.
@@ -249,7 +256,7 @@ components:
         tournaments:
           type: array
           items: { $ref: '#/components/schemas/Tournament' }
-        liveCount: { type: integer, description: "All live tournaments, whatever the filters." }
+        liveCount: { type: integer, description: 'All live tournaments, whatever the filters.' }
         nextCursor: { type: string, nullable: true }
     TieBreak:
       type: string
@@ -261,9 +268,11 @@ components:
     ClubRules:
       type: object
       description: Each example is the default.
-      required: [allowsBags, allowsPenalties, deadFishPenaltyLb, tieBreaks, pointsTable, noCatchMode, noCatchPoints]
+      required:
+        [allowsBags, allowsPenalties, deadFishPenaltyLb, tieBreaks, pointsTable, noCatchMode, noCatchPoints]
       properties:
-        allowsBags: { type: boolean, example: false, description: Whether the scoring panel offers bag entry. }
+        allowsBags:
+          { type: boolean, example: false, description: Whether the scoring panel offers bag entry. }
         allowsPenalties:
           type: boolean
           example: false

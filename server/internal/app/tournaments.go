@@ -1,5 +1,21 @@
 package app
 
-import "context"
+import (
+	"context"
 
-func (a *App) wireTournaments(context.Context) error { return nil }
+	"weighpoint/server/internal/realtime"
+	"weighpoint/server/internal/tournament"
+)
+
+func (a *App) wireTournaments(context.Context) error {
+	a.Tournaments = tournament.NewService(a.Pool, a.Clock, a.Config.PublicURL)
+
+	hub := realtime.NewHub(a.Tournaments.LoadTopic, a.Clock, a.Logger)
+	a.router.Get("/realtime", hub.ServeHTTP)
+	a.backgroundTasks = append(a.backgroundTasks, func(ctx context.Context) error {
+		defer hub.Close()
+		hub.Listen(ctx, a.Pool.Config().ConnConfig)
+		return nil
+	})
+	return nil
+}

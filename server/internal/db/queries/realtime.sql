@@ -1,0 +1,2 @@
+-- name: SendNotification :exec
+SELECT pg_notify(@channel::text, @payload::text);
