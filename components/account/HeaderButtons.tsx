@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { FeedButton } from '@/components/social/FeedButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,6 +15,7 @@ export function HeaderButtons() {
 
   return (
     <Row>
+      <FeedButton />
       {user ? (
         <Touchable aria-label="Profile" onPress={openProfile}>
           <AnglerAvatar angler={user} />
