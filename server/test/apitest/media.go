@@ -4,8 +4,10 @@ import (
 	"bytes"
 	"image"
 	"image/jpeg"
+	"io/fs"
 	"mime/multipart"
 	"net/http"
+	"os"
 
 	"github.com/google/uuid"
 )
@@ -25,6 +27,8 @@ func (c *Client) UploadPhoto() uuid.UUID {
 // UploadFile sends content to POST /media.
 func (c *Client) UploadFile(id uuid.UUID, content []byte) Response {
 	c.t.Helper()
+	c.server.t.Cleanup(func() { _ = os.RemoveAll(c.server.MediaDirectory) })
+
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
 	// Writes to a bytes.Buffer cannot fail.
@@ -32,4 +36,28 @@ func (c *Client) UploadFile(id uuid.UUID, content []byte) Response {
 	_, _ = part.Write(content)
 	_ = form.Close()
 	return c.SendBytes(http.MethodPost, "/media?id="+id.String(), form.FormDataContentType(), body.Bytes())
+}
+
+// CountPhotoFiles returns the number of stored files: two for each photo.
+func (s *Server) CountPhotoFiles() int {
+	s.t.Helper()
+	names, err := fs.Glob(os.DirFS(s.MediaDirectory), "*/*.jpg")
+	if err != nil {
+		s.t.Fatal(err)
+	}
+	return len(names)
+}
+
+// InsertCatchWithPhoto stores a trip whose one catch has the photo.
+func (s *Server) InsertCatchWithPhoto(owner User, photoID uuid.UUID, isPublic bool) {
+	s.t.Helper()
+	s.Exec(`
+		WITH trip AS (
+			INSERT INTO trips (id, owner_id, lat, lon, start_at, end_at, time_zone, notes, created_at, updated_at)
+			VALUES (gen_random_uuid(), $1, 34.5, -86.2, now() - interval '1 hour', now(), 'America/Chicago', '', now(), now())
+			RETURNING id
+		)
+		INSERT INTO catches (id, trip_id, owner_id, species, caught_at, photo_id, is_public, created_at, updated_at, rounded_lat, rounded_lon)
+		SELECT gen_random_uuid(), trip.id, $1, 'Walleye', now(), $2, $3, now(), now(), 34.5, -86.2 FROM trip`,
+		owner.ID, photoID, isPublic)
 }
