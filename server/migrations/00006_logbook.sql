@@ -31,6 +31,14 @@ CREATE INDEX trips_by_owner ON trips (owner_id, start_at DESC, id DESC);
 CREATE INDEX trips_by_spot ON trips (spot_id) WHERE spot_id IS NOT NULL;
 CREATE INDEX trips_by_water ON trips (water_id);
 
+-- What other anglers may learn about a trip through its shared catches.
+CREATE VIEW shareable_trip_fields AS
+SELECT id AS trip_id, owner_id, water_id,
+       round(lat::numeric, 2)::double precision AS rounded_lat,
+       round(lon::numeric, 2)::double precision AS rounded_lon,
+       (conditions ->> 'waterTempF')::double precision AS water_temp_f
+FROM trips;
+
 CREATE TABLE catches (
     id           uuid PRIMARY KEY,
     trip_id      uuid NOT NULL REFERENCES trips ON DELETE CASCADE,
@@ -44,9 +52,9 @@ CREATE TABLE catches (
     is_public    boolean NOT NULL,
     created_at   timestamptz NOT NULL,
     updated_at   timestamptz NOT NULL,
-    -- Copied from the trip, so that community queries need no join and never read exact coordinates.
+    -- Copied from shareable_trip_fields, so that community queries need no join and never read exact coordinates.
     water_id     text,
-    rounded_lat  double precision NOT NULL, -- to 0.01 degrees
+    rounded_lat  double precision NOT NULL,
     rounded_lon  double precision NOT NULL,
     water_temp_f double precision
 );
@@ -67,4 +75,5 @@ CREATE TABLE logbook_tombstones (
 );
 
 -- +goose Down
+DROP VIEW shareable_trip_fields;
 DROP TABLE logbook_tombstones, catches, trips, spots;

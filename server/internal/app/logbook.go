@@ -1,5 +1,12 @@
 package app
 
-import "context"
+import (
+	"context"
 
-func (a *App) wireLogbook(context.Context) error { return nil }
+	"weighpoint/server/internal/logbook"
+)
+
+func (a *App) wireLogbook(context.Context) error {
+	a.Logbook = logbook.NewService(a.Pool, a.Clock)
+	return nil
+}

@@ -1,0 +1,27 @@
+-- name: GetLogbookSummary :one
+SELECT (SELECT count(*) FROM trips WHERE trips.owner_id = $1) AS trip_count,
+       count(*) AS catch_count,
+       coalesce(max(weight), 0)::bigint AS best_weight
+FROM catches
+WHERE catches.owner_id = $1;
+
+-- name: ListInsightTrips :many
+SELECT id, start_at, end_at, time_zone, conditions FROM trips WHERE owner_id = $1 ORDER BY start_at, id;
+
+-- name: ListInsightCatches :many
+SELECT trip_id, species, coalesce(weight, 0)::bigint AS weight, caught_at, coalesce(bait, '') AS bait
+FROM catches WHERE owner_id = $1;
+
+-- name: ListCommunitySpecies :many
+-- Spellings that differ only in case count together, under the most common one.
+WITH spellings AS (
+    SELECT species, count(*) AS catch_count
+    FROM catches
+    WHERE is_public AND water_id = @water_id::text AND caught_at >= @since
+    GROUP BY species
+)
+SELECT (array_agg(species ORDER BY catch_count DESC, species))[1]::text AS name, sum(catch_count)::bigint AS catch_count
+FROM spellings
+GROUP BY lower(species)
+ORDER BY 2 DESC, 1
+LIMIT 10;

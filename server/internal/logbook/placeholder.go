@@ -1,4 +1,0 @@
-package logbook
-
-// Service is replaced by its owner, who deletes this file.
-type Service struct{}
