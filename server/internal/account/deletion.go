@@ -11,11 +11,15 @@ import (
 	"weighpoint/server/internal/database"
 	"weighpoint/server/internal/db"
 	"weighpoint/server/internal/media"
+	"weighpoint/server/internal/tournament"
 )
 
 // DeleteUser removes the account. Foreign keys remove its sessions, logbook, follows and reactions.
 func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 	return database.WithTransaction(ctx, s.pool, func(tx pgx.Tx, queries *db.Queries) error {
+		if err := tournament.CloseHostedEvents(ctx, queries, userID, s.clock.Now()); err != nil {
+			return err
+		}
 		email, err := queries.DeleteUser(ctx, userID)
 		if errors.Is(err, pgx.ErrNoRows) {
 			return nil // A concurrent request has deleted the account.
