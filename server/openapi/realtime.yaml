@@ -10,10 +10,10 @@ components:
       required: [type]
       properties:
         type: { $ref: '#/components/schemas/RealtimeRequestType' }
-        topic: { type: string, description: '`tournament:{id}` or `series:{id}`.' }
+        topic: { type: string, description: '`tournament:{id}` or `series:{id}`; the public pages append `:html`.' }
     RealtimeMessageType:
       type: string
-      enum: [scoreboard, standings, error, pong]
+      enum: [scoreboard, standings, html, error, pong]
     RealtimeMessage:
       type: object
       description: Sent by the server. The property named by `type` is present.
@@ -23,6 +23,7 @@ components:
         topic: { type: string }
         scoreboard: { $ref: '#/components/schemas/Scoreboard' }
         standings: { $ref: '#/components/schemas/Standings' }
+        html: { type: string, description: The content of a public page. }
         error: { $ref: '#/components/schemas/RealtimeError' }
     RealtimeError:
       type: object

@@ -43,12 +43,15 @@ func NewHub(load Loader, clock clockwork.Clock, logger *slog.Logger) *Hub {
 	return &Hub{load: load, clock: clock, logger: logger, feeds: map[Topic]*feed{}, clients: map[*client]struct{}{}}
 }
 
-// Refresh reloads topic if it has subscribers. It does not wait for the load.
+// Refresh reloads both forms of topic, where they have subscribers. It does not wait for the load.
 func (h *Hub) Refresh(topic Topic) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	if feed, exists := h.feeds[topic]; exists {
-		feed.markChanged()
+	for _, isHTML := range []bool{false, true} {
+		topic.IsHTML = isHTML
+		if feed, exists := h.feeds[topic]; exists {
+			feed.markChanged()
+		}
 	}
 }
 

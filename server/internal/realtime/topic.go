@@ -12,6 +12,8 @@ import (
 	"weighpoint/server/internal/contract"
 )
 
+const htmlSuffix = ":html"
+
 // Kind is the type of record that a topic follows.
 type Kind string
 
@@ -25,20 +27,27 @@ const (
 type Topic struct {
 	Kind Kind
 	ID   uuid.UUID
+	// IsHTML selects the state as rendered for the public pages.
+	IsHTML bool
 }
 
 func (t Topic) String() string {
-	return string(t.Kind) + ":" + t.ID.String()
+	text := string(t.Kind) + ":" + t.ID.String()
+	if t.IsHTML {
+		text += htmlSuffix
+	}
+	return text
 }
 
 // ParseTopic reads the form that Topic.String writes.
 func ParseTopic(text string) (Topic, error) {
-	kind, idText, _ := strings.Cut(text, ":")
+	record, isHTML := strings.CutSuffix(text, htmlSuffix)
+	kind, idText, _ := strings.Cut(record, ":")
 	id, err := uuid.Parse(idText)
 	if err != nil || (Kind(kind) != Tournament && Kind(kind) != Series) {
 		return Topic{}, fmt.Errorf("topic %q is not tournament:{id} or series:{id}", text)
 	}
-	return Topic{Kind: Kind(kind), ID: id}, nil
+	return Topic{Kind: Kind(kind), ID: id, IsHTML: isHTML}, nil
 }
 
 // Snapshot is the public state of a topic.

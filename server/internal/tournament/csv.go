@@ -125,7 +125,7 @@ func escapeFormula(text string) string {
 	return text
 }
 
-// formatPounds keeps the four decimals of a weight in ounces.
+// formatPounds writes two decimals, or the four that a weight in ounces needs.
 func formatPounds(pounds float64) string {
 	return strings.TrimSuffix(strconv.FormatFloat(pounds, 'f', 4, 64), "00")
 }
