@@ -65,13 +65,11 @@ func (s *Service) loadInsightTrips(ctx context.Context, ownerID uuid.UUID) ([]in
 				return nil, fmt.Errorf("load time zone of trip %s: %w", row.ID, err)
 			}
 		}
-		trips[index] = insight.Trip{ID: row.ID, Start: row.StartAt, End: row.EndAt, Location: locations[row.TimeZone]}
-		if row.Conditions == nil {
-			continue
+		conditions := insight.Conditions{PressureTrend: row.PressureTrend, MoonPhase: row.MoonPhase, WaterTempF: row.WaterTempF}
+		if err := json.Unmarshal(row.Solunar, &conditions.Solunar); err != nil {
+			return nil, fmt.Errorf("decode solunar windows of trip %s: %w", row.ID, err)
 		}
-		if err := json.Unmarshal(row.Conditions, &trips[index].Conditions); err != nil {
-			return nil, fmt.Errorf("decode conditions of trip %s: %w", row.ID, err)
-		}
+		trips[index] = insight.Trip{ID: row.ID, Start: row.StartAt, End: row.EndAt, Location: locations[row.TimeZone], Conditions: conditions}
 	}
 	return trips, nil
 }

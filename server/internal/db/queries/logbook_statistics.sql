@@ -6,7 +6,15 @@ FROM catches
 WHERE catches.owner_id = $1;
 
 -- name: ListInsightTrips :many
-SELECT id, start_at, end_at, time_zone, conditions FROM trips WHERE owner_id = $1 ORDER BY start_at, id;
+-- Encoding and decoding the whole of conditions would take most of the request's time.
+SELECT id, start_at, end_at, time_zone,
+       coalesce(conditions ->> 'pressureTrend', '')::text AS pressure_trend,
+       coalesce(conditions ->> 'moonPhase', '')::text AS moon_phase,
+       coalesce(conditions ->> 'waterTempF', '0')::double precision AS water_temp_f,
+       coalesce(conditions -> 'solunar', '[]')::jsonb AS solunar
+FROM trips
+WHERE owner_id = $1
+ORDER BY start_at, id;
 
 -- name: ListInsightCatches :many
 SELECT trip_id, species, coalesce(weight, 0)::bigint AS weight, caught_at, coalesce(bait, '') AS bait

@@ -28,10 +28,10 @@ type Trip struct {
 
 // Conditions is the part of a trip's stored conditions that insights use. A zero field is unknown.
 type Conditions struct {
-	PressureTrend string                       `json:"pressureTrend"`
-	MoonPhase     string                       `json:"moonPhase"`
-	WaterTempF    float64                      `json:"waterTempF"`
-	Solunar       []contract.TripSolunarWindow `json:"solunar"`
+	PressureTrend string
+	MoonPhase     string
+	WaterTempF    float64
+	Solunar       []contract.TripSolunarWindow
 }
 
 // Catch is one fish. A zero Weight or Bait was not logged.
