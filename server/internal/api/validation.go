@@ -86,6 +86,10 @@ func collectFieldErrors(err error, parameterName string) []contract.FieldError {
 		}
 		return collectFieldErrors(node.Err, parameterName)
 	case *openapi3.SchemaError:
+		// An allOf error only wraps the errors of its parts, which name the fields.
+		if causes, ok := errors.AsType[openapi3.MultiError](node.Origin); ok && node.SchemaField == "allOf" {
+			return collectFieldErrors(causes, parameterName)
+		}
 		field := parameterName
 		if field == "" {
 			field = strings.Join(node.JSONPointer(), ".")
