@@ -3,7 +3,7 @@ import { HeroCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { QueryFallback } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -85,17 +85,17 @@ function AnglerHero({ profile, canFollow }: { profile: AnglerProfile; canFollow:
 
   return (
     <HeroCard color={color}>
-      <Row gap="md">
-        <AnglerAvatar angler={angler} size={64} color={color} />
-        <Column gap="none" isFlexible>
-          <Text role="heading" variant="figure">
+      <Column gap="sm" align="center">
+        <AnglerAvatar angler={angler} size={72} color={color} />
+        <Column gap="none">
+          <Text role="heading" variant="figure" align="center">
             {angler.displayName}
           </Text>
-          <Text variant="secondary">
+          <Text variant="secondary" align="center">
             Joined {formatInTimeZone(joinedAt, getDeviceTimeZone(), 'MMMM yyyy')}
           </Text>
         </Column>
-      </Row>
+      </Column>
       <StatStrip
         variant="plain"
         stats={[

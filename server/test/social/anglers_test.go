@@ -56,7 +56,7 @@ func TestPrivateCatchesSuggestNobody(t *testing.T) {
 	c.saveSpot(c.viewer)
 	trip := c.buildTrip("Muskie", time.Hour)
 	trip.Catches[0].IsPublic = false
-	c.CreateProUser().Post("/trips", trip)
+	c.CreateProUser().SaveTrip(trip)
 
 	expect.Equal(t, []uuid.UUID{}, listAnglerIDs(c.viewer, "/suggested-anglers"))
 }

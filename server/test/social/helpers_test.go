@@ -44,28 +44,24 @@ func blockAngler(blocker, angler apitest.User) {
 }
 
 func (c community) saveSpot(owner apitest.User) uuid.UUID {
-	spot := contract.SpotInput{
-		ID: uuid.New(), Name: secretSpot, Lat: secretLat, Lon: secretLon, WaterID: new(demodata.GuntersvilleID), UpdatedAt: c.Clock.Now(),
-	}
-	owner.Post("/spots", spot).ExpectStatus(http.StatusOK)
-	return spot.ID
+	spot := c.NewSpot()
+	spot.Name, spot.Lat, spot.Lon, spot.WaterID = secretSpot, secretLat, secretLon, new(demodata.GuntersvilleID)
+	return owner.SaveSpot(spot).ID
 }
 
 // buildTrip returns a trip with one shared catch that was made age ago.
 func (c community) buildTrip(species string, age time.Duration) contract.TripInput {
-	now := c.Clock.Now()
-	caughtAt := now.Add(-age)
-	return contract.TripInput{
-		ID: uuid.New(), WaterID: new(demodata.GuntersvilleID), Lat: secretLat, Lon: secretLon, Notes: secretNotes,
-		Start: caughtAt.Add(-time.Hour), End: caughtAt, TimeZone: "America/Chicago", UpdatedAt: now,
-		Catches:        []contract.CatchInput{{ID: uuid.New(), Species: species, WeightLb: new(4.25), CaughtAt: caughtAt, IsPublic: true, UpdatedAt: now}},
-		DeletedCatches: []contract.CatchDeletion{},
-	}
+	trip := c.NewTrip(4.25)
+	trip.WaterID, trip.Lat, trip.Lon, trip.Notes = new(demodata.GuntersvilleID), secretLat, secretLon, secretNotes
+	trip.End = c.Clock.Now().Add(-age)
+	trip.Start = trip.End.Add(-time.Hour)
+	trip.Catches[0].Species, trip.Catches[0].CaughtAt, trip.Catches[0].IsPublic = species, trip.End, true
+	return trip
 }
 
 func (c community) shareCatch(owner apitest.User, species string, age time.Duration) contract.TripInput {
 	trip := c.buildTrip(species, age)
-	owner.Post("/trips", trip).ExpectStatus(http.StatusOK)
+	owner.SaveTrip(trip)
 	return trip
 }
 

@@ -18,8 +18,8 @@ func TestResponsesHoldNoPrivateCatchSpotNotesOrCoordinates(t *testing.T) {
 	sharedTrip.SpotID = new(c.saveSpot(c.author))
 	privateTrip.Catches[0].IsPublic = false
 	privateTrip.Catches[0].WeightLb = new(41.75)
-	c.author.Post("/trips", sharedTrip).ExpectStatus(http.StatusOK)
-	c.author.Post("/trips", privateTrip).ExpectStatus(http.StatusOK)
+	c.author.SaveTrip(sharedTrip)
+	c.author.SaveTrip(privateTrip)
 	secrets := []string{"Muskie", "41.75", secretSpot, secretNotes, "34.543", "86.117", c.author.Email}
 
 	anglerPath := "/anglers/" + c.author.ID.String()
@@ -70,7 +70,7 @@ func TestPrivateCatchTakesNoReaction(t *testing.T) {
 	c := startCommunity(t)
 	trip := c.buildTrip("Muskie", time.Hour)
 	trip.Catches[0].IsPublic = false
-	c.author.Post("/trips", trip).ExpectStatus(http.StatusOK)
+	c.author.SaveTrip(trip)
 
 	response := c.viewer.Put("/catches/"+trip.Catches[0].ID.String()+"/reaction", contract.ReactionInput{Kind: contract.ReactionKindLike})
 
