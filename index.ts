@@ -1,10 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { loadStoreBillingModule } from '@/modules/store-billing';
 import { Root } from '@/Root';
 import type { Adapters } from '@/services/adapters/Adapters';
 import { createCrashlyticsReporter } from '@/services/adapters/crashlyticsReporter';
 import { deviceAdapters } from '@/services/adapters/deviceAdapters';
+import { createStoreBilling } from '@/services/adapters/storeBilling';
 
 // app.config.ts refuses to build without this setting.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
@@ -12,6 +14,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 const adapters: Adapters = {
   ...deviceAdapters,
   apiUrl,
+  billing: createStoreBilling(loadStoreBillingModule()),
   crashReporter: createCrashlyticsReporter(),
 };
 

@@ -17,6 +17,8 @@ import { navigationTheme } from '@/components/navigation/navigationTheme';
 import { ToastHost } from '@/components/ui/Toast';
 import { useSavedSession } from '@/hooks/account/useSavedSession';
 
+export { RecoveryScreen as ErrorBoundary } from '@/components/account/RecoveryScreen';
+
 void SplashScreen.preventAutoHideAsync();
 
 // Puts the tabs under a screen that a link opens from a cold start, so that Back works.
@@ -30,6 +32,9 @@ const fonts = {
   Inter_800ExtraBold,
   ...MaterialCommunityIcons.font,
 };
+
+// A native modal would cover the toasts, so these screens are cards that only move like one.
+const modalOptions = { animation: 'slide_from_bottom' } as const;
 
 export default function RootLayout() {
   const isSessionRestored = useSavedSession();
@@ -49,7 +54,10 @@ export default function RootLayout() {
         <ServerDataProvider>
           <CurrentUserRefresher />
           <StatusBar style="light" />
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="sign-in" options={modalOptions} />
+          </Stack>
           <ToastHost />
         </ServerDataProvider>
       </ThemeProvider>

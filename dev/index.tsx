@@ -9,6 +9,8 @@ import { deviceAdapters } from '@/services/adapters/deviceAdapters';
 
 import { browserAdapters } from './adapters/browserAdapters';
 import { consoleCrashReporter } from './adapters/consoleCrashReporter';
+import { fakeBilling } from './adapters/fakeBilling';
+import { DevControl } from './control/DevControl';
 import { getDevServerUrl } from './getDevServerUrl';
 import { PhoneFrame } from './PhoneFrame';
 
@@ -17,13 +19,16 @@ const isBrowser = Platform.OS === 'web';
 const adapters: Adapters = {
   ...(isBrowser ? browserAdapters : deviceAdapters),
   apiUrl: getDevServerUrl(),
+  billing: fakeBilling,
   crashReporter: consoleCrashReporter,
 };
 
 function DevApp() {
   return (
     <PhoneFrame>
-      <Root adapters={adapters} />
+      <DevControl>
+        <Root adapters={adapters} />
+      </DevControl>
     </PhoneFrame>
   );
 }

@@ -4,6 +4,8 @@ import type { Adapters } from '@/services/adapters/Adapters';
 import type { DateTimePickerProps } from '@/services/adapters/DateTimePicker';
 import type { SecureStorage } from '@/services/adapters/secureStorage';
 
+import { createTestBilling } from './createTestBilling';
+
 /** Tests choose a value by typing an ISO timestamp into the input labelled "Picker". */
 function TestDateTimePicker({ value, onChange }: DateTimePickerProps) {
   return (
@@ -30,6 +32,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
   return {
     // Port 0 cannot be connected to, so a test without a fake server is offline.
     apiUrl: 'http://127.0.0.1:0',
+    billing: createTestBilling(),
     crashReporter: { recordError: jest.fn() },
     DateTimePicker: TestDateTimePicker,
     fileStorage: {

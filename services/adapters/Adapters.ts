@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './Billing';
 import type { CrashReporter } from './CrashReporter';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { FileStorage } from './fileStorage';
@@ -10,6 +11,7 @@ import type { Sharing } from './sharing';
 export interface Adapters {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
+  billing: Billing;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   fileStorage: FileStorage;

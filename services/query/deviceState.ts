@@ -8,6 +8,7 @@ export function subscribeToDeviceState(apiUrl: string): () => void {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/healthz`,
     reachabilityMethod: 'GET',
+    reachabilityTest: (response) => Promise.resolve(response.status === 204),
     useNativeReachability: false,
   });
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
