@@ -3,7 +3,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { containsTime, getLocalDay } from '@/domain/astronomy';
-import { formatMiles, formatNumber, joinDetails } from '@/domain/numbers';
+import { formatNumber, joinDetails } from '@/domain/numbers';
 import { getTideHeight, sampleTideCurve } from '@/domain/tides';
 import { formatDate, toMilliseconds } from '@/domain/time';
 import { useConditionsBlock } from '@/hooks/conditions/useConditionsBlock';
@@ -11,6 +11,7 @@ import { useConditionsBlock } from '@/hooks/conditions/useConditionsBlock';
 import { BlockView, type BlockProps } from './BlockView';
 import { DayPicker } from './DayPicker';
 import { getHourTicks } from './hourTicks';
+import { StationCredit } from './StationCredit';
 import { TideTable, tideTypes } from './TideTable';
 
 const UPCOMING_EVENT_COUNT = 4;
@@ -71,11 +72,7 @@ export function TidesBlock({ water, timeZone, now, dayOffset, onDayOffsetChange 
             )}
             <TideTable events={listedEvents} day={day} timeZone={timeZone} />
             <DayPicker value={dayOffset} onChange={onDayOffsetChange} timeZone={timeZone} now={now} />
-            {station && (
-              <Text variant="caption">
-                {joinDetails(`NOAA ${station.name}`, `${formatMiles(station.distanceKm)} away`)}
-              </Text>
-            )}
+            {station && <StationCredit source="NOAA" station={station} />}
           </>
         )}
       </BlockView>

@@ -1,16 +1,18 @@
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { Text } from '@/components/ui/Text';
-import { formatMiles, formatNumber, joinDetails } from '@/domain/numbers';
+import { formatNumber } from '@/domain/numbers';
 import { formatAge, HOUR_MS, toMilliseconds } from '@/domain/time';
 import { useConditionsBlock } from '@/hooks/conditions/useConditionsBlock';
 import type { WaterConditions } from '@/services/api/schema';
 
 import { BlockView, type BlockProps } from './BlockView';
 import { LevelChart } from './LevelChart';
+import { StationCredit } from './StationCredit';
 
 const STALE_AGE_MS = 2 * HOUR_MS;
 
@@ -63,44 +65,44 @@ function GaugeReadings({ conditions }: { conditions: WaterConditions }) {
   );
 }
 
+function WaterReadings({
+  conditions,
+  timeZone,
+  now,
+}: Omit<BlockProps, 'water'> & { conditions: WaterConditions }) {
+  const { gauge, waterTempF, waterTempStation, levelHistory } = conditions;
+  return (
+    <>
+      {gauge ? (
+        <GaugeReadings conditions={conditions} />
+      ) : (
+        <ListRow
+          isFlush
+          leading={<IconTile icon="waves-arrow-up" color="textSecondary" />}
+          title="No gauge nearby"
+          subtitle="None active within 15 miles"
+          trailing={
+            waterTempF !== null && (
+              <Figure value={formatNumber(waterTempF)} unit="°F" caption="Water temp" align="right" />
+            )
+          }
+        />
+      )}
+      <StaleValueNotes conditions={conditions} now={now} />
+      <LevelChart samples={levelHistory} timeZone={timeZone} />
+      {gauge && <StationCredit source="USGS" station={gauge} />}
+      {waterTempStation && <StationCredit source="Temp: NOAA" station={waterTempStation} />}
+    </>
+  );
+}
+
 export function WaterBlock({ water, timeZone, now }: BlockProps) {
   const query = useConditionsBlock('water', { waterId: water.id });
   const readingAt = query.data?.readingAt;
-
   return (
     <Card title="Water" accessory={readingAt && <ReadingAge readingAt={readingAt} now={now} />}>
       <BlockView query={query} subject="readings">
-        {(conditions) => {
-          const { gauge, waterTempF, waterTempStation } = conditions;
-          return (
-            <>
-              {!gauge && (
-                <ListRow
-                  isFlush
-                  leading={<IconTile icon="gauge-empty" color="textSecondary" />}
-                  title="No gauge nearby"
-                  subtitle="USGS has no active gauge within 15 miles."
-                />
-              )}
-              {(gauge !== null || waterTempF !== null) && <GaugeReadings conditions={conditions} />}
-              <StaleValueNotes conditions={conditions} now={now} />
-              <LevelChart samples={conditions.levelHistory} timeZone={timeZone} />
-              {gauge && (
-                <Text variant="caption">
-                  {joinDetails(`USGS ${gauge.name}`, `${formatMiles(gauge.distanceKm)} away`)}
-                </Text>
-              )}
-              {waterTempStation && (
-                <Text variant="caption">
-                  {joinDetails(
-                    `Water temp from NOAA ${waterTempStation.name}`,
-                    `${formatMiles(waterTempStation.distanceKm)} away`,
-                  )}
-                </Text>
-              )}
-            </>
-          );
-        }}
+        {(conditions) => <WaterReadings conditions={conditions} timeZone={timeZone} now={now} />}
       </BlockView>
     </Card>
   );

@@ -14,6 +14,12 @@ const skyIcons: Record<SkyKind, IconName> = {
   thunderstorm: 'weather-lightning',
 };
 
+const nightSkyIcons: Record<SkyKind, IconName> = {
+  ...skyIcons,
+  clear: 'weather-night',
+  partlyCloudy: 'weather-night-partly-cloudy',
+};
+
 const trendIcons: Record<Trend, IconName> = {
   rising: 'trending-up',
   steady: 'trending-neutral',
@@ -24,14 +30,15 @@ interface WeatherStripProps {
   weather: WeatherConditions;
   /** Adds a fourth cell. */
   moon?: Moon;
+  isNight?: boolean;
   variant?: 'card' | 'raised' | 'plain';
 }
 
-export function WeatherStrip({ weather, moon, variant }: WeatherStripProps) {
+export function WeatherStrip({ weather, moon, isNight, variant }: WeatherStripProps) {
   const { airTempF, sky, skyKind, windMph, windDirection, pressureHpa, pressureTrend } = weather;
   const stats: Stat[] = [
     {
-      icon: skyKind ? skyIcons[skyKind] : 'thermometer',
+      icon: skyKind ? (isNight ? nightSkyIcons : skyIcons)[skyKind] : 'thermometer',
       value: formatNumber(airTempF),
       unit: '°F',
       label: sky ?? 'Air',

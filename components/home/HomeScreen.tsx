@@ -1,4 +1,5 @@
 import { HeaderButtons } from '@/components/account/HeaderButtons';
+import { FeedPreview } from '@/components/social/FeedPreview';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -35,6 +36,7 @@ export function HomeScreen() {
     >
       <OfflineBanner message="Offline. Waters you've opened still show their last conditions." />
       <HomeWaters now={now} />
+      <FeedPreview />
       <MoonCard now={now} />
     </Screen>
   );

@@ -50,7 +50,13 @@ export function Card({
           <Text role="heading" variant="overline">
             {title}
           </Text>
-          {typeof accessory === 'string' ? <Text variant="caption">{accessory}</Text> : accessory}
+          {typeof accessory === 'string' ? (
+            <Text variant="caption" color="textSecondary">
+              {accessory}
+            </Text>
+          ) : (
+            accessory
+          )}
         </Row>
       )}
       {children}

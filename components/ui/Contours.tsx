@@ -38,9 +38,9 @@ export function Contours({ color = 'primary', origin = 'corner', hasGradient = t
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
       {hasGradient && (
         <LinearGradient
-          colors={[getTint(color, 0.17), getTint(color, 0)]}
-          start={{ x: 0.3, y: 0 }}
-          end={{ x: 0.5, y: 0.9 }}
+          colors={[getTint(color, 0.16), getTint(color, 0)]}
+          start={{ x: 0.15, y: 0 }}
+          end={{ x: 0.6, y: 0.8 }}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -16,7 +16,7 @@ const riverText = {
   title: 'Choose your reach',
   singular: 'gauged reach',
   plural: 'gauged reaches',
-  parentNote: 'These conditions are for the mouth',
+  parentNote: 'This page shows the river’s mouth',
   order: 'Upstream to downstream',
 };
 
@@ -24,7 +24,7 @@ const coastText = {
   title: 'Choose your area',
   singular: 'tide station',
   plural: 'tide stations',
-  parentNote: 'Tides differ across this water',
+  parentNote: 'Choose the one nearest your spot',
   order: 'Each has its own tides and weather',
 };
 
@@ -36,10 +36,10 @@ export function ReachPicker({ water }: { water: Water }) {
   if (reaches.length === 0) return null;
 
   const text = water.type === 'river' ? riverText : coastText;
-  const subtitle =
-    water.parentId === null
-      ? `${text.parentNote}. ${formatCount(reaches.length, text.singular, text.plural)}.`
-      : formatCount(reaches.length, `other ${text.singular}`, `other ${text.plural}`);
+  const isParent = water.parentId === null;
+  const reachCount = isParent
+    ? formatCount(reaches.length, text.singular, text.plural)
+    : formatCount(reaches.length, `other ${text.singular}`, `other ${text.plural}`);
 
   const openReach = (reach: Water) => {
     setIsSheetOpen(false);
@@ -51,8 +51,8 @@ export function ReachPicker({ water }: { water: Water }) {
     <>
       <ListGroup>
         <ListRow
-          title={text.title}
-          subtitle={subtitle}
+          title={reachCount}
+          subtitle={isParent ? text.parentNote : undefined}
           leading={<IconTile icon="map-marker-path" color="info" />}
           onPress={() => setIsSheetOpen(true)}
         />
