@@ -22,7 +22,7 @@ export function Field({ label, hint, error, isFlexible, children }: FieldProps &
       {label !== undefined && <Text variant="secondary">{label}</Text>}
       {children}
       {error ? (
-        <Text role="alert" variant="secondary" color="danger">
+        <Text role="alert" aria-live="polite" variant="secondary" color="danger">
           {error}
         </Text>
       ) : (

@@ -1,4 +1,6 @@
-import type { ColorName } from '@/constants/theme';
+import { StyleSheet, Text as NativeText } from 'react-native';
+
+import { colors, fonts, typography, type ColorName } from '@/constants/theme';
 import { MISSING_VALUE } from '@/domain/numbers';
 
 import { Column } from './Layout';
@@ -24,15 +26,7 @@ export function Figure({ value, unit, caption, variant = 'figure', color, align 
     <Column gap="none">
       <Text variant={variant} color={hasValue ? color : 'textMuted'} align={align} isTabular>
         {value ?? MISSING_VALUE}
-        {hasValue && unit !== undefined && (
-          <Text
-            variant={variant === 'display' ? 'body' : 'secondary'}
-            color="textSecondary"
-            style={{ letterSpacing: 0 }}
-          >
-            {THIN_SPACE + unit}
-          </Text>
-        )}
+        {hasValue && unit !== undefined && <NativeText style={styles.unit}>{THIN_SPACE + unit}</NativeText>}
       </Text>
       {caption !== undefined && (
         <Text variant="caption" align={align}>
@@ -42,3 +36,13 @@ export function Figure({ value, unit, caption, variant = 'figure', color, align 
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // No line height: on Android that of a nested text applies to the whole line, and clips the number.
+  unit: {
+    fontFamily: fonts.regular,
+    fontSize: typography.secondary.fontSize,
+    letterSpacing: 0,
+    color: colors.textSecondary,
+  },
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -13,10 +14,11 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
+  const isCompact = useIsCompact();
   return (
     <Row>
       <Column gap="none" isFlexible>
-        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text role="heading" variant={isCompact ? 'figure' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

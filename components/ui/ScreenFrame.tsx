@@ -48,17 +48,17 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps & { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
+  const footerPadding = Math.max(useBottomInset(), spacing.md);
+  // The keyboard covers the home indicator, so the footer's padding for it may slide underneath.
+  const keyboardOffset = footer ? spacing.md - footerPadding : 0;
   return (
     // Android draws edge to edge, so it needs the padding behaviour too.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.screen}>
       {backdrop}
       <View style={[styles.body, { paddingTop: top + spacing.sm, paddingLeft: left, paddingRight: right }]}>
         {header ? <View style={styles.header}>{header}</View> : null}
         {children}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>{footer}</View>
-        ) : null}
+        {footer ? <View style={[styles.footer, { paddingBottom: footerPadding }]}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, spacing, type ColorName } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { Card } from './Card';
 import { Figure } from './Figure';
@@ -22,11 +23,11 @@ interface StatStripProps {
 }
 
 const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
-const NARROW_WINDOW_WIDTH = 360;
 
 /** Two to four figures side by side; two per row at large text sizes. */
 export function StatStrip({ stats, variant = 'card', ...props }: StatStripProps) {
-  const { fontScale, width } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const columnCount = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? 2 : stats.length;
   const cells = (
     <View style={styles.strip}>
@@ -37,12 +38,7 @@ export function StatStrip({ stats, variant = 'card', ...props }: StatStripProps)
           style={[styles.cell, { width: `${100 / columnCount}%` }, index % columnCount > 0 && styles.divided]}
         >
           {icon && <Icon name={icon} size={18} color="primary" />}
-          <Figure
-            {...figure}
-            caption={label}
-            align="center"
-            variant={width < NARROW_WINDOW_WIDTH ? 'heading' : 'figure'}
-          />
+          <Figure {...figure} caption={label} align="center" variant={isCompact ? 'heading' : 'figure'} />
         </View>
       ))}
     </View>
