@@ -57,6 +57,7 @@ export default function RootLayout() {
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="sign-in" options={modalOptions} />
+            <Stack.Screen name="trips/new" options={modalOptions} />
           </Stack>
           <ToastHost />
         </ServerDataProvider>

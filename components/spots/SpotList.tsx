@@ -1,0 +1,62 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/ListScreen';
+import { QueryFallback, QueryNotice } from '@/components/ui/QueryView';
+import { SearchField } from '@/components/ui/SearchField';
+import { filterSpots } from '@/domain/spots';
+import { useSpots } from '@/hooks/logbook/useSpots';
+import type { Spot } from '@/services/api/schema';
+
+import { SpotCard } from './SpotCard';
+import { SpotSheet } from './SpotSheet';
+
+const MIN_SEARCHABLE_COUNT = 8;
+
+export function SpotList() {
+  const { spots, query } = useSpots();
+  const queryClient = useQueryClient();
+  const [searchText, setSearchText] = useState('');
+  const [selectedSpot, setSelectedSpot] = useState<Spot | null>(null);
+  const isSearchable = searchText !== '' || (spots?.length ?? 0) >= MIN_SEARCHABLE_COUNT;
+
+  // Includes the weather of each visible spot.
+  const refresh = () => queryClient.refetchQueries({ type: 'active' });
+
+  const emptyState =
+    searchText === '' ? (
+      <EmptyState
+        icon="map-marker-plus-outline"
+        title="No spots yet"
+        message="Press and hold on the map, or tap Save spot on any water."
+        action={{ label: 'Open the map', icon: 'map-outline', onPress: () => router.navigate('/map') }}
+      />
+    ) : (
+      <EmptyState icon="magnify" title="No spots match" message="Try the name of the spot or its water." />
+    );
+
+  return (
+    <>
+      <List
+        data={filterSpots(spots ?? [], searchText)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <SpotCard spot={item} onPress={() => setSelectedSpot(item)} />}
+        onRefresh={refresh}
+        listHeader={
+          <>
+            <QueryNotice query={query} subject="spots" />
+            <SyncBanner />
+            {isSearchable && (
+              <SearchField placeholder="Search your spots" value={searchText} onChangeText={setSearchText} />
+            )}
+          </>
+        }
+        ListEmptyComponent={spots ? emptyState : <QueryFallback query={query} />}
+      />
+      <SpotSheet spot={selectedSpot} onClose={() => setSelectedSpot(null)} />
+    </>
+  );
+}

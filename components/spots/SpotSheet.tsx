@@ -1,0 +1,141 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { ActivityFigure } from '@/components/conditions/ActivityFigure';
+import { WeatherStrip } from '@/components/conditions/WeatherStrip';
+import { Banner, OfflineBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { QueryView } from '@/components/ui/QueryView';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { formatSpotDetails } from '@/domain/spots';
+import { useSession } from '@/hooks/account/useSession';
+import { useActivityScore } from '@/hooks/conditions/useActivityScore';
+import { useWeather } from '@/hooks/conditions/useWeather';
+import { useDeleteSpot } from '@/hooks/logbook/useSpots';
+import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
+import { useLastValue } from '@/hooks/useLastValue';
+import { getErrorMessage } from '@/services/api/ApiError';
+import type { Spot } from '@/services/api/schema';
+
+import { SpotForm } from './SpotForm';
+
+interface SpotSheetProps {
+  /** The sheet is open while this is not null. */
+  spot: Spot | null;
+  onClose: () => void;
+}
+
+type SheetView = 'overview' | 'rename' | 'delete';
+
+/** A spot's live weather and actions. Renaming and deleting replace the content, so that sheets never stack. */
+export function SpotSheet({ spot, onClose }: SpotSheetProps) {
+  const shownSpot = useLastValue(spot);
+  const [view, setView] = useState<SheetView>('overview');
+  const { closeAndRun, onHidden } = useActionAfterSheet(onClose);
+  if (!shownSpot) return null;
+
+  const titles = { overview: shownSpot.name, rename: 'Rename spot', delete: `Delete ${shownSpot.name}?` };
+  return (
+    <Sheet
+      isOpen={spot !== null}
+      onClose={onClose}
+      onHidden={() => {
+        setView('overview');
+        onHidden();
+      }}
+      title={titles[view]}
+      subtitle={formatSpotDetails(shownSpot)}
+      accessory={view === 'overview' ? <SpotActivity spot={shownSpot} /> : undefined}
+    >
+      {view === 'overview' && <SpotOverview spot={shownSpot} onOpenView={setView} onLeave={closeAndRun} />}
+      {view === 'rename' && <SpotForm location={shownSpot} original={shownSpot} onSaved={onClose} />}
+      {view === 'delete' && (
+        <DeleteConfirmation spot={shownSpot} onDeleted={onClose} onCancel={() => setView('overview')} />
+      )}
+    </Sheet>
+  );
+}
+
+function SpotActivity({ spot: { lat, lon } }: { spot: Spot }) {
+  return <ActivityFigure activity={useActivityScore(useWeather({ lat, lon }).data, { lat, lon })} />;
+}
+
+interface SpotOverviewProps {
+  spot: Spot;
+  onOpenView: (view: SheetView) => void;
+  onLeave: (navigate: () => void) => void;
+}
+
+function SpotOverview({ spot: { id, lat, lon, waterId }, onOpenView, onLeave }: SpotOverviewProps) {
+  const weatherQuery = useWeather({ lat, lon });
+  const { isPro } = useSession();
+  const openConditions = () => router.push({ pathname: '/waters/[id]', params: { id: waterId } });
+  const logTrip = () => router.push({ pathname: '/trips/new', params: { spotId: id } });
+
+  return (
+    <>
+      <OfflineBanner subject="weather" updatedAt={weatherQuery.dataUpdatedAt} />
+      <QueryView query={weatherQuery} variant="block" subject="weather">
+        {(weather) => <WeatherStrip weather={weather} variant="raised" />}
+      </QueryView>
+      <Row align="stretch">
+        {waterId !== null && (
+          <Button label="Conditions" variant="secondary" isFlexible onPress={() => onLeave(openConditions)} />
+        )}
+        {isPro && <Button label="Log trip here" isFlexible onPress={() => onLeave(logTrip)} />}
+      </Row>
+      {isPro && (
+        <Row>
+          <Button
+            label="Rename"
+            icon="pencil-outline"
+            variant="text"
+            size="small"
+            isFlexible
+            onPress={() => onOpenView('rename')}
+          />
+          <Button
+            label="Delete"
+            icon="trash-can-outline"
+            variant="text"
+            size="small"
+            isFlexible
+            onPress={() => onOpenView('delete')}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+function DeleteConfirmation({
+  spot,
+  onDeleted,
+  onCancel,
+}: {
+  spot: Spot;
+  onDeleted: () => void;
+  onCancel: () => void;
+}) {
+  const deleteSpot = useDeleteSpot();
+  const handleDeleted = () => {
+    showToast('Spot deleted', 'success');
+    onDeleted();
+  };
+  return (
+    <>
+      <Text color="textSecondary">The trips you logged here stay in your logbook.</Text>
+      {deleteSpot.error && <Banner color="danger" message={getErrorMessage(deleteSpot.error)} />}
+      <Button
+        label="Delete spot"
+        variant="danger"
+        isLoading={deleteSpot.isPending}
+        onPress={() => deleteSpot.mutate(spot, { onSuccess: handleDeleted })}
+      />
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { router } from 'expo-router';
+
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { Button } from '@/components/ui/Button';
+import { Card, HeroCard } from '@/components/ui/Card';
+import { StackHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Divider } from '@/components/ui/Layout';
+import { QueryNotice } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { StatStrip } from '@/components/ui/StatStrip';
+import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/numbers';
+import { formatDate, formatDuration, formatTimeRange, formatZoneName } from '@/domain/time';
+import {
+  formatCoordinates,
+  getBestWeight,
+  getCatchWeights,
+  getLocationDetail,
+  getLocationName,
+} from '@/domain/tripSummary';
+import { formatTripTimes, getTripDuration, isSameDay } from '@/domain/tripTimes';
+import { sumWeights } from '@/domain/weight';
+import { useSession } from '@/hooks/account/useSession';
+import { useTrip } from '@/hooks/logbook/useTrips';
+import type { Trip } from '@/services/api/schema';
+
+import { CatchTimeline } from './CatchTimeline';
+import { createWeightStat } from './createWeightStat';
+import { DeleteTripButton } from './DeleteTripButton';
+import { MissingTripScreen } from './MissingTripScreen';
+import { TripConditionsCard } from './TripConditionsCard';
+
+export function TripScreen({ tripId }: { tripId: string }) {
+  const { trip, query } = useTrip(tripId);
+  const { isPro } = useSession();
+  if (!trip) return <MissingTripScreen isDeleted={trip === null} query={query} />;
+
+  const editTrip = (step?: 'catches') => router.push({ pathname: '/trips/new', params: { tripId, step } });
+  const actions = (
+    <>
+      <IconButton icon="pencil-outline" label="Edit trip" onPress={() => editTrip()} />
+      <DeleteTripButton trip={trip} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={getLocationName(trip)}
+          subtitle={getLocationDetail(trip)}
+          actions={isPro && actions}
+        />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryNotice query={query} subject="this trip" />
+      <TripHero trip={trip} />
+      <CatchTimeline trip={trip}>
+        {isPro && (
+          <Button
+            label="Add or edit catches"
+            variant="dashed"
+            size="small"
+            onPress={() => editTrip('catches')}
+          />
+        )}
+      </CatchTimeline>
+      {trip.conditions && <TripConditionsCard conditions={trip.conditions} timeZone={trip.timeZone} />}
+      {trip.notes !== '' && (
+        <Card title="Notes">
+          <Text selectable>{trip.notes}</Text>
+        </Card>
+      )}
+      <Card title="Place" accessory={formatCoordinates(trip)}>
+        {trip.waterId !== null && (
+          <Button
+            label="Conditions there now"
+            icon="waves"
+            variant="secondary"
+            size="small"
+            onPress={() => router.push({ pathname: '/waters/[id]', params: { id: trip.waterId } })}
+          />
+        )}
+      </Card>
+    </Screen>
+  );
+}
+
+function TripHero({ trip }: { trip: Trip }) {
+  const { weightUnit } = useSession();
+  const { start, end, timeZone, catches } = trip;
+  const weights = getCatchWeights(catches);
+  const times = isSameDay(start, end, timeZone)
+    ? formatTimeRange(start, end, timeZone)
+    : formatTripTimes(trip, timeZone);
+
+  return (
+    <HeroCard aria-label="Trip summary">
+      <Column gap="xs" align="flex-start">
+        <Text variant="title">{formatDate(start, timeZone, 'full')}</Text>
+        <Text color="textSecondary">
+          {joinDetails(`${times} ${formatZoneName(start, timeZone)}`, formatDuration(getTripDuration(trip)))}
+        </Text>
+        <SyncBadge recordId={trip.id} />
+      </Column>
+      <Divider />
+      <StatStrip
+        variant="plain"
+        stats={[
+          { label: 'Fish', value: catches.length, color: catches.length > 0 ? 'primary' : 'textMuted' },
+          createWeightStat('Best', getBestWeight(catches), weightUnit),
+          createWeightStat('Total', weights.length > 0 ? sumWeights(weights) : null, weightUnit),
+        ]}
+      />
+    </HeroCard>
+  );
+}
