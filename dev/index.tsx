@@ -10,6 +10,7 @@ import { deviceAdapters } from '@/services/adapters/deviceAdapters';
 import { browserAdapters } from './adapters/browserAdapters';
 import { consoleCrashReporter } from './adapters/consoleCrashReporter';
 import { fakeBilling } from './adapters/fakeBilling';
+import { DevMapView } from './adapters/map/DevMapView';
 import { DevControl } from './control/DevControl';
 import { getDevServerUrl } from './getDevServerUrl';
 import { PhoneFrame } from './PhoneFrame';
@@ -21,6 +22,7 @@ const adapters: Adapters = {
   apiUrl: getDevServerUrl(),
   billing: fakeBilling,
   crashReporter: consoleCrashReporter,
+  MapView: DevMapView,
 };
 
 function DevApp() {

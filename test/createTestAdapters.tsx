@@ -5,6 +5,7 @@ import type { DateTimePickerProps } from '@/services/adapters/DateTimePicker';
 import type { SecureStorage } from '@/services/adapters/secureStorage';
 
 import { createTestBilling } from './createTestBilling';
+import { TestMapView } from './TestMapView';
 
 /** Tests choose a value by typing an ISO timestamp into the input labelled "Picker". */
 function TestDateTimePicker({ value, onChange }: DateTimePickerProps) {
@@ -40,6 +41,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
       readFile: jest.fn(() => Promise.resolve(new Blob(['photo'], { type: 'image/jpeg' }))),
       deleteFile: jest.fn(() => Promise.resolve()),
     },
+    MapView: TestMapView,
     secureStorage: createMemoryStorage(),
     sharing: { shareFile: jest.fn(() => Promise.resolve()), shareLink: jest.fn(() => Promise.resolve()) },
     ...overrides,

@@ -4,6 +4,7 @@ import type { Billing } from './Billing';
 import type { CrashReporter } from './CrashReporter';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { FileStorage } from './fileStorage';
+import type { MapViewProps } from './MapView';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 
@@ -15,6 +16,7 @@ export interface Adapters {
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   fileStorage: FileStorage;
+  MapView: ComponentType<MapViewProps>;
   secureStorage: SecureStorage;
   sharing: Sharing;
 }
