@@ -3,7 +3,6 @@ import type { Billing } from '@/services/adapters/Billing';
 /** A store that holds no subscription, and whose purchases the user cancels. */
 export function createTestBilling(overrides: Partial<Billing> = {}): Billing {
   return {
-    manageUrl: 'https://store.example/subscriptions',
     getPrice: () => Promise.resolve('$29.99'),
     purchaseSubscription: () => Promise.resolve({ outcome: 'cancelled' }),
     restorePurchases: () => Promise.resolve({ isSubscribed: false }),

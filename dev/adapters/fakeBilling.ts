@@ -4,7 +4,7 @@ import type { Billing, StoreStatus } from '@/services/adapters/Billing';
 import type { Receipt, User } from '@/services/api/schema';
 import { setSessionUser, useSessionStore } from '@/store/session';
 
-import { getDevServerUrl } from '../getDevServerUrl';
+import { callDevRoute } from '../control/devServer';
 
 export type FakeOutcome = 'succeed' | 'cancel' | 'pending' | 'fail';
 
@@ -16,13 +16,11 @@ interface FakeBillingState {
 
 export const useFakeBillingStore = create<FakeBillingState>(() => ({ outcome: 'succeed', receipt: null }));
 
-/** Calls the dev server's store, which signs receipts under a root that only that server trusts. */
-async function requestStore<Body>(method: 'GET' | 'POST', action = ''): Promise<Body> {
+/** The dev server's store signs receipts under a root that only that server trusts. */
+function getStorePath(): string {
   const accountId = useSessionStore.getState().user?.id;
   if (!accountId) throw new Error('The fake store requires a signed-in user');
-  const response = await fetch(`${getDevServerUrl()}/dev/store/${accountId}/${action}`, { method });
-  if (!response.ok) throw new Error(`The fake store answered with status ${String(response.status)}`);
-  return (await response.json()) as Body;
+  return `/store/${accountId}`;
 }
 
 function readStatus(): StoreStatus {
@@ -32,16 +30,15 @@ function readStatus(): StoreStatus {
 
 /** Subscribes without telling this phone, as another phone would. Restoring then finds it. */
 export function purchaseInStore(): Promise<Receipt> {
-  return requestStore<Receipt>('POST', 'purchase');
+  return callDevRoute<Receipt>(`${getStorePath()}/purchase`, {});
 }
 
 export async function lapseInStore(): Promise<void> {
   useFakeBillingStore.setState({ receipt: null });
-  setSessionUser(await requestStore<User>('POST', 'lapse'));
+  setSessionUser(await callDevRoute<User>(`${getStorePath()}/lapse`, {}));
 }
 
 export const fakeBilling: Billing = {
-  manageUrl: 'https://apps.apple.com/account/subscriptions',
   getPrice: () => Promise.resolve('$29.99'),
   async purchaseSubscription() {
     const { outcome } = useFakeBillingStore.getState();
@@ -55,7 +52,7 @@ export const fakeBilling: Billing = {
   },
   async restorePurchases() {
     if (useFakeBillingStore.getState().outcome === 'fail') throw new Error('The fake store is set to fail');
-    useFakeBillingStore.setState({ receipt: await requestStore<Receipt | null>('GET') });
+    useFakeBillingStore.setState({ receipt: await callDevRoute<Receipt | null>(getStorePath()) });
     return readStatus();
   },
   getStatus: () => Promise.resolve(readStatus()),

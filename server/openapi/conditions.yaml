@@ -106,7 +106,13 @@ components:
           description: Null when no gauge within 25 km is active. `waterTempF` can still have a value.
           nullable: true
           allOf: [{ $ref: '#/components/schemas/MeasuringStation' }]
-        readingAt: { type: string, format: date-time, nullable: true, description: The time of the gauge's newest row. }
+        readingAt:
+          {
+            type: string,
+            format: date-time,
+            nullable: true,
+            description: The time of the gauge's newest row.,
+          }
         levelFt: { type: number, format: double, nullable: true }
         levelAt: { type: string, format: date-time, nullable: true }
         levelKind: { $ref: '#/components/schemas/LevelKind' }
@@ -115,7 +121,8 @@ components:
           type: array
           description: Up to seven days, hourly, oldest first. Hours without a value are omitted.
           items: { $ref: '#/components/schemas/LevelSample' }
-        flowCfs: { type: number, format: double, nullable: true, description: Negative when the flow is reversed. }
+        flowCfs:
+          { type: number, format: double, nullable: true, description: Negative when the flow is reversed. }
         flowAt: { type: string, format: date-time, nullable: true }
         waterTempF: { type: number, format: double, nullable: true }
         waterTempAt: { type: string, format: date-time, nullable: true }
@@ -152,7 +159,8 @@ components:
         isFallback: { type: boolean, description: The provider failed and this is the last snapshot. }
         airTempF: { type: number, format: double, nullable: true }
         windMph: { type: number, format: double, nullable: true, description: A whole number. }
-        windDirection: { type: string, nullable: true, description: The compass point the wind blows from., example: SW }
+        windDirection:
+          { type: string, nullable: true, description: The compass point the wind blows from., example: SW }
         pressureHpa: { type: number, format: double, nullable: true }
         pressureTrend: { nullable: true, allOf: [{ $ref: '#/components/schemas/Trend' }] }
         sky: { type: string, nullable: true, example: Partly sunny }

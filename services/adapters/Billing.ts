@@ -1,14 +1,13 @@
 import type { Receipt } from '@/services/api/schema';
 
-export type PurchaseResult = { outcome: 'purchased'; receipt: Receipt } | { outcome: 'cancelled' | 'pending' };
+export type PurchaseResult =
+  { outcome: 'purchased'; receipt: Receipt } | { outcome: 'cancelled' | 'pending' };
 
 /** What the store holds. Only the server, given the receipt, decides who has Pro. */
 export type StoreStatus = { isSubscribed: true; receipt: Receipt } | { isSubscribed: false };
 
 /** The yearly Pro subscription in the phone's store. Each call rejects if the store fails. */
 export interface Billing {
-  /** The store's page for changing or cancelling subscriptions. */
-  manageUrl: string;
   /** The price in the store's currency and format, such as "$29.99". */
   getPrice: () => Promise<string>;
   /** `accountId` is recorded in the purchase, which ties the receipt to that account. */

@@ -8,11 +8,6 @@ import type { Billing, StoreStatus } from './Billing';
 /** The same in App Store Connect, the Play Console and the server. */
 const PRODUCT_ID = 'weighpoint_pro_yearly';
 
-const manageUrls: Record<Store, string> = {
-  appStore: 'https://apps.apple.com/account/subscriptions',
-  googlePlay: 'https://play.google.com/store/account/subscriptions',
-};
-
 export function createStoreBilling(nativeModule: StoreBillingModule): Billing {
   const store: Store = Platform.OS === 'ios' ? 'appStore' : 'googlePlay';
 
@@ -22,7 +17,6 @@ export function createStoreBilling(nativeModule: StoreBillingModule): Billing {
   }
 
   return {
-    manageUrl: manageUrls[store],
     getPrice: () => nativeModule.getPrice(PRODUCT_ID),
     async purchaseSubscription(accountId) {
       const result = await nativeModule.purchaseSubscription(PRODUCT_ID, accountId);

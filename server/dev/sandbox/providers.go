@@ -46,7 +46,7 @@ func (s *Sandbox) startProviderFakes() error {
 	s.COOPS = s.serveProvider("COOPS_BASE_URL", coopsfake.New(stations, s.options.Clock))
 
 	s.devRouter.Get("/providers", s.serveProviderModes)
-	s.devRouter.Put("/providers/{name}", s.setProviderMode)
+	s.devRouter.Post("/providers/{name}", s.setProviderMode)
 	return nil
 }
 

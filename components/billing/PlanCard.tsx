@@ -1,0 +1,26 @@
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { MISSING_VALUE } from '@/domain/numbers';
+import { usePrice } from '@/hooks/billing/usePrice';
+
+export function PlanCard() {
+  const { data: price, isPending } = usePrice();
+
+  return (
+    <Card outlineColor="primary" aria-label="Plan">
+      <Row>
+        <Column gap="none" isFlexible>
+          <Text weight="semibold">Yearly</Text>
+          <Text variant="secondary">Renews until you cancel</Text>
+        </Column>
+        {isPending ? (
+          <Skeleton width={76} height={24} />
+        ) : (
+          <Text variant="figure">{price ?? MISSING_VALUE}</Text>
+        )}
+      </Row>
+    </Card>
+  );
+}

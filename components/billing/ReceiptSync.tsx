@@ -1,0 +1,6 @@
+import { useReceiptSync } from '@/hooks/billing/useReceiptSync';
+
+export function ReceiptSync() {
+  useReceiptSync();
+  return null;
+}

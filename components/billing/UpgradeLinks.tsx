@@ -1,0 +1,29 @@
+import { openURL } from 'expo-linking';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { useRequireSignIn } from '@/hooks/account/useRequireSignIn';
+import { useAdapters } from '@/services/adapters/AdaptersContext';
+
+import { useRestoreAction } from './useRestoreAction';
+
+/** The links that the stores require beside a subscription offer. */
+export function UpgradeLinks() {
+  const { apiUrl } = useAdapters();
+  const requireSignIn = useRequireSignIn();
+  const { restorePurchases, isRestoring } = useRestoreAction();
+
+  return (
+    <Row justify="center" gap="md" isWrapping>
+      <Button
+        label="Restore purchase"
+        variant="text"
+        size="small"
+        isLoading={isRestoring}
+        onPress={() => requireSignIn(restorePurchases)}
+      />
+      <Button label="Terms" variant="text" size="small" onPress={() => void openURL(`${apiUrl}/terms`)} />
+      <Button label="Privacy" variant="text" size="small" onPress={() => void openURL(`${apiUrl}/privacy`)} />
+    </Row>
+  );
+}
