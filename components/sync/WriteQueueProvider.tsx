@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { useApi } from '@/hooks/useApi';
@@ -19,7 +20,12 @@ export function WriteQueueProvider({ children }: { children: ReactNode }) {
   const token = useSessionStore((session) => session.token);
 
   const queue = useMemo(
-    () => new WriteQueue(new WriteStorage(AsyncStorage, accountId ?? 'guest'), fileStorage.deleteFile),
+    () =>
+      new WriteQueue({
+        storage: new WriteStorage(AsyncStorage, accountId ?? 'guest'),
+        createId: randomUUID,
+        deleteFile: fileStorage.deleteFile,
+      }),
     [accountId, fileStorage],
   );
 

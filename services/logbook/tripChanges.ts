@@ -10,11 +10,16 @@ export interface TripValues extends Omit<Trip, 'catches' | 'createdAt' | 'update
   catches: CatchValues[];
 }
 
-/** A whole trip in which only the edited records have a new version. */
 export interface TripChange {
   trip: Trip;
+  /** The records that this change creates or edits: the trip, its catches, or both. */
+  editedIds: string[];
   deletedCatches: CatchDeletion[];
 }
+
+// Untouched records are sent so that a deleted trip can be restored whole. With the oldest version they
+// lose to any edit or deletion from another phone, even when this phone's clock is ahead.
+const UNTOUCHED_VERSION = new Date(0).toISOString();
 
 // The server and the phone write the same instant in different forms.
 const normalizeTime = (time: string) => new Date(time).toISOString();
@@ -41,43 +46,56 @@ function getCatchFields({ id, species, weightLb, lengthIn, caughtAt, bait, photo
   return { id, species, weightLb, lengthIn, caughtAt: normalizeTime(caughtAt), bait, photoId, isPublic };
 }
 
-function getCatchVersion(values: CatchValues, original: Catch | undefined) {
-  const isUnchanged = original && isDeepEqual(getCatchFields(original), getCatchFields(values));
-  return isUnchanged ? original.updatedAt : createVersion(original?.updatedAt);
+function listEditedIds(values: TripValues, original: Trip | undefined) {
+  const originalFields = new Map(original?.catches.map((fish) => [fish.id, getCatchFields(fish)]));
+  const catchIds = values.catches
+    .filter((fish) => !isDeepEqual(originalFields.get(fish.id), getCatchFields(fish)))
+    .map((fish) => fish.id);
+  const isTripUntouched = original && isDeepEqual(getTripFields(original), getTripFields(values));
+  return isTripUntouched ? catchIds : [values.id, ...catchIds];
+}
+
+/** Compares `values` with the trip that the editor opened, and gives each edited record a new version. */
+export function createTripChange(values: TripValues, original?: Trip): TripChange {
+  const editedIds = listEditedIds(values, original);
+  const originalCatches = original?.catches ?? [];
+  const getVersion = (id: string, originalVersion: string | undefined) =>
+    originalVersion && !editedIds.includes(id) ? originalVersion : createVersion(originalVersion);
+  const updatedAt = getVersion(values.id, original?.updatedAt);
+
+  const catches = values.catches.map((fish) => ({
+    ...fish,
+    waterTempF: values.conditions?.waterTempF ?? null,
+    updatedAt: getVersion(fish.id, originalCatches.find(({ id }) => id === fish.id)?.updatedAt),
+  }));
+  const deletedCatches = originalCatches
+    .filter((fish) => !catches.some(({ id }) => id === fish.id))
+    .map((fish) => ({ id: fish.id, deletedAt: createVersion(fish.updatedAt) }));
+
+  const trip = { ...values, catches, createdAt: original?.createdAt ?? updatedAt, updatedAt };
+  return { trip, editedIds, deletedCatches };
 }
 
 /**
- * Compares `values` with the trip that the editor opened. Untouched records keep their version, so that
- * they cannot overwrite what another phone changed in the meantime.
+ * Makes `change` stand in for `replacedChanges`, the first of which was refused. The trip gets a new version,
+ * so that saving again restores a trip that another phone deleted.
  */
-export function createTripChange(values: TripValues, original?: Trip): TripChange {
-  const originalCatches = new Map(original?.catches.map((fish) => [fish.id, fish]));
-  const keptIds = new Set(values.catches.map((fish) => fish.id));
-  const isUnchanged = original && isDeepEqual(getTripFields(original), getTripFields(values));
-  const updatedAt = isUnchanged ? original.updatedAt : createVersion(original?.updatedAt);
-
+export function absorbTripChanges(change: TripChange, replacedChanges: TripChange[]): TripChange {
+  const changes = [...replacedChanges, change];
   return {
-    trip: {
-      ...values,
-      createdAt: original?.createdAt ?? updatedAt,
-      updatedAt,
-      catches: values.catches.map((fish) => ({
-        ...fish,
-        waterTempF: values.conditions?.waterTempF ?? null,
-        updatedAt: getCatchVersion(fish, originalCatches.get(fish.id)),
-      })),
-    },
-    deletedCatches: [...originalCatches.values()]
-      .filter((fish) => !keptIds.has(fish.id))
-      .map((fish) => ({ id: fish.id, deletedAt: createVersion(fish.updatedAt) })),
+    trip: { ...change.trip, updatedAt: createVersion(change.trip.updatedAt) },
+    editedIds: [...new Set([change.trip.id, ...changes.flatMap(({ editedIds }) => editedIds)])],
+    deletedCatches: changes.flatMap(({ deletedCatches }) => deletedCatches),
   };
 }
 
-export function toTripInput({ trip, deletedCatches }: TripChange): TripInput {
+export function toTripInput({ trip, editedIds, deletedCatches }: TripChange): TripInput {
+  const getVersion = ({ id, updatedAt }: Trip | Catch) =>
+    editedIds.includes(id) ? updatedAt : UNTOUCHED_VERSION;
   return {
     ...getTripFields(trip),
-    updatedAt: trip.updatedAt,
-    catches: trip.catches.map((fish) => ({ ...getCatchFields(fish), updatedAt: fish.updatedAt })),
+    updatedAt: getVersion(trip),
+    catches: trip.catches.map((fish) => ({ ...getCatchFields(fish), updatedAt: getVersion(fish) })),
     deletedCatches,
   };
 }

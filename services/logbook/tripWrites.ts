@@ -7,7 +7,13 @@ import { defineWrite, isWriteOf, type WriteContext } from '@/services/sync/write
 import type { WriteQueue } from '@/services/sync/WriteQueue';
 
 import { storeAcknowledgedTrip } from './cacheUpdates';
-import { createTripChange, toTripInput, type TripChange, type TripValues } from './tripChanges';
+import {
+  absorbTripChanges,
+  createTripChange,
+  toTripInput,
+  type TripChange,
+  type TripValues,
+} from './tripChanges';
 
 export interface TripEdit {
   values: TripValues;
@@ -79,14 +85,12 @@ export const deleteTripWrite = defineWrite<{ id: string; name: string; deletedAt
 export function enqueueTripEdit(queue: WriteQueue, { values, original }: TripEdit) {
   const change = createTripChange(values, original);
   const earlierWrites = queue.writes.filter((write) => write.recordId === values.id);
-  if (earlierWrites.some((write) => write.refusal !== null)) {
-    // This write replaces the earlier ones, so it carries their deletions. Its new version lets the user
-    // restore a trip that was refused because another phone deleted it.
-    const replacedChanges = earlierWrites.filter((write) => isWriteOf(saveTripWrite, write));
-    change.deletedCatches.push(...replacedChanges.flatMap((write) => write.payload.deletedCatches));
-    change.trip.updatedAt = createVersion(change.trip.updatedAt);
-  }
-  return queue.enqueue(saveTripWrite, change);
+  if (earlierWrites.every((write) => write.refusal === null)) return queue.enqueue(saveTripWrite, change);
+
+  const replacedChanges = earlierWrites.flatMap((write) =>
+    isWriteOf(saveTripWrite, write) ? write.payload : [],
+  );
+  return queue.enqueue(saveTripWrite, absorbTripChanges(change, replacedChanges));
 }
 
 export function enqueueTripDeletion(queue: WriteQueue, trip: Trip) {

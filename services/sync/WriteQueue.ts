@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError, getErrorMessage } from '@/services/api/ApiError';
@@ -20,6 +19,12 @@ export interface WriteQueueState {
   failureCount: number;
 }
 
+interface WriteQueueOptions {
+  storage: WriteStorage;
+  createId: () => string;
+  deleteFile: (uri: string) => Promise<void>;
+}
+
 interface Session {
   sendWrite: SendWrite;
   controller: AbortController;
@@ -29,6 +34,9 @@ interface Session {
 export class WriteQueue {
   readonly store = createStore<WriteQueueState>(() => ({ writes: [], isLoaded: false, failureCount: 0 }));
 
+  private readonly storage;
+  private readonly createId;
+  private readonly deleteFile;
   private session: Session | null = null;
   private nextSequence = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -36,10 +44,11 @@ export class WriteQueue {
   private lastFlush: Promise<void> = Promise.resolve();
   private isFlushWaiting = false;
 
-  constructor(
-    private readonly storage: WriteStorage,
-    private readonly deleteFile: (uri: string) => Promise<void>,
-  ) {}
+  constructor({ storage, createId, deleteFile }: WriteQueueOptions) {
+    this.storage = storage;
+    this.createId = createId;
+    this.deleteFile = deleteFile;
+  }
 
   get writes() {
     return this.store.getState().writes;
@@ -100,17 +109,16 @@ export class WriteQueue {
 
   /** Sends what can be sent now, without waiting for the backoff. Never rejects. */
   flush() {
-    // Calls made during one slow attempt share a single further attempt.
+    // Calls made before an attempt sends anything share that attempt.
     if (!this.isFlushWaiting) this.lastFlush = this.lastFlush.then(() => this.sendWrites());
     this.isFlushWaiting = true;
     return this.lastFlush;
   }
 
   private async sendWrites() {
-    this.isFlushWaiting = false;
     clearTimeout(this.retryTimer);
     try {
-      await this.runExclusively(() => Promise.resolve());
+      await this.runExclusively(() => Promise.resolve()).finally(() => (this.isFlushWaiting = false));
       for (
         let write = findNextWrite(this.writes);
         write && this.session;
@@ -151,7 +159,7 @@ export class WriteQueue {
     const refusedWrite = this.writes.find((write) => write.recordId === recordId && write.refusal !== null);
     const sequence = this.nextSequence++;
     return {
-      id: randomUUID(),
+      id: this.createId(),
       kind: definition.kind,
       payload,
       recordId,
@@ -183,13 +191,13 @@ export class WriteQueue {
     const removedWrites = [...new Set([...this.writes, ...candidates])].filter(
       (write) => !writes.includes(write),
     );
-    this.store.setState({ writes, isLoaded: true });
+    this.store.setState({ writes });
 
     const usedUris = new Set(writes.flatMap((write) => write.fileUris));
     const unusedUris = removedWrites.flatMap((write) => write.fileUris).filter((uri) => !usedUris.has(uri));
     // An entry that cannot be removed is replayed after a restart, which its Idempotency-Key makes harmless.
     await Promise.allSettled(removedWrites.map((write) => this.storage.removeWrite(write)));
-    await Promise.allSettled(unusedUris.map(this.deleteFile));
+    await Promise.allSettled(unusedUris.map((uri) => this.deleteFile(uri)));
   }
 
   /** Runs `operation` after the stored writes are loaded and every earlier operation has ended. */
@@ -203,6 +211,7 @@ export class WriteQueue {
     if (this.store.getState().isLoaded) return;
     const writes = await this.storage.readWrites();
     this.nextSequence = (writes.at(-1)?.sequence ?? 0) + 1;
-    await this.setWrites(writes);
+    if (writes.length > 0) await this.setWrites(writes);
+    this.store.setState({ isLoaded: true });
   }
 }
