@@ -72,6 +72,7 @@ CREATE TABLE ramps (
     id integer PRIMARY KEY,
     name text,
     water_name text,
+    watershed_name text NOT NULL DEFAULT '',
     state text NOT NULL,
     is_public boolean NOT NULL,
     lat double precision NOT NULL,

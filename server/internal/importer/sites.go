@@ -75,10 +75,11 @@ func (i *Importer) readRamps(ctx context.Context) (content, error) {
 		return content{}, err
 	}
 	return content{recordCount: len(ramps), write: func(ctx context.Context, tx pgx.Tx) error {
-		columns := []string{"id", "name", "water_name", "state", "is_public", "lat", "lon"}
+		columns := []string{"id", "name", "water_name", "watershed_name", "state", "is_public", "lat", "lon"}
 		return replaceRows(ctx, tx, "ramps", columns, ramps, func(ramp boatramps.Ramp) []any {
 			return []any{
-				ramp.ID, convertEmptyToNull(ramp.Name), convertEmptyToNull(ramp.WaterName), ramp.State, ramp.IsPublic, ramp.Point.Lat, ramp.Point.Lon,
+				ramp.ID, convertEmptyToNull(ramp.Name), convertEmptyToNull(ramp.WaterName), ramp.WatershedName,
+				ramp.State, ramp.IsPublic, ramp.Point.Lat, ramp.Point.Lon,
 			}
 		})
 	}}, nil

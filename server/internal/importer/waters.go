@@ -62,10 +62,11 @@ func (i *Importer) loadImportedSources(ctx context.Context) (catalog.Sources, er
 		sources.TideStations = append(sources.TideStations, catalog.TideStation{ID: row.ID, Name: row.Name, State: row.State, Point: point})
 	}
 	for _, row := range ramps {
+		ramp := boatramps.Ramp{WatershedName: row.WatershedName, State: row.State, Point: geo.Point{Lat: row.Lat, Lon: row.Lon}}
 		if row.WaterName != nil {
-			point := geo.Point{Lat: row.Lat, Lon: row.Lon}
-			sources.Ramps = append(sources.Ramps, boatramps.Ramp{WaterName: *row.WaterName, State: row.State, Point: point})
+			ramp.WaterName = *row.WaterName
 		}
+		sources.Ramps = append(sources.Ramps, ramp)
 	}
 	return sources, nil
 }

@@ -16,6 +16,8 @@ const (
 	minProminence = 1
 	// With typoPenalty, only a well-known water outranks an obscure one whose name was typed exactly.
 	typoPenalty = 1.5
+	// After one or two letters, a few prominent waters are a better answer than a slow, full page.
+	minBroadMatchCount = 3
 )
 
 type match = db.SearchAllWatersRow
@@ -46,18 +48,19 @@ func (s *Service) findMatches(ctx context.Context, phrases []terms.Phrase, limit
 		return nil, nil
 	}
 	query := terms.BuildQuery(phrases)
-	rows, err := s.queries.SearchProminentWaters(ctx, db.SearchProminentWatersParams{Match: query.Match, Exact: query.Exact, RowLimit: limit})
+	params := db.SearchAllWatersParams{Match: query.Match, Lookup: query.Lookup, Exact: query.Exact, RowLimit: limit}
+	rows, err := s.queries.SearchProminentWaters(ctx, db.SearchProminentWatersParams(params))
 	if err != nil {
 		return nil, fmt.Errorf("search prominent waters: %w", err)
 	}
-	if len(rows) == int(limit) {
+	if len(rows) == int(limit) || query.IsBroad && len(rows) >= minBroadMatchCount {
 		matches := make([]match, len(rows))
 		for index, row := range rows {
 			matches[index] = match(row)
 		}
 		return matches, nil
 	}
-	matches, err := s.queries.SearchAllWaters(ctx, db.SearchAllWatersParams{Match: query.Match, Exact: query.Exact, RowLimit: limit})
+	matches, err := s.queries.SearchAllWaters(ctx, params)
 	if err != nil {
 		return nil, fmt.Errorf("search all waters: %w", err)
 	}

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"math"
+	"regexp"
 	"slices"
 
 	"github.com/jackc/pgx/v5"
@@ -22,6 +23,11 @@ const defaultLimit = 30
 
 // The wider radius applies only where the narrow one holds no water.
 var nearbyRadiiKm = []float64{50, 300}
+
+// idPattern keeps out the bytes that PostgreSQL refuses as text.
+var idPattern = regexp.MustCompile(`^[[:graph:]]+$`)
+
+var errUnknownWater = problem.NotFound("We don't know this water.")
 
 // Service reads the catalogue.
 type Service struct {
@@ -47,9 +53,12 @@ func (s *Service) Search(ctx context.Context, params contract.SearchWatersParams
 
 // Get returns a water, even one that the sources no longer list.
 func (s *Service) Get(ctx context.Context, id string) (contract.Water, error) {
+	if !idPattern.MatchString(id) {
+		return contract.Water{}, errUnknownWater
+	}
 	row, err := s.queries.GetWater(ctx, id)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return contract.Water{}, problem.NotFound("We don't know this water.")
+		return contract.Water{}, errUnknownWater
 	}
 	if err != nil {
 		return contract.Water{}, fmt.Errorf("get water %q: %w", id, err)

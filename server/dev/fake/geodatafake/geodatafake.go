@@ -71,10 +71,10 @@ func writeStateArchive(w http.ResponseWriter, stateCode string, waters []demodat
 }
 
 func writeRamps(w http.ResponseWriter, ramps []demodata.Ramp) {
-	rows := [][]string{{"OID_", "State", "Latitude", "Longitude", "AccessName", "OriginalWB", "Type"}}
+	rows := [][]string{{"OID_", "State", "Latitude", "Longitude", "AccessName", "OriginalWB", "Type", "HUC12_Name"}}
 	for index, ramp := range ramps {
 		rows = append(rows, []string{
-			strconv.Itoa(index), getStateName(ramp.State), fmt.Sprint(ramp.Lat), fmt.Sprint(ramp.Lon), ramp.Name, ramp.WaterName, "Public",
+			strconv.Itoa(index), getStateName(ramp.State), fmt.Sprint(ramp.Lat), fmt.Sprint(ramp.Lon), ramp.Name, ramp.WaterName, "Public", "",
 		})
 	}
 	_ = csv.NewWriter(w).WriteAll(rows)

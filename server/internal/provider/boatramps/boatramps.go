@@ -15,14 +15,16 @@ import (
 	"weighpoint/server/internal/usstate"
 )
 
-// Ramp is a boat ramp. Name, WaterName and State can be empty.
+// Ramp is a boat ramp. Its text fields can be empty.
 type Ramp struct {
 	ID        int32
 	Name      string
 	WaterName string
-	State     string // Postal code.
-	IsPublic  bool
-	Point     geo.Point
+	// WatershedName is the water after which the ramp's HUC12 watershed is named.
+	WatershedName string
+	State         string // Postal code.
+	IsPublic      bool
+	Point         geo.Point
 }
 
 // Read reads the CSV file at location, a URL or a path.
@@ -40,11 +42,12 @@ func Read(ctx context.Context, location string) ([]Ramp, error) {
 
 func parseRamps(content []byte) ([]Ramp, error) {
 	reader := csv.NewReader(bytes.NewReader(bytes.TrimPrefix(content, []byte("\ufeff"))))
+	reader.LazyQuotes = true // The published file has a bare quote in an unquoted name.
 	header, err := reader.Read()
 	if err != nil {
 		return nil, fmt.Errorf("line 1: %w", err)
 	}
-	columns, err := datafile.ParseHeader(header, "OID_", "State", "Latitude", "Longitude", "AccessName", "OriginalWB", "Type")
+	columns, err := datafile.ParseHeader(header, "OID_", "State", "Latitude", "Longitude", "AccessName", "OriginalWB", "Type", "HUC12_Name")
 	if err != nil {
 		return nil, fmt.Errorf("line 1: %w", err)
 	}
@@ -75,14 +78,19 @@ func parseRamp(columns datafile.Columns, fields []string) (Ramp, error) {
 	if err := errors.Join(idErr, pointErr, datafile.CheckEncoding(fields)); err != nil {
 		return Ramp{}, err
 	}
-	// In "Caney Creek - Lake Fork Reservoir" the last segment is the water itself.
-	segments := strings.Split(columns.GetText(fields, "OriginalWB"), " - ")
 	return Ramp{
-		ID:        id,
-		Name:      columns.GetText(fields, "AccessName"),
-		WaterName: segments[len(segments)-1],
-		State:     usstate.FindCode(columns.GetText(fields, "State")),
-		IsPublic:  columns.GetText(fields, "Type") == "Public",
-		Point:     point,
+		ID:   id,
+		Name: strings.ReplaceAll(columns.GetText(fields, "AccessName"), `""`, `"`),
+		// "Caney Creek - Lake Fork Reservoir" and "Fox Creek-Frontal Lake Ontario" both end in the water itself.
+		WaterName:     getLastSegment(columns.GetText(fields, "OriginalWB"), " - "),
+		WatershedName: strings.TrimPrefix(getLastSegment(columns.GetText(fields, "HUC12_Name"), "-"), "Frontal "),
+		State:         usstate.FindCode(columns.GetText(fields, "State")),
+		IsPublic:      columns.GetText(fields, "Type") == "Public",
+		Point:         point,
 	}, nil
+}
+
+func getLastSegment(text, separator string) string {
+	segments := strings.Split(text, separator)
+	return segments[len(segments)-1]
 }

@@ -28,8 +28,9 @@ const (
 )
 
 const (
-	spanWeight   = 0.7
-	canalPenalty = 0.3
+	spanWeight          = 0.6
+	canalPenalty        = 0.3
+	watershedRampWeight = 0.5
 	// A reach ranks well below its parent, and above unknown waters.
 	reachProminenceShare = 0.25
 )
@@ -45,10 +46,11 @@ type Water struct {
 	Prominence                           float64
 	ParentID, GaugeSiteID, TideStationID string
 
-	source      geo.Point
-	rampCount   int
-	isCanal     bool
-	isDuplicate bool
+	source             geo.Point
+	rampCount          int
+	watershedRampCount int
+	isCanal            bool
+	isDuplicate        bool
 }
 
 // Gauge is an active USGS site. State can be empty.
@@ -97,11 +99,15 @@ func (w *Water) listNames() []string {
 
 // computeProminence uses length and ramps, because GNIS has no size.
 func (w *Water) computeProminence() float64 {
-	prominence := spanWeight*math.Log10(1+w.measureSpanKm()) + math.Log10(1+float64(w.rampCount))
+	prominence := spanWeight*math.Log10(1+w.measureSpanKm()) + math.Log10(1+w.getRampWeight())
 	if w.isCanal {
 		return prominence - canalPenalty
 	}
 	return prominence
+}
+
+func (w *Water) getRampWeight() float64 {
+	return float64(w.rampCount) + watershedRampWeight*float64(w.watershedRampCount)
 }
 
 // measureSpanKm returns the straight distance from a stream's head to its mouth, and 0 for other waters.

@@ -7,10 +7,11 @@ import (
 
 const (
 	samePositionKm = 1
-	// GNIS lists some large waters twice, far apart. A rare name and many ramps tell them from two ponds.
-	largeWaterDistanceKm   = 100
-	largeWaterMinRampCount = 5
-	rareNameMaxCount       = 4
+	// GNIS lists some large waters twice, far apart. Their many ramps tell them from two ponds of one name.
+	largeWaterMinRampWeight = 5
+	commonNameDistanceKm    = 6
+	rareNameDistanceKm      = 100
+	rareNameMaxCount        = 4
 )
 
 // markDuplicates marks every further id of a water, and moves its ramps to the id that stays.
@@ -28,6 +29,7 @@ func markDuplicates(index nameIndex) {
 				if other != water && !other.isDuplicate && isSameWater(water, other, isRareName) {
 					other.isDuplicate = true
 					water.rampCount += other.rampCount
+					water.watershedRampCount += other.watershedRampCount
 				}
 			}
 		}
@@ -39,6 +41,12 @@ func isSameWater(a, b *Water, isRareName bool) bool {
 		return false
 	}
 	distanceKm := a.Point.DistanceKm(b.Point)
-	isLarge := a.rampCount+b.rampCount >= largeWaterMinRampCount
-	return distanceKm <= samePositionKm || isRareName && isLarge && distanceKm <= largeWaterDistanceKm
+	switch {
+	case a.getRampWeight()+b.getRampWeight() < largeWaterMinRampWeight:
+		return distanceKm <= samePositionKm
+	case isRareName:
+		return distanceKm <= rareNameDistanceKm
+	default:
+		return distanceKm <= commonNameDistanceKm
+	}
 }

@@ -58,7 +58,8 @@ func (index nameIndex) findWater(name string, point geo.Point, isEligible func(*
 	return bestWater
 }
 
-// countRamps credits each ramp to the water that it names.
+// countRamps credits each ramp to the water that it names, and to the lake or bay whose watershed it is in: a ramp on
+// a large water is often named after a cove or a creek.
 func countRamps(index nameIndex, ramps []boatramps.Ramp) []rampMatch {
 	var matches []rampMatch
 	for _, ramp := range ramps {
@@ -68,6 +69,12 @@ func countRamps(index nameIndex, ramps []boatramps.Ramp) []rampMatch {
 		if water != nil {
 			water.rampCount++
 			matches = append(matches, rampMatch{point: ramp.Point, water: water})
+		}
+		watershedWater := index.findWater(ramp.WatershedName, ramp.Point, func(water *Water) bool {
+			return water.Type != River && slices.Contains(water.States, ramp.State)
+		})
+		if watershedWater != nil && watershedWater != water {
+			watershedWater.watershedRampCount++
 		}
 	}
 	return matches

@@ -48,10 +48,10 @@ func buildStationReaches(index nameIndex, rampMatches []rampMatch, stations []Ti
 	var reaches []*Water
 	for _, station := range stations {
 		parent := cmp.Or(findNamedBay(index, station), findNearestRampWater(rampMatches, station.Point))
-		if parent == nil || !isLargeBay(parent) {
+		place, _, _ := strings.Cut(station.Name, ",")
+		if parent == nil || !isLargeBay(parent) || isNamed(parent, place) {
 			continue
 		}
-		place, _, _ := strings.Cut(station.Name, ",")
 		reaches = append(reaches, &Water{
 			ID:            "coops-" + station.ID,
 			Name:          parent.Name + " at " + place,

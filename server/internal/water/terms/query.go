@@ -10,17 +10,22 @@ import (
 const (
 	maxStateNameWords    = 3
 	minStatePrefixLength = 3
+	minSelectiveLength   = 3
 )
 
 // genericWords do not identify a water, so "lake michigan" does not mean any lake in Michigan.
 var genericWords = []string{Lake, reservoir, "river", "creek", "bay", "the", "of"}
 
-// Query is typed text as two PostgreSQL tsquery literals.
+// Query is typed text as PostgreSQL tsquery literals.
 type Query struct {
 	// Match selects the waters that have every word, the last one as a prefix.
 	Match string
+	// Lookup selects a superset of Match, and is cheaper to read from the index.
+	Lookup string
 	// Exact selects the waters whose whole name was typed.
 	Exact string
+	// IsBroad reports that no more than the first letters of a name were typed.
+	IsBroad bool
 }
 
 // Phrase is one reading of typed text.
@@ -46,37 +51,71 @@ func ParsePhrases(text string) []Phrase {
 	return phrases
 }
 
-// BuildQuery returns the Query that accepts any of phrases.
+// BuildQuery returns the Query that accepts any of phrases, of which there is at least one.
 func BuildQuery(phrases []Phrase) Query {
-	var matchClauses, exactClauses []string
+	var matchClauses, lookupClauses, exactClauses []string
 	for _, phrase := range phrases {
 		matchClauses = append(matchClauses, phrase.buildMatchClause())
+		lookupClauses = append(lookupClauses, phrase.buildLookupClause())
 		exactClauses = append(exactClauses, phrase.buildExactClause())
 	}
-	return Query{Match: strings.Join(matchClauses, " | "), Exact: strings.Join(exactClauses, " | ")}
+	return Query{
+		Match:   strings.Join(matchClauses, " | "),
+		Lookup:  strings.Join(lookupClauses, " | "),
+		Exact:   strings.Join(exactClauses, " | "),
+		IsBroad: !slices.ContainsFunc(phrases[0].words, isSelective),
+	}
 }
 
 func (p Phrase) buildMatchClause() string {
 	operands := make([]string, len(p.words))
-	for index, word := range p.words {
-		canonicalWord := expandAbbreviation(word)
-		if word == reservoir {
-			canonicalWord = Lake
-		}
-		switch {
-		case !p.isPrefix(index):
-			operands[index] = quoteTerm(canonicalWord)
-		case canonicalWord == word:
-			operands[index] = quoteTerm(word) + ":*"
-		default:
-			operands[index] = "(" + quoteTerm(word) + ":* | " + quoteTerm(canonicalWord) + ")"
-		}
+	for index := range p.words {
+		operands[index] = p.buildOperand(index)
 	}
 	return p.restrictToStates(strings.Join(operands, " & "))
 }
 
+// buildLookupClause keeps only the selective words. GIN collects every row that a prefix matches before it intersects,
+// so the "l" of "mosquito l" would cost more than all the rest.
+func (p Phrase) buildLookupClause() string {
+	var operands []string
+	for index, word := range p.words {
+		if isSelective(word) {
+			operands = append(operands, p.buildOperand(index))
+		}
+	}
+	if len(operands) == 0 {
+		return p.buildMatchClause()
+	}
+	return p.restrictToStates(strings.Join(operands, " & "))
+}
+
+func (p Phrase) buildOperand(index int) string {
+	word := p.words[index]
+	canonicalWord := expandAbbreviation(word)
+	if word == reservoir {
+		canonicalWord = Lake
+	}
+	switch {
+	case !p.isPrefix(index):
+		return quoteTerm(canonicalWord)
+	case canonicalWord == word:
+		return quoteTerm(word) + ":*"
+	default:
+		return "(" + quoteTerm(word) + ":* | " + quoteTerm(canonicalWord) + ")"
+	}
+}
+
 func (p Phrase) buildExactClause() string {
-	return p.restrictToStates(quoteTerm(nameKeyPrefix + BuildNameKey(SplitWords(strings.Join(p.words, " ")))))
+	words := SplitWords(strings.Join(p.words, " "))
+	clause := quoteTerm(nameKeyPrefix + BuildNameKey(words))
+	if !slices.ContainsFunc(words, isGeneric) {
+		// Anglers say "the Potomac" and "the Chesapeake".
+		for _, typeWord := range []string{"river", "bay"} {
+			clause += " | " + quoteTerm(nameKeyPrefix+BuildNameKey(append(words, typeWord)))
+		}
+	}
+	return p.restrictToStates("(" + clause + ")")
 }
 
 // isPrefix reports whether the user may still be typing the word at index.
@@ -105,8 +144,19 @@ func listStateCodes(text string) []string {
 	return nil
 }
 
+// isSelective is false for a short word, and for the start of a generic one.
+func isSelective(word string) bool {
+	return len(word) >= minSelectiveLength && !slices.ContainsFunc(genericWords, func(genericWord string) bool {
+		return strings.HasPrefix(genericWord, word)
+	})
+}
+
+func isGeneric(word string) bool {
+	return slices.Contains(genericWords, word)
+}
+
 func isDistinctive(word string) bool {
-	return !slices.Contains(genericWords, word)
+	return !isGeneric(word)
 }
 
 // quoteTerm needs no escaping, because no term holds a quote or a backslash.

@@ -4,7 +4,7 @@ import "slices"
 
 const (
 	alphabet          = "abcdefghijklmnopqrstuvwxyz"
-	minTypoWordLength = 3
+	minTypoWordLength = 4
 	maxTypoWordLength = 24
 	maxTypoWordCount  = 6
 )
@@ -40,7 +40,7 @@ func CorrectPhrases(phrases []Phrase, knownVariants []string) []Phrase {
 
 // listEdits returns word with one letter inserted, deleted or replaced, or with two adjacent letters transposed.
 func listEdits(word string) []string {
-	if len(word) < minTypoWordLength || len(word) > maxTypoWordLength || !isDistinctive(word) {
+	if len(word) < minTypoWordLength || len(word) > maxTypoWordLength || !isSelective(word) {
 		return nil
 	}
 	var edits []string
@@ -52,7 +52,7 @@ func listEdits(word string) []string {
 				edits = append(edits, head+string(letter)+tail[1:])
 			}
 		}
-		if len(tail) > 0 && len(word) > minTypoWordLength {
+		if len(tail) > 0 {
 			edits = append(edits, head+tail[1:])
 		}
 		if len(tail) > 1 {
