@@ -1,0 +1,43 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import type { IconName } from '@/components/ui/Icon';
+import { colors, radius, spacing } from '@/constants/theme';
+import { toggleLayer, useMapSettingsStore, type LayerName } from '@/store/map';
+
+const toggles: { name: LayerName; label: string; icon: IconName }[] = [
+  { name: 'ramps', label: 'Ramps', icon: 'anchor' },
+  { name: 'waterways', label: 'Waterways', icon: 'waves' },
+  { name: 'temperatures', label: 'Temps', icon: 'thermometer' },
+];
+
+export function LayerToggles() {
+  const isLayerShown = useMapSettingsStore((settings) => settings.isLayerShown);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {toggles.map(({ name, label, icon }) => (
+        // The chip's tint needs an opaque ground over the imagery.
+        <View key={name} style={styles.ground}>
+          <Chip
+            label={label}
+            icon={isLayerShown[name] ? icon : 'eye-off-outline'}
+            variant="tinted"
+            isSelected={isLayerShown[name]}
+            onPress={() => toggleLayer(name)}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0 },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  ground: { borderRadius: radius.pill, backgroundColor: colors.background },
+});
