@@ -48,12 +48,13 @@ export const fonts = {
 
 export type FontWeight = keyof typeof fonts;
 
+// The large variants keep Inter's own line height, which a nested unit then cannot disturb.
 export const typography = {
-  display: { fontFamily: fonts.extrabold, fontSize: 76, lineHeight: 82, letterSpacing: -3 },
-  hero: { fontFamily: fonts.extrabold, fontSize: 36, lineHeight: 42, letterSpacing: -1.2 },
-  title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
-  figure: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 27, letterSpacing: -0.4 },
-  heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 23, letterSpacing: -0.3 },
+  display: { fontFamily: fonts.extrabold, fontSize: 76, letterSpacing: -3 },
+  hero: { fontFamily: fonts.extrabold, fontSize: 36, letterSpacing: -1.2 },
+  title: { fontFamily: fonts.bold, fontSize: 28, letterSpacing: -0.7 },
+  figure: { fontFamily: fonts.bold, fontSize: 22, letterSpacing: -0.4 },
+  heading: { fontFamily: fonts.bold, fontSize: 18, letterSpacing: -0.3 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 19, letterSpacing: -0.1 },
   secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },

@@ -29,7 +29,7 @@ export interface SkyEvent {
 }
 
 export interface Moon {
-  phaseName: string;
+  phaseName: (typeof quarters)[number]['startName' | 'name'];
   /** The lit part of the disc, in whole percent. */
   illumination: number;
   isWaxing: boolean;

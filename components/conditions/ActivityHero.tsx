@@ -73,10 +73,10 @@ export function ActivityHero({ activity, position, now }: ActivityHeroProps) {
 }
 
 const styles = StyleSheet.create({
-  score: { marginVertical: -spacing.sm },
+  score: { marginVertical: -spacing.md },
   contributions: {
     minHeight: sizes.touchTarget,
-    marginVertical: -spacing.xs,
+    marginBottom: -spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -36,8 +36,6 @@ export function getBlockState<Block extends Snapshot>({
 
 interface BlockViewProps<Block> {
   query: QueryState<Block>;
-  subject: string;
-  skeleton?: ReactNode;
   children: (block: Block) => ReactNode;
 }
 

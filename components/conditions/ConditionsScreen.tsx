@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { CommunitySpeciesBlock } from '@/components/logbook/CommunitySpeciesBlock';
+import { WaterActions } from '@/components/spots/WaterActions';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
@@ -12,6 +13,7 @@ import { waterTypes } from '@/components/waters/waterTypes';
 import { stateNames } from '@/constants/states';
 import { joinDetails } from '@/domain/numbers';
 import { formatZoneName, getTimeZoneAt } from '@/domain/time';
+import { useSession } from '@/hooks/account/useSession';
 import { useWeather } from '@/hooks/conditions/useWeather';
 import { useNow } from '@/hooks/useNow';
 import { useRefetchAll } from '@/hooks/useRefetchAll';
@@ -29,6 +31,7 @@ import { WeatherBlock } from './WeatherBlock';
 function WaterConditions({ water }: { water: Water }) {
   const [dayOffset, setDayOffset] = useState(0);
   const now = useNow();
+  const { isPro } = useSession();
   const refetchAll = useRefetchAll();
   const weather = useWeather({ waterId: water.id });
   useEffect(() => addRecentWater(water), [water]);
@@ -43,7 +46,11 @@ function WaterConditions({ water }: { water: Water }) {
   const dayProps = { dayOffset, onDayOffsetChange: setDayOffset };
 
   return (
-    <Screen header={<StackHeader title={water.name} subtitle={subtitle} />} onRefresh={refetchAll}>
+    <Screen
+      header={<StackHeader title={water.name} subtitle={subtitle} />}
+      footer={isPro && <WaterActions water={water} />}
+      onRefresh={refetchAll}
+    >
       <OfflineBanner subject="conditions" updatedAt={weather.data?.fetchedAt} />
       <ReachPicker water={water} />
       <WeatherBlock {...blockProps} />

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -45,18 +43,18 @@ export function MoonBlock({ water, timeZone, now, dayOffset }: BlockProps & { da
         {getSolunarWindows(water, day.start).map((window) => (
           <Row key={window.event} role="listitem" accessible justify="space-between" isWrapping>
             <Column gap="none">
-              <Text variant="label" color={window.kind === 'major' ? 'info' : 'textPrimary'}>
-                {solunarKindNames[window.kind]}
-              </Text>
+              <Row>
+                <Text variant="label" color={window.kind === 'major' ? 'info' : 'textPrimary'}>
+                  {solunarKindNames[window.kind]}
+                </Text>
+                {containsTime(window, now) && <Badge label="Now" color="primary" />}
+                {window.peak >= day.end && <Badge label={formatDate(window.peak, timeZone, 'weekday')} />}
+              </Row>
               <Text variant="caption">{eventNames[window.event]}</Text>
             </Column>
-            <Row style={styles.times}>
-              {containsTime(window, now) && <Badge label="Now" color="primary" />}
-              {window.peak >= day.end && <Badge label={formatDate(window.peak, timeZone, 'weekday')} />}
-              <Text variant="label" isTabular>
-                {formatTimeRange(window.start, window.end, timeZone)}
-              </Text>
-            </Row>
+            <Text variant="label" isTabular>
+              {formatTimeRange(window.start, window.end, timeZone)}
+            </Text>
           </Row>
         ))}
       </Column>
@@ -77,7 +75,3 @@ export function MoonBlock({ water, timeZone, now, dayOffset }: BlockProps & { da
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  times: { marginLeft: 'auto' },
-});

@@ -9,7 +9,7 @@ import { BASE_SCORE, type Activity, type Factor } from '@/domain/activityScore';
 import { activityColors } from './ActivityFigure';
 
 const rules: Record<Factor, string> = {
-  pressure: 'Over 3 hours: falling +15, steady +5, rising −10',
+  pressure: 'Falling +15, steady +5, rising −10',
   wind: '5 to 15 mph +10, over 20 mph −15',
   solunar: 'Major window +15, minor window +8',
   moon: 'Within 2 days of new or full +10',

@@ -54,7 +54,7 @@ export function TidesBlock({ water, timeZone, now, dayOffset, onDayOffsetChange 
         )
       }
     >
-      <BlockView query={query} subject="tides">
+      <BlockView query={query}>
         {({ station }) => (
           <>
             {points.length > 0 ? (

@@ -101,7 +101,7 @@ export function WaterBlock({ water, timeZone, now }: BlockProps) {
   const readingAt = query.data?.readingAt;
   return (
     <Card title="Water" accessory={readingAt && <ReadingAge readingAt={readingAt} now={now} />}>
-      <BlockView query={query} subject="readings">
+      <BlockView query={query}>
         {(conditions) => <WaterReadings conditions={conditions} timeZone={timeZone} now={now} />}
       </BlockView>
     </Card>

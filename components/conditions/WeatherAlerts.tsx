@@ -6,8 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { formatInTimeZone, toMilliseconds } from '@/domain/time';
 import type { WeatherAlert } from '@/services/api/schema';
 
-// The weather service wraps its text at a fixed column; blank lines separate paragraphs.
-const unwrapLines = (text: string) => text.replace(/(\S)\n(?=\S)/g, '$1 ');
+import { AlertDescription } from './AlertDescription';
 
 function AlertBanner({ alert, timeZone }: { alert: WeatherAlert; timeZone: string }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -26,8 +25,8 @@ function AlertBanner({ alert, timeZone }: { alert: WeatherAlert; timeZone: strin
         title={alert.event}
         subtitle={end && `Until ${end}`}
       >
-        <Text color="textSecondary">{unwrapLines(alert.description)}</Text>
-        {alert.instruction ? <Text weight="semibold">{unwrapLines(alert.instruction)}</Text> : null}
+        <AlertDescription text={alert.description} />
+        {alert.instruction ? <AlertDescription text={alert.instruction} /> : null}
         <Text variant="caption">Issued by the National Weather Service</Text>
       </Sheet>
     </>

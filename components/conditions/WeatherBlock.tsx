@@ -40,7 +40,7 @@ export function WeatherBlock({ water, timeZone, now }: BlockProps) {
   return (
     <>
       <WeatherAlerts alerts={weather.alerts} timeZone={timeZone} now={now} />
-      <QueryNotice query={query} variant="block" subject="weather" />
+      <QueryNotice query={query} variant="block" />
       {activity ? (
         <>
           <ActivityHero activity={activity} position={water} now={now} />

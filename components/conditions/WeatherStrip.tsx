@@ -26,6 +26,17 @@ const trendIcons: Record<Trend, IconName> = {
   falling: 'trending-down',
 };
 
+const moonIcons: Record<Moon['phaseName'], IconName> = {
+  'New moon': 'circle-outline',
+  'Waxing crescent': 'moon-waxing-crescent',
+  'First quarter': 'moon-first-quarter',
+  'Waxing gibbous': 'moon-waxing-gibbous',
+  'Full moon': 'moon-full',
+  'Waning gibbous': 'moon-waning-gibbous',
+  'Last quarter': 'moon-last-quarter',
+  'Waning crescent': 'moon-waning-crescent',
+};
+
 interface WeatherStripProps {
   weather: WeatherConditions;
   /** Adds a fourth cell. */
@@ -56,7 +67,12 @@ export function WeatherStrip({ weather, moon, isNight, variant }: WeatherStripPr
     },
   ];
   if (moon)
-    stats.push({ icon: 'moon-waning-crescent', value: moon.illumination, unit: '%', label: moon.phaseName });
+    stats.push({
+      icon: moonIcons[moon.phaseName],
+      value: moon.illumination,
+      unit: '%',
+      label: moon.phaseName,
+    });
   return (
     <StatStrip aria-label={variant === 'plain' ? undefined : 'Weather'} stats={stats} variant={variant} />
   );

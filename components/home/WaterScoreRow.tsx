@@ -8,6 +8,7 @@ import { getNextBestSegment } from '@/domain/bestWindows';
 import { joinDetails } from '@/domain/numbers';
 import { formatInTimeZone, formatTime, getTimeZoneAt, HOUR_MS, toMilliseconds } from '@/domain/time';
 import { useWeather } from '@/hooks/conditions/useWeather';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useOpenWater } from '@/hooks/waters/useOpenWater';
 import type { Water } from '@/services/api/schema';
 
@@ -27,6 +28,7 @@ function describeBestTime(water: Water, now: number): string | undefined {
 
 export function WaterScoreRow({ water, now }: { water: Water; now: number }) {
   const openWater = useOpenWater();
+  const isCompact = useIsCompact();
   const weather = useWeather({ waterId: water.id }).data;
   const isCurrent = weather !== undefined && now - toMilliseconds(weather.fetchedAt) <= MAX_WEATHER_AGE_MS;
   const activity = isCurrent ? calculateActivityScore(weather, water, now) : null;
@@ -35,7 +37,7 @@ export function WaterScoreRow({ water, now }: { water: Water; now: number }) {
   return (
     <ListRow
       title={water.name}
-      subtitle={joinDetails(label, water.state, describeBestTime(water, now))}
+      subtitle={joinDetails(!isCompact && label, water.state, describeBestTime(water, now))}
       leading={<IconTile icon={icon} color={color} />}
       trailing={activity ? <ActivityFigure activity={activity} /> : undefined}
       onPress={() => openWater(water)}

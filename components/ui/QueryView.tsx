@@ -23,7 +23,7 @@ interface QueryProps<Data> {
   /** `block` goes inside a titled `Card`, and leaves the offline banner to its screen. */
   variant?: 'screen' | 'block';
   skeleton?: ReactNode;
-  /** What the query holds, for "Showing {subject} from 3 h ago". */
+  /** What a screen's query holds, for "Showing {subject} from 3 h ago". */
   subject?: string;
 }
 
@@ -54,14 +54,13 @@ export function QueryNotice({ query, variant = 'screen', subject = 'saved data' 
   if (!isOnline)
     return variant === 'screen' && <OfflineBanner subject={subject} updatedAt={query.dataUpdatedAt} />;
   if (!query.error) return null;
+  const age = formatAge(query.dataUpdatedAt, now);
+  const isBlock = variant === 'block';
   return (
     <Banner
       icon="cloud-alert-outline"
-      message={`Showing ${subject} from ${formatAge(query.dataUpdatedAt, now)}.`}
-      action={{
-        label: variant === 'block' ? 'Unavailable, retry' : 'Retry',
-        onPress: () => void query.refetch(),
-      }}
+      message={isBlock ? `From ${age}` : `Showing ${subject} from ${age}.`}
+      action={{ label: isBlock ? 'Unavailable, retry' : 'Retry', onPress: () => void query.refetch() }}
     />
   );
 }

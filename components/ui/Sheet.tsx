@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -28,6 +28,9 @@ interface SheetProps {
   children?: ReactNode;
 }
 
+// Leaves a strip of the screen behind visible, to tap for dismissal.
+const MAX_HEIGHT_RATIO = 0.85;
+
 export function Sheet({
   isOpen,
   onClose,
@@ -41,6 +44,7 @@ export function Sheet({
   children,
 }: SheetProps) {
   const sheetRef = useRef<ActionSheetRef>(null);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const isMotionReduced = useReducedMotion();
   // The library keeps the onClose of an earlier render, so the current props are read through a ref.
   const latestProps = useRef({ isOpen, onClose, onHidden });
@@ -67,10 +71,14 @@ export function Sheet({
       overlayColor={colors.shadow}
       defaultOverlayOpacity={0.6}
       backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
-      containerStyle={[styles.sheet, isTall && styles.tall]}
+      containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
     >
-      <View role="dialog" aria-label={title} style={[styles.body, isTall && styles.tallBody]}>
+      <View
+        role="dialog"
+        aria-label={title}
+        style={[styles.body, isTall ? { height: maxHeight } : { maxHeight }]}
+      >
         <Column style={styles.inset}>
           <Row>
             <Column gap="none" isFlexible>
@@ -100,9 +108,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: 28, borderTopRightRadius: 28, backgroundColor: colors.surface },
-  tall: { height: '88%' },
   indicator: { width: 38, height: 4, marginTop: spacing.sm, backgroundColor: colors.track },
   body: { flexShrink: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  tallBody: { flexGrow: 1 },
   inset: { paddingHorizontal: spacing.lg },
 });

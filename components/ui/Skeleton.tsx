@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { colors, radius, spacing } from '@/constants/theme';
+import { getTint, radius, spacing } from '@/constants/theme';
 
 import { Column, Row } from './Layout';
 import { ListGroup } from './ListGroup';
@@ -53,6 +53,6 @@ export function SkeletonRows({ count = 4 }: { count?: number }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { borderRadius: radius.tile, backgroundColor: colors.surfaceRaised },
+  skeleton: { borderRadius: radius.tile, backgroundColor: getTint('textSecondary') },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

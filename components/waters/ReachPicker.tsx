@@ -5,12 +5,11 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/numbers';
 import { useWaterReaches } from '@/hooks/waters/useWaters';
 import type { Water } from '@/services/api/schema';
 import { addRecentWater } from '@/store/recentWaters';
-
-import { WaterList } from './WaterList';
 
 const riverText = {
   title: 'Choose your reach',
@@ -27,6 +26,12 @@ const coastText = {
   parentNote: 'Choose the one nearest your spot',
   order: 'Each has its own tides and weather',
 };
+
+/** Drops the name that all reaches share: "Potomac River near Little Falls" becomes "Near Little Falls". */
+function getReachLocation(name: string): string {
+  const location = name.replace(/^.+? (?=(at|near|above|below) )/, '');
+  return location.charAt(0).toUpperCase() + location.slice(1);
+}
 
 /** Offers the parts of a long river or a large bay. Renders nothing for a water without any. */
 export function ReachPicker({ water }: { water: Water }) {
@@ -63,7 +68,16 @@ export function ReachPicker({ water }: { water: Water }) {
         title={text.title}
         subtitle={text.order}
       >
-        <WaterList waters={reaches} onSelect={openReach} />
+        <ListGroup>
+          {reaches.map((reach) => (
+            <ListRow
+              key={reach.id}
+              title={getReachLocation(reach.name)}
+              trailing={<Text variant="secondary">{reach.state}</Text>}
+              onPress={() => openReach(reach)}
+            />
+          ))}
+        </ListGroup>
       </Sheet>
     </>
   );

@@ -37,7 +37,7 @@ test('3. Tides by place type: none for a lake, the next highs and lows for a bay
 test('a long river leads to the gauge of a reach', async ({ page }) => {
   await page.goto(`/waters/${waterIds.river}`);
   await page.getByRole('button', { name: /gauged reach/ }).click();
-  await page.getByRole('button', { name: /near Little Falls/ }).click();
+  await page.getByRole('button', { name: /^Near Little Falls/ }).click();
 
   await expect(page.getByRole('heading', { name: 'Potomac River near Little Falls' })).toBeVisible();
   await expect(getBlock(page, 'Water')).toContainText(/\d\scfs/);

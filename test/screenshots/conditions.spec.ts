@@ -59,7 +59,7 @@ test('search', async ({ page, captureScreen }) => {
   await captureScreen('search-suggestions');
 
   await page.getByRole('searchbox').fill('lake f');
-  await page.getByRole('button', { name: /^Lake Fork/ }).waitFor();
+  await page.getByRole('button', { name: /^Lake Fork Reservoir/ }).waitFor();
   await captureScreen('search-results');
 
   await page.getByRole('searchbox').fill('loch lomond scotland');
