@@ -1,12 +1,19 @@
 import { deleteSpotWrite, saveSpotWrite } from '@/services/logbook/spotWrites';
 import { deleteTripWrite, saveTripWrite } from '@/services/logbook/tripWrites';
+import { scoringWrite } from '@/services/tournaments/scoringWrite';
 
 import type { QueuedWrite } from './queuedWrite';
 import type { WriteContext, WriteDefinition } from './writeDefinition';
 import type { SendWrite } from './WriteQueue';
 
 /** Every kind of write that the queue can find in storage after a restart. */
-const writeDefinitions: WriteDefinition[] = [saveTripWrite, deleteTripWrite, saveSpotWrite, deleteSpotWrite];
+const writeDefinitions: WriteDefinition[] = [
+  saveTripWrite,
+  deleteTripWrite,
+  saveSpotWrite,
+  deleteSpotWrite,
+  scoringWrite,
+];
 
 export function findWriteDefinition(kind: string) {
   return writeDefinitions.find((definition) => definition.kind === kind);

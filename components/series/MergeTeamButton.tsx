@@ -1,0 +1,79 @@
+import { useState } from 'react';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { formatCount } from '@/domain/numbers';
+import type { useMergeRosterTeam } from '@/hooks/tournaments/useRoster';
+import { getErrorMessage } from '@/services/api/ApiError';
+import type { RosterTeam } from '@/services/api/schema';
+
+interface MergeTeamButtonProps {
+  team: RosterTeam;
+  otherTeams: readonly RosterTeam[];
+  merge: ReturnType<typeof useMergeRosterTeam>;
+}
+
+/** Folds a duplicate, such as a misspelled walk-up, into the team that it really is. */
+export function MergeTeamButton({ team, otherTeams, merge }: MergeTeamButtonProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const [targetTeam, setTargetTeam] = useState<RosterTeam>();
+
+  function chooseTeam(choice: RosterTeam | undefined) {
+    merge.reset();
+    setTargetTeam(choice);
+  }
+
+  return (
+    <>
+      <Button
+        label="Merge into another team"
+        icon="call-merge"
+        variant="secondary"
+        onPress={() => {
+          chooseTeam(undefined);
+          setIsOpen(true);
+        }}
+      />
+      <Sheet
+        isOpen={isOpen && !merge.isSuccess}
+        onClose={() => setIsOpen(false)}
+        title={`Merge ${team.name}`}
+        subtitle={targetTeam ? undefined : 'Which team is it the same as?'}
+      >
+        {targetTeam ? (
+          <>
+            <Text color="textSecondary">
+              Its results move to {targetTeam.name}, and {team.name} leaves the roster. This can’t be undone.
+            </Text>
+            {merge.error && <Banner color="danger" message={getErrorMessage(merge.error)} />}
+            <Button
+              label="Merge teams"
+              variant="danger"
+              isLoading={merge.isPending}
+              onPress={() =>
+                merge.mutate(targetTeam.id, { onSuccess: () => showToast(`Merged into ${targetTeam.name}`) })
+              }
+            />
+            <Button label="Choose another" variant="secondary" onPress={() => chooseTeam(undefined)} />
+          </>
+        ) : (
+          otherTeams.map((other) => (
+            <ListRow
+              key={other.id}
+              isFlush
+              title={other.name}
+              subtitle={formatCount(other.entryCount, 'event')}
+              leading={<Avatar name={other.name} />}
+              onPress={() => chooseTeam(other)}
+            />
+          ))
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import { useState } from 'react';
+
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { BoatNumber } from '@/components/tournaments/BoatNumber';
+import { EntrantSheet } from '@/components/tournaments/weighIn/EntrantSheet';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { ListGroupItem } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { List } from '@/components/ui/ListScreen';
+import { QueryFallback, QueryNotice } from '@/components/ui/QueryView';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { formatCount } from '@/domain/numbers';
+import type { LocalEntrant } from '@/domain/tournament/entrantChanges';
+import { useEntrants } from '@/hooks/tournaments/useEntrants';
+import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
+import { useIsHost } from '@/hooks/tournaments/useTournaments';
+import type { Tournament } from '@/services/api/schema';
+
+import { RosterPickerSheet } from './RosterPickerSheet';
+
+interface EntrantsTabProps {
+  tournament: Tournament;
+  scoreboardVersion: number | undefined;
+  onShowCatch: (entrantId: string) => void;
+}
+
+export function EntrantsTab({ tournament, scoreboardVersion, onShowCatch }: EntrantsTabProps) {
+  const { id, status, seriesId, myEntrantId } = tournament;
+  const query = useEntrants(id, scoreboardVersion);
+  const editor = useSheetSelection<LocalEntrant | undefined>();
+  const [isRosterOpen, setIsRosterOpen] = useState(false);
+
+  const entrants = query.data ?? [];
+  const canEdit = useIsHost(tournament) && status !== 'final' && query.data !== undefined;
+  const hasStarted = status === 'live' || status === 'final';
+
+  function getPressHandler(entrant: LocalEntrant) {
+    if (canEdit) return () => editor.open(entrant);
+    return hasStarted ? () => onShowCatch(entrant.id) : undefined;
+  }
+
+  return (
+    <>
+      <List
+        gap="none"
+        data={entrants}
+        keyExtractor={(entrant) => entrant.id}
+        onRefresh={query.refetch}
+        listHeader={
+          <>
+            <QueryNotice query={query} subject="entrants" />
+            {canEdit && <SyncBanner />}
+            {canEdit && (
+              <Row>
+                <Button
+                  isFlexible
+                  label="Add team"
+                  variant="tinted"
+                  size="small"
+                  onPress={() => editor.open(undefined)}
+                />
+                {seriesId !== null && (
+                  <Button
+                    isFlexible
+                    label="Add from roster"
+                    variant="tinted"
+                    size="small"
+                    onPress={() => setIsRosterOpen(true)}
+                  />
+                )}
+              </Row>
+            )}
+            {entrants.length > 0 && <SectionHeader title={formatCount(entrants.length, 'team')} />}
+          </>
+        }
+        ListEmptyComponent={
+          query.data ? (
+            <EmptyState
+              icon="account-group-outline"
+              title="No teams yet"
+              message={
+                canEdit
+                  ? 'Add teams yourself, or let anglers join from the app.'
+                  : 'Teams appear here as they enter.'
+              }
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <ListGroupItem index={index} count={entrants.length}>
+            <ListRow
+              title={item.teamName}
+              isHighlighted={item.id === myEntrantId}
+              leading={<BoatNumber value={item.boatNumber} />}
+              trailing={
+                <Row>
+                  {item.id === myEntrantId && <Badge label="You" color="primary" />}
+                  {item.isGuest && <Badge label="Guest" />}
+                  {canEdit && <Icon name="pencil-outline" color="textMuted" />}
+                </Row>
+              }
+              onPress={getPressHandler(item)}
+            />
+          </ListGroupItem>
+        )}
+      />
+      {canEdit && (
+        <EntrantSheet
+          tournament={tournament}
+          entrants={entrants}
+          entrant={editor.value}
+          isOpen={editor.isOpen}
+          onClose={editor.close}
+        />
+      )}
+      {canEdit && seriesId !== null && (
+        <RosterPickerSheet
+          tournamentId={id}
+          seriesId={seriesId}
+          entrants={entrants}
+          isOpen={isRosterOpen}
+          onClose={() => setIsRosterOpen(false)}
+        />
+      )}
+    </>
+  );
+}

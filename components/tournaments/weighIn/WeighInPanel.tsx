@@ -1,0 +1,190 @@
+import { useRouter } from 'expo-router';
+import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Banner, OfflineBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { ListGroupItem } from '@/components/ui/ListGroup';
+import { List } from '@/components/ui/ListScreen';
+import { QueryFallback } from '@/components/ui/QueryView';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { SearchField } from '@/components/ui/SearchField';
+import { joinDetails } from '@/domain/numbers';
+import { matchesTeamSearch } from '@/domain/tournament/entrantChanges';
+import { sortUnofficially, tallyEntrant } from '@/domain/tournament/unofficialOrder';
+import { useSession } from '@/hooks/account/useSession';
+import { useEntrants, useEntrantSyncStatus } from '@/hooks/tournaments/useEntrants';
+import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
+import { useLiveScoreboard } from '@/hooks/tournaments/useTournaments';
+import type { Tournament } from '@/services/api/schema';
+
+import { EntrantSheet } from './EntrantSheet';
+import { TeamRow } from './TeamRow';
+import { WeighSheet } from './WeighSheet';
+
+const LOCK_MESSAGES = {
+  draft: 'Publish the event first. Weights open at its start time.',
+  upcoming: 'Weights open at the start time.',
+  final: 'Results are final. Weights are locked.',
+};
+
+/** The host's scoring panel. It needs only saved data, so all of it works without signal. */
+export function WeighInPanel({ tournament }: { tournament: Tournament }) {
+  const { id, name, status, clubRules } = tournament;
+  const router = useRouter();
+  const scoreboardVersion = useLiveScoreboard(tournament).query.data?.version;
+  const query = useEntrants(id, scoreboardVersion);
+  const getSyncStatus = useEntrantSyncStatus(id);
+  const [unit, setUnit] = useState(useSession().weightUnit);
+  const [searchText, setSearchText] = useState('');
+  const [isByWeight, setIsByWeight] = useState(false);
+  const weighSheet = useSheetSelection<string>();
+  const walkUpSheet = useSheetSelection<string>();
+  const addedEntrantId = useRef<string>(null);
+
+  const entrants = query.data;
+  const tallies = useMemo(
+    () => (entrants ?? []).map((entrant) => tallyEntrant(entrant, tournament)),
+    [entrants, tournament],
+  );
+  const matches = tallies.filter(({ entrant }) => matchesTeamSearch(entrant, searchText));
+  const rows = isByWeight
+    ? sortUnofficially(matches, clubRules.tieBreaks)
+    : matches.sort((first, second) => first.entrant.boatNumber - second.entrant.boatNumber);
+  const weighedCount = tallies.filter((tally) => tally.status !== 'pending').length;
+  const canAddTeam = status !== 'final' && entrants !== undefined;
+
+  function openTeam(entrantId: string) {
+    Keyboard.dismiss();
+    setSearchText('');
+    weighSheet.open(entrantId);
+  }
+
+  function openSearchMatch() {
+    const match =
+      rows.find(({ entrant }) => String(entrant.boatNumber) === searchText.trim()) ??
+      (rows.length === 1 ? rows[0] : undefined);
+    if (match) openTeam(match.entrant.id);
+  }
+
+  function openAddedTeam() {
+    if (addedEntrantId.current && status === 'live') openTeam(addedEntrantId.current);
+    addedEntrantId.current = null;
+  }
+
+  // A search that found nobody becomes the walk-up's name, unless it was a boat number.
+  const addWalkUp = () => walkUpSheet.open(rows.length === 0 && /\D/.test(searchText) ? searchText : '');
+
+  return (
+    <ScreenFrame
+      header={
+        <>
+          <StackHeader
+            title="Weigh-in"
+            subtitle={joinDetails(name, entrants && `${weighedCount} of ${tallies.length} weighed in`)}
+            actions={
+              canAddTeam && (
+                <IconButton icon="account-plus-outline" label="Add a walk-up team" onPress={addWalkUp} />
+              )
+            }
+          />
+          <SearchField
+            placeholder="Team or boat number"
+            value={searchText}
+            onChangeText={setSearchText}
+            onSubmitEditing={openSearchMatch}
+          />
+        </>
+      }
+      footer={
+        status === 'live' && (
+          <Button
+            label="Review and finalise"
+            icon="flag-checkered"
+            variant={weighedCount > 0 && weighedCount === tallies.length ? 'primary' : 'secondary'}
+            onPress={() => router.push(`/tournaments/${id}/finalise`)}
+          />
+        )
+      }
+    >
+      <List
+        gap="none"
+        hasFooter={status === 'live'}
+        data={rows}
+        keyExtractor={({ entrant }) => entrant.id}
+        onRefresh={query.refetch}
+        listHeader={
+          <>
+            {status === 'live' ? (
+              entrants && <OfflineBanner message="Offline. Keep weighing: it’s all saved on this phone." />
+            ) : (
+              <Banner icon="lock-outline" color="info" message={LOCK_MESSAGES[status]} />
+            )}
+            <SyncBanner />
+            <Row isWrapping>
+              <Chip
+                label="Unofficial order"
+                icon="sort-descending"
+                variant="tinted"
+                isSelected={isByWeight}
+                onPress={() => setIsByWeight(!isByWeight)}
+              />
+              <Chip
+                label="lb-oz"
+                icon="scale"
+                variant="tinted"
+                isSelected={unit === 'poundsOunces'}
+                onPress={() => setUnit(unit === 'poundsOunces' ? 'decimalPounds' : 'poundsOunces')}
+              />
+            </Row>
+          </>
+        }
+        ListEmptyComponent={
+          entrants ? (
+            <EmptyState
+              icon="account-search-outline"
+              title={searchText ? 'No team matches' : 'No teams yet'}
+              action={canAddTeam ? { label: 'Add a walk-up', onPress: addWalkUp } : undefined}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <ListGroupItem index={index} count={rows.length}>
+            <TeamRow
+              tally={item}
+              unit={unit}
+              syncStatus={getSyncStatus(item.entrant.id)}
+              onPress={() => openTeam(item.entrant.id)}
+            />
+          </ListGroupItem>
+        )}
+      />
+      <WeighSheet
+        tournament={tournament}
+        tallies={tallies}
+        entrantId={weighSheet.value}
+        unit={unit}
+        isOpen={weighSheet.isOpen}
+        onSelect={weighSheet.open}
+        onClose={weighSheet.close}
+      />
+      <EntrantSheet
+        tournament={tournament}
+        entrants={entrants ?? []}
+        initialTeamName={walkUpSheet.value}
+        isOpen={walkUpSheet.isOpen}
+        onSaved={(entrantId) => (addedEntrantId.current = entrantId)}
+        onClose={walkUpSheet.close}
+        onHidden={openAddedTeam}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,18 @@
+import type { LocalEntrant } from '@/domain/tournament/entrantChanges';
+import type { WeightUnit } from '@/domain/weight';
+import type { Scoring } from '@/hooks/tournaments/useScoring';
+import type { Tournament } from '@/services/api/schema';
+
+/** What each mode of the weigh sheet receives. */
+export interface EntryProps {
+  tournament: Tournament;
+  entrant: LocalEntrant;
+  scoring: Scoring;
+  unit: WeightUnit;
+  /** The heaviest fish of the event so far, against which an entry is judged. */
+  heaviestFishLb: number;
+  isDisabled: boolean;
+  /** "Next team", or "Done" when nobody else is waiting. */
+  nextLabel: string;
+  onNext: () => void;
+}
