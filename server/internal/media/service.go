@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"mime/multipart"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -21,8 +22,14 @@ import (
 	"weighpoint/server/internal/problem"
 )
 
-// A decoded photo of 40 megapixels takes 160 MB or more, so few are processed at once.
-const maxConcurrentDecodeCount = 2
+const (
+	// A decoded photo of 40 megapixels takes 160 MB or more, so few are processed at once.
+	maxConcurrentDecodeCount = 2
+
+	// Admits two trips of 500 catches, and keeps one account from filling the bucket.
+	maxUploadsPerWindow = 1000
+	uploadLimitWindow   = 24 * time.Hour
+)
 
 var (
 	errPhotoNotFound      = problem.NotFound("We couldn't find that photo.")
@@ -60,6 +67,9 @@ func (s *Service) UploadPhoto(ctx context.Context, ownerID, id uuid.UUID, form *
 	if err != nil {
 		return contract.Media{}, err
 	}
+	if err := s.checkUploadLimit(ctx, ownerID); err != nil {
+		return contract.Media{}, err
+	}
 	if err := s.decoders.Acquire(ctx, 1); err != nil {
 		return contract.Media{}, fmt.Errorf("wait for a decoder: %w", err)
 	}
@@ -73,6 +83,20 @@ func (s *Service) UploadPhoto(ctx context.Context, ownerID, id uuid.UUID, form *
 		return contract.Media{}, err
 	}
 	return contract.Media{ID: id, URL: FormatURL(id)}, nil
+}
+
+func (s *Service) checkUploadLimit(ctx context.Context, ownerID uuid.UUID) error {
+	uploadCount, err := s.queries.CountRecentMedia(ctx, db.CountRecentMediaParams{
+		OwnerID:       ownerID,
+		UploadedAfter: s.clock.Now().Add(-uploadLimitWindow),
+	})
+	if err != nil {
+		return fmt.Errorf("count recent uploads: %w", err)
+	}
+	if uploadCount >= maxUploadsPerWindow {
+		return problem.RateLimited("You can add 1,000 photos a day. Try again later.", time.Hour)
+	}
+	return nil
 }
 
 // storePhoto claims the row before writing, so that no one overwrites another user's files,

@@ -73,6 +73,19 @@ func TestFileLimitIs10MB(t *testing.T) {
 	user.UploadFile(uuid.New(), paddedFile).ExpectStatus(http.StatusRequestEntityTooLarge)
 }
 
+func TestUserCanUpload1000PhotosADay(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	user := server.CreateFreeUser()
+	server.Exec("INSERT INTO media SELECT gen_random_uuid(), $1, $2 FROM generate_series(1, 999)", user.ID, server.Clock.Now())
+
+	user.UploadFile(uuid.New(), createPNG(t)).ExpectStatus(http.StatusOK)
+	user.UploadFile(uuid.New(), createPNG(t)).ExpectStatus(http.StatusTooManyRequests)
+
+	server.Clock.Advance(24 * time.Hour)
+	user.UploadFile(uuid.New(), createPNG(t)).ExpectStatus(http.StatusOK)
+}
+
 func TestFormWithoutAFileIsRefused(t *testing.T) {
 	t.Parallel()
 	user := apitest.Start(t).CreateFreeUser()

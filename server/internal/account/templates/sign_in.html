@@ -24,7 +24,7 @@
               </td>
             </tr>
           </table>
-          <p style="max-width:440px;margin:24px 0 0;font-size:13px;line-height:20px;color:#829CB3">The link and the code work once, for 15 minutes. Never pass them on. If you didn't ask to sign in, ignore this e-mail.</p>
+          <p style="max-width:440px;margin:24px 0 0;font-size:13px;line-height:20px;color:#829CB3">The link and the code work once, for 15 minutes. Never pass them on. If you didn't ask to sign in, ignore this message.</p>
         </td>
       </tr>
     </table>

@@ -4,6 +4,9 @@ VALUES (@id, @owner_id::uuid, @uploaded_at)
 ON CONFLICT (id) DO UPDATE SET uploaded_at = excluded.uploaded_at
 WHERE media.owner_id = excluded.owner_id;
 
+-- name: CountRecentMedia :one
+SELECT count(*) FROM media WHERE owner_id = @owner_id::uuid AND uploaded_at > @uploaded_after;
+
 -- name: IsMediaVisible :one
 SELECT EXISTS (
   SELECT FROM media
