@@ -3,9 +3,8 @@ import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { UpgradeScreen } from '@/components/billing/UpgradeScreen';
 import { Banner } from '@/components/ui/Banner';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
 import { colors, spacing } from '@/constants/theme';
 import { useRefreshUser } from '@/hooks/account/useCurrentUser';
 import { useSession } from '@/hooks/account/useSession';
@@ -25,17 +24,7 @@ export function ProGate({ children, requiresActive = false }: ProGateProps) {
   useFocusEffect(useCallback(() => void refreshUser(), [refreshUser]));
 
   const isLapsed = proStatus === 'lapsed';
-  if (proStatus === 'none' || (isLapsed && requiresActive)) {
-    return (
-      <Screen>
-        <EmptyState
-          icon="star-outline"
-          title="This needs Weighpoint Pro"
-          action={{ label: 'See Pro', onPress: () => router.push('/upgrade') }}
-        />
-      </Screen>
-    );
-  }
+  if (proStatus === 'none' || (isLapsed && requiresActive)) return <UpgradeScreen />;
 
   return (
     <View style={styles.screen}>

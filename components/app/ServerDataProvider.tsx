@@ -10,7 +10,7 @@ import { createApiClient } from '@/services/api/client';
 import { subscribeToDeviceState } from '@/services/query/deviceState';
 import { createQueryClient } from '@/services/query/queryClient';
 import { evictOldestQueries } from '@/services/query/queryStorage';
-import { subscribeToAccountChanges } from '@/services/session/accountCache';
+import { subscribeToAccountChanges } from '@/store/accountCache';
 import { expireSession, useSessionStore } from '@/store/session';
 
 function createSessionApiClient(baseUrl: string, queryClient: QueryClient) {

@@ -18,6 +18,7 @@ export function AccountSection() {
   return (
     <>
       <SectionHeader title="Account" />
+      {proStatus !== 'none' && <ExportLogbookButton />}
       <ListGroup>
         <ListRow
           title="Sign out"
@@ -31,7 +32,6 @@ export function AccountSection() {
           onPress={() => setOpenSheet('delete')}
         />
       </ListGroup>
-      {proStatus !== 'none' && <ExportLogbookButton />}
       <SignOutSheet isOpen={openSheet === 'signOut'} onClose={closeSheet} />
       <DeleteAccountSheet isOpen={openSheet === 'delete'} onClose={closeSheet} />
     </>

@@ -33,7 +33,7 @@ export function IdentityCard({ user }: { user: User }) {
         <Button
           label="Edit name"
           icon="pencil-outline"
-          variant="secondary"
+          variant="tinted"
           size="small"
           onPress={() => setIsEditingName(true)}
         />

@@ -1,14 +1,17 @@
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 
+import { useRestoreAction } from '@/components/billing/useRestoreAction';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { colors } from '@/constants/theme';
 import { formatInTimeZone, getDeviceTimeZone } from '@/domain/time';
+import { useRequireSignIn } from '@/hooks/account/useRequireSignIn';
 import { useSession } from '@/hooks/account/useSession';
 
 const STORE_SUBSCRIPTIONS_URL =
@@ -18,6 +21,8 @@ const STORE_SUBSCRIPTIONS_URL =
 
 export function ProSection() {
   const { isPro } = useSession();
+  const requireSignIn = useRequireSignIn();
+  const { restorePurchases, isRestoring } = useRestoreAction();
 
   return (
     <>
@@ -32,6 +37,12 @@ export function ProSection() {
             onPress={() => void openURL(STORE_SUBSCRIPTIONS_URL)}
           />
         )}
+        <ListRow
+          title="Restore purchase"
+          leading={<IconTile icon="restore" color="info" />}
+          trailing={isRestoring ? <ActivityIndicator aria-label="Restoring" color={colors.primary} /> : null}
+          onPress={isRestoring ? undefined : () => requireSignIn(restorePurchases)}
+        />
       </ListGroup>
     </>
   );

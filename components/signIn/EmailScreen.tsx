@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LegalLinks } from '@/components/account/LegalLinks';
 import { Banner } from '@/components/ui/Banner';
@@ -34,7 +34,11 @@ export function EmailScreen() {
 
   return (
     <Screen
-      backdrop={<Contours origin="center" />}
+      backdrop={
+        <View style={styles.backdrop}>
+          <Contours origin="center" />
+        </View>
+      }
       header={<StackHeader variant="close" onBack={closeSignIn} />}
     >
       {isSessionExpired && (
@@ -84,8 +88,9 @@ export function EmailScreen() {
   );
 }
 
-// Both regions give up their spare height when the keyboard opens.
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', width: '100%', height: '56%' },
+  // The brand and the legal text give up their spare height when the keyboard opens.
   brand: { flexGrow: 3, paddingBottom: spacing.md },
   name: { marginTop: spacing.sm },
   legal: { flexGrow: 2 },

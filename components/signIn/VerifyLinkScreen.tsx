@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { Contours } from '@/components/ui/Contours';
 import { StackHeader } from '@/components/ui/Header';
 import { IconTile } from '@/components/ui/IconTile';
-import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
@@ -72,10 +71,13 @@ export function VerifyLinkScreen({ token }: { token: string }) {
 
   return (
     <LinkScreen>
-      <MessageHero isCentered artwork={<Logo />} title="Signing you in">
+      <MessageHero
+        isCentered
+        artwork={<ActivityIndicator aria-hidden size="large" color={colors.primary} />}
+        title="Signing you in"
+      >
         This takes a moment.
       </MessageHero>
-      <ActivityIndicator aria-label="Signing you in" color={colors.primary} />
     </LinkScreen>
   );
 }

@@ -29,8 +29,8 @@ export function WelcomeScreen() {
       header={<StackHeader variant="close" />}
       footer={<Button label="Continue" isLoading={form.isSaving} onPress={form.save} />}
     >
-      <MessageHero artwork={artwork} title="What should we call you?">
-        Other anglers see this name on scoreboards and shared catches, never your e-mail.
+      <MessageHero artwork={artwork} title="Choose your name">
+        Other anglers see it on scoreboards and catches, never your e-mail.
       </MessageHero>
       <DisplayNameField form={form} />
     </Screen>

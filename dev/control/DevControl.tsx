@@ -8,7 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
 
+import { BillingControls } from './BillingControls';
 import { LastMailControls } from './LastMailControls';
+import { ProviderFaultControls } from './ProviderFaultControls';
 import { TestLoginControls } from './TestLoginControls';
 
 const queryClient = new QueryClient({
@@ -40,6 +42,8 @@ export function DevControl({ children }: { children: ReactNode }) {
         >
           <TestLoginControls onSignedIn={close} />
           <LastMailControls onLinkOpened={close} />
+          <ProviderFaultControls />
+          <BillingControls />
         </Sheet>
       </QueryClientProvider>
     </SafeAreaProvider>

@@ -7,7 +7,7 @@ import { useAdapters } from '@/services/adapters/AdaptersContext';
 import { unwrapResponse } from '@/services/api/client';
 import type { Session, SignInCodeInput, SignInTokenInput } from '@/services/api/schema';
 import { revokeSession } from '@/services/session/revokeSession';
-import { startSession } from '@/store/session';
+import { startSession, useSessionStore } from '@/store/session';
 
 export function useRequestSignInLink() {
   const api = useApi();
@@ -24,7 +24,7 @@ export function useVerifySignIn() {
     mutationFn: (body: SignInTokenInput | SignInCodeInput) =>
       unwrapResponse('token' in body ? api.POST('/auth/verify', { body }) : api.POST('/auth/code', { body })),
     onSuccess(session) {
-      revokeSession(apiUrl);
+      revokeSession(apiUrl, useSessionStore.getState().token);
       startSession(session);
     },
   });

@@ -33,7 +33,7 @@ export function useSignOut() {
   const clearAccount = useClearAccount();
   return useMutation({
     mutationFn() {
-      revokeSession(apiUrl);
+      revokeSession(apiUrl, useSessionStore.getState().token);
       return clearAccount();
     },
   });

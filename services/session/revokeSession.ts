@@ -1,9 +1,7 @@
 import { createApiClient } from '@/services/api/client';
-import { useSessionStore } from '@/store/session';
 
-/** Asks the server to forget the current token, without waiting: signing out must work offline. */
-export function revokeSession(apiUrl: string): void {
-  const { token } = useSessionStore.getState();
+/** Asks the server to forget `token`, without waiting: signing out must work offline. */
+export function revokeSession(apiUrl: string, token: string | null): void {
   if (!token) return;
 
   // The shared client would read the token after the session has changed.

@@ -1,7 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { clearPersistedQueries } from '@/services/query/queryStorage';
-import { useSessionStore } from '@/store/session';
+
+import { useSessionStore } from './session';
 
 /** Keeps one account's server data from ever showing under another. Returns the unsubscribe function. */
 export function subscribeToAccountChanges(queryClient: QueryClient): () => void {
