@@ -2,6 +2,7 @@ package conditions
 
 import (
 	"context"
+	"errors"
 	"math"
 	"slices"
 	"time"
@@ -35,10 +36,12 @@ func (s *Service) fetchStationReport(ctx context.Context, subject subject) (stat
 	start := target.Add(-observationMaxAge - pressureTrendInterval - pressureTrendTolerance)
 
 	var best stationReport
+	var stationErrors []error
 	for _, stationID := range stationIDs {
 		observations, err := s.providers.NWS.ListObservations(ctx, stationID, start, target)
 		if err != nil {
-			return best, err
+			stationErrors = append(stationErrors, err)
+			continue
 		}
 		report := summarizeObservations(observations, target)
 		if report.pressureTrend != nil {
@@ -47,6 +50,9 @@ func (s *Service) fetchStationReport(ctx context.Context, subject subject) (stat
 		if best == (stationReport{}) || (best.pressureHpa == nil && report.pressureHpa != nil) {
 			best = report
 		}
+	}
+	if best == (stationReport{}) {
+		return best, errors.Join(stationErrors...)
 	}
 	return best, nil
 }

@@ -77,14 +77,19 @@ func TestFallbackOmitsEndedAlerts(t *testing.T) {
 	expect.Equal(t, &[]contract.WeatherAlert{}, getWeather(server, testWaterID).Alerts)
 }
 
-func TestPressureComesFromNextStationWhenNearestIsSilent(t *testing.T) {
+func TestPressureComesFromNextStation(t *testing.T) {
 	t.Parallel()
-	server := startWithWater(t, contract.WaterTypeLake)
-	server.NWS.StubResponse("/stations?", http.StatusOK,
-		`{"features": [{"properties": {"stationIdentifier": "SILENT"}}, {"properties": {"stationIdentifier": "30.10,-70.00"}}]}`)
-	server.NWS.StubResponse("/stations/SILENT/", http.StatusOK, `{"features": []}`)
+	for name, status := range map[string]int{"nearest is silent": http.StatusOK, "nearest fails": http.StatusInternalServerError} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := startWithWater(t, contract.WaterTypeLake)
+			server.NWS.StubResponse("/stations?", http.StatusOK,
+				`{"features": [{"properties": {"stationIdentifier": "NEAREST"}}, {"properties": {"stationIdentifier": "30.10,-70.00"}}]}`)
+			server.NWS.StubResponse("/stations/NEAREST/", status, `{"features": []}`)
 
-	expect.Equal(t, true, getWeather(server, testWaterID).PressureTrend != nil)
+			expect.Equal(t, true, getWeather(server, testWaterID).PressureTrend != nil)
+		})
+	}
 }
 
 func TestRedrawnGridIsLookedUpAgain(t *testing.T) {
