@@ -13,6 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CurrentUserRefresher } from '@/components/account/CurrentUserRefresher';
 import { ServerDataProvider } from '@/components/app/ServerDataProvider';
+import { ReceiptSync } from '@/components/billing/ReceiptSync';
 import { navigationTheme } from '@/components/navigation/navigationTheme';
 import { ToastHost } from '@/components/ui/Toast';
 import { useSavedSession } from '@/hooks/account/useSavedSession';
@@ -53,6 +54,7 @@ export default function RootLayout() {
       <ThemeProvider value={navigationTheme}>
         <ServerDataProvider>
           <CurrentUserRefresher />
+          <ReceiptSync />
           <StatusBar style="light" />
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />

@@ -1,5 +1,5 @@
+import { formatPosition } from './mapCamera';
 import { formatCount, joinDetails } from './numbers';
-import { formatCoordinates } from './tripSummary';
 
 interface SpotSummary {
   name: string;
@@ -13,7 +13,7 @@ interface SpotSummary {
 /** "Lake Guntersville · 6 trips, 31 fish". */
 export function formatSpotDetails(spot: SpotSummary): string {
   const totals = `${formatCount(spot.tripCount, 'trip')}, ${formatCount(spot.catchCount, 'fish', 'fish')}`;
-  return joinDetails(spot.waterName ?? formatCoordinates(spot), spot.tripCount > 0 && totals);
+  return joinDetails(spot.waterName ?? formatPosition(spot), spot.tripCount > 0 && totals);
 }
 
 /** Keeps the spots whose name or water contains `searchText`. */

@@ -1,3 +1,4 @@
+import { formatPosition } from './mapCamera';
 import { formatDate } from './time';
 
 interface NamedPosition {
@@ -7,21 +8,15 @@ interface NamedPosition {
   waterName?: string | null;
 }
 
-/** "34.544° N, 86.115° W". */
-export function formatCoordinates({ lat, lon }: NamedPosition): string {
-  const latitude = `${Math.abs(lat).toFixed(3)}° ${lat < 0 ? 'S' : 'N'}`;
-  return `${latitude}, ${Math.abs(lon).toFixed(3)}° ${lon < 0 ? 'W' : 'E'}`;
-}
-
 /** The most specific name that a location has. */
 export const getLocationName = (location: NamedPosition) =>
-  location.spotName ?? location.waterName ?? formatCoordinates(location);
+  location.spotName ?? location.waterName ?? formatPosition(location);
 
 /** What `getLocationName` leaves out: the water of a spot, or else the coordinates. */
 export function getLocationDetail(location: NamedPosition): string | undefined {
   const { spotName, waterName } = location;
   if (spotName && waterName) return waterName;
-  return (spotName ?? waterName) ? formatCoordinates(location) : undefined;
+  return (spotName ?? waterName) ? formatPosition(location) : undefined;
 }
 
 export const getCatchWeights = (catches: readonly { weightLb: number | null }[]) =>

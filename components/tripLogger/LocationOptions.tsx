@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { MapPointPicker } from '@/components/map/MapPointPicker';
 import { Banner } from '@/components/ui/Banner';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -50,6 +51,11 @@ export function LocationOptions({ position, onSelect }: LocationOptionsProps) {
           }
           onPress={() => locate.mutate(undefined, { onSuccess: (point) => point && selectPoint(point) })}
         />
+        <ListRow
+          title="Pick on the map"
+          leading={<IconTile icon="map-outline" color="info" />}
+          onPress={() => setPicker('map')}
+        />
       </ListGroup>
       {locate.data === null && (
         <Banner
@@ -64,6 +70,12 @@ export function LocationOptions({ position, onSelect }: LocationOptionsProps) {
         isOpen={picker === 'water'}
         onClose={closePicker}
         onSelect={(water) => onSelect(createWaterLocation(water))}
+      />
+      <MapPointPicker
+        isOpen={picker === 'map'}
+        initialPosition={position}
+        onClose={closePicker}
+        onSelect={selectPoint}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { LocationPreview } from '@/components/map/LocationPreview';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button } from '@/components/ui/Button';
 import { Card, HeroCard } from '@/components/ui/Card';
@@ -10,15 +11,10 @@ import { QueryNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { Text } from '@/components/ui/Text';
+import { formatPosition } from '@/domain/mapCamera';
 import { joinDetails } from '@/domain/numbers';
 import { formatDate, formatDuration, formatTimeRange, formatZoneName } from '@/domain/time';
-import {
-  formatCoordinates,
-  getBestWeight,
-  getCatchWeights,
-  getLocationDetail,
-  getLocationName,
-} from '@/domain/tripSummary';
+import { getBestWeight, getCatchWeights, getLocationDetail, getLocationName } from '@/domain/tripSummary';
 import { formatTripTimes, getTripDuration, isSameDay } from '@/domain/tripTimes';
 import { sumWeights } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
@@ -73,7 +69,8 @@ export function TripScreen({ tripId }: { tripId: string }) {
           <Text selectable>{trip.notes}</Text>
         </Card>
       )}
-      <Card title="Place" accessory={formatCoordinates(trip)}>
+      <Card title="Place" accessory={formatPosition(trip)}>
+        <LocationPreview lat={trip.lat} lon={trip.lon} />
         {trip.waterId !== null && (
           <Button
             label="Conditions there now"

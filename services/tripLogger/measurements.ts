@@ -3,7 +3,7 @@ interface Measurement {
   unit: string;
   min: number;
   max: number;
-  /** The precision of an auto-filled value, as on the Conditions screen. */
+  /** The most decimals of an auto-filled value, as on the Conditions screen. */
   decimalCount: number;
 }
 
@@ -12,7 +12,7 @@ export const MEASUREMENTS = {
   waterTempF: { label: 'Water temp', unit: '°F', min: 25, max: 110, decimalCount: 0 },
   airTempF: { label: 'Air temp', unit: '°F', min: -80, max: 140, decimalCount: 0 },
   levelFt: { label: 'Level', unit: 'ft', min: -1000, max: 15_000, decimalCount: 2 },
-  flowCfs: { label: 'Flow', unit: 'cfs', min: -5_000_000, max: 5_000_000, decimalCount: 0 },
+  flowCfs: { label: 'Flow', unit: 'cfs', min: -5_000_000, max: 5_000_000, decimalCount: 2 },
   windMph: { label: 'Wind', unit: 'mph', min: 0, max: 200, decimalCount: 0 },
   pressureHpa: { label: 'Pressure', unit: 'hPa', min: 500, max: 1100, decimalCount: 0 },
 } satisfies Record<string, Measurement>;
