@@ -73,7 +73,7 @@ export function ActivityHero({ activity, position, now }: ActivityHeroProps) {
 }
 
 const styles = StyleSheet.create({
-  score: { marginVertical: -spacing.md },
+  score: { marginTop: -spacing.md, marginBottom: -spacing.sm },
   contributions: {
     minHeight: sizes.touchTarget,
     marginBottom: -spacing.xs,

@@ -21,6 +21,7 @@ const lake = createWater();
 
 beforeEach(() => {
   clearRecentWaters();
+  server.respond('get', '/tournaments', { tournaments: [], liveCount: 0, nextCursor: null });
   server.respond('get', '/waters/{id}/species', { species: [] });
   server.respond('get', '/waters/{id}/conditions', createConditions());
 });

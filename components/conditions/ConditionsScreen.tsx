@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { CommunitySpeciesBlock } from '@/components/logbook/CommunitySpeciesBlock';
 import { WaterActions } from '@/components/spots/WaterActions';
+import { WaterTournamentsBlock } from '@/components/tournaments/WaterTournamentsBlock';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
@@ -59,6 +60,7 @@ function WaterConditions({ water }: { water: Water }) {
       <WaterBlock {...blockProps} />
       {water.type !== 'lake' && <TidesBlock {...blockProps} {...dayProps} />}
       <CommunitySpeciesBlock waterId={water.id} />
+      <WaterTournamentsBlock water={water} />
     </Screen>
   );
 }

@@ -25,6 +25,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Keeps a fixed height, for content that changes as the user types. */
   isTall?: boolean;
+  /** Barely dims the screen behind, such as a map that the sheet describes. */
+  isBackdropClear?: boolean;
   children?: ReactNode;
 }
 
@@ -41,6 +43,7 @@ export function Sheet({
   header,
   footer,
   isTall,
+  isBackdropClear,
   children,
 }: SheetProps) {
   const sheetRef = useRef<ActionSheetRef>(null);
@@ -69,7 +72,7 @@ export function Sheet({
       animated={!isMotionReduced}
       onClose={handleHidden}
       overlayColor={colors.shadow}
-      defaultOverlayOpacity={0.6}
+      defaultOverlayOpacity={isBackdropClear ? 0.15 : 0.6}
       backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
