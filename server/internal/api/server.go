@@ -47,7 +47,6 @@ type Services struct {
 
 // Server implements contract.StrictServerInterface.
 type Server struct {
-	contract.StrictServerInterface
 	Services
 	Pool   *pgxpool.Pool
 	Clock  clockwork.Clock
