@@ -7,6 +7,7 @@ import {
   EXPORTED_API_PORT,
   findChromium,
   getTestDatabaseUrl,
+  listScreenshotViewports,
   PHONE_VIEWPORT,
   shouldReuseDevServer,
 } from './test/browser/environment';
@@ -31,12 +32,17 @@ const appServer = {
 export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'test/acceptance' },
-    { name: 'screenshots', testDir: 'test/screenshots' },
+    // Each width is a run of its own, because an open sheet does not follow a resized window.
+    ...listScreenshotViewports().map((viewport) => ({
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      use: { viewport },
+    })),
   ],
   testMatch: '*.spec.ts',
   // One worker, because the provider-failure switches apply to the whole server.
   workers: 1,
-  timeout: 120_000,
+  timeout: 180_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -14,7 +14,7 @@ interface SeriesScreenProps {
 /** Loads the series of a route. */
 export function SeriesScreen({ id, isHostOnly, children }: SeriesScreenProps) {
   return (
-    <QueryScreen title="Series" query={useSeries(id)}>
+    <QueryScreen key={id} title="Series" query={useSeries(id)}>
       {(series) =>
         isHostOnly ? <HostGate hostId={series.hostId}>{children(series)}</HostGate> : children(series)
       }

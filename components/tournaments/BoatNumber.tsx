@@ -1,18 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { colors, getTint, radius, spacing } from '@/constants/theme';
+import { colors, getTint, radius, sizes, spacing } from '@/constants/theme';
 
+/** Labelled, so that it is not mistaken for a place. */
 export function BoatNumber({ value, isWeighed }: { value: number; isWeighed?: boolean }) {
+  const color = isWeighed ? 'primary' : undefined;
   return (
-    <View style={[styles.circle, isWeighed && styles.weighed]}>
-      <Text
-        aria-label={`Boat ${value}`}
-        role="img"
-        variant="label"
-        color={isWeighed ? 'primary' : 'textPrimary'}
-        isTabular
-      >
+    <View style={[styles.tile, isWeighed && styles.weighed]}>
+      <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+        Boat
+      </Text>
+      <Text weight="bold" color={color} maxFontSizeMultiplier={1.3} isTabular>
         {value}
       </Text>
     </View>
@@ -20,13 +19,13 @@ export function BoatNumber({ value, isWeighed }: { value: number; isWeighed?: bo
 }
 
 const styles = StyleSheet.create({
-  circle: {
-    minWidth: 40,
-    minHeight: 40,
+  tile: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.tile,
     backgroundColor: colors.surfaceRaised,
   },
   weighed: { backgroundColor: getTint('primary') },

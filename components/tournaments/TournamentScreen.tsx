@@ -15,7 +15,7 @@ interface TournamentScreenProps {
 /** Loads the tournament of a route. */
 export function TournamentScreen({ id, isHostOnly, children }: TournamentScreenProps) {
   return (
-    <QueryScreen title="Tournament" query={useTournament(id)}>
+    <QueryScreen key={id} title="Tournament" query={useTournament(id)}>
       {(tournament) =>
         isHostOnly ? (
           <HostGate hostId={tournament.hostId}>{children(tournament)}</HostGate>

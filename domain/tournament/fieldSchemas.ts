@@ -24,7 +24,7 @@ export function createWeightSchema(minLb: number, maxLb: number) {
       if (result.isValid && result.weightLb >= minLb && result.weightLb <= maxLb) return result.weightLb;
       const message = result.isValid ? `Enter a weight from ${minLb} to ${maxLb} lb.` : result.message;
       context.issues.push({ code: 'custom', input: text, message });
-      return z.NEVER;
+      return NaN;
     }),
   );
 }

@@ -17,7 +17,8 @@ export function formatHours({ startAt, endAt, water }: Schedule): string {
   const formatHour = (instant: string) => formatInTimeZone(instant, timeZone, 'h:mm a').replace(':00', '');
   const isOneDay = formatDate(startAt, timeZone, 'iso') === formatDate(endAt, timeZone, 'iso');
   const endDay = isOneDay ? '' : `${formatDate(endAt, timeZone, 'weekday')} `;
-  return `${formatHour(startAt)} – ${endDay}${formatHour(endAt)}`;
+  // No-break spaces keep the range on one line.
+  return `${formatHour(startAt)} – ${endDay}${formatHour(endAt)}`.replace(/ /g, '\u00A0');
 }
 
 /** Returns the hub heading above `tournament`. `today` and `tournament.date` are "yyyy-MM-dd". */
@@ -32,7 +33,8 @@ export function getSectionTitle(
   const daysUntilSunday = (7 - new Date(today).getUTCDay()) % 7;
   if (dayCount < 0) return 'Past their date';
   if (dayCount === 0) return 'Today';
-  if (dayCount <= daysUntilSunday) return dayCount >= daysUntilSunday - 1 ? 'This weekend' : 'This week';
+  if (dayCount < daysUntilSunday - 1) return formatInTimeZone(date, 'UTC', 'EEEE');
+  if (dayCount <= daysUntilSunday) return 'This weekend';
 
   const isThisMonth = date.slice(0, 7) === today.slice(0, 7);
   return isThisMonth ? `Later in ${formatInTimeZone(date, 'UTC', 'MMMM')}` : formatDate(date, 'UTC', 'month');

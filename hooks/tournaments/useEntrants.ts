@@ -4,11 +4,10 @@ import { useEffect, useMemo } from 'react';
 import { applyChange } from '@/domain/tournament/entrantChanges';
 import { useQueuedWrites } from '@/hooks/sync/useQueuedWrites';
 import { useApi } from '@/hooks/useApi';
-import { unwrapResponse } from '@/services/api/client';
 import type { SyncStatus } from '@/services/sync/queuedWrite';
 import { isWriteOf } from '@/services/sync/writeDefinition';
-import { tournamentKeys } from '@/services/tournaments/queryKeys';
-import { scoringWrite, type LocalEntrantList } from '@/services/tournaments/scoringWrite';
+import { createEntrantsQuery } from '@/services/tournaments/entrantsQuery';
+import { scoringWrite } from '@/services/tournaments/scoringWrite';
 
 /** The tournament's writes that the server has not acknowledged, oldest first. */
 export function useUnsentScoringWrites(tournamentId: string) {
@@ -26,13 +25,9 @@ export function useUnsentScoringWrites(tournamentId: string) {
 export function useEntrants(tournamentId: string, scoreboardVersion = 0) {
   const api = useApi();
   const writes = useUnsentScoringWrites(tournamentId);
-  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery<LocalEntrantList>({
-    queryKey: tournamentKeys.entrants(tournamentId),
-    queryFn: ({ signal }) =>
-      unwrapResponse(
-        api.GET('/tournaments/{id}/entrants', { params: { path: { id: tournamentId } }, signal }),
-      ),
-  });
+  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery(
+    createEntrantsQuery(api, tournamentId),
+  );
 
   const listVersion = data?.version ?? Infinity;
   useEffect(() => {

@@ -1,18 +1,13 @@
-import { applyChange, type EntrantChange, type LocalEntrant } from '@/domain/tournament/entrantChanges';
+import { applyChange, type EntrantChange } from '@/domain/tournament/entrantChanges';
 import { formatWeight } from '@/domain/weight';
 import { defineWrite, type WriteContext } from '@/services/sync/writeDefinition';
 
-import { tournamentKeys } from './queryKeys';
+import { createEntrantsQuery } from './entrantsQuery';
 
 export interface ScoringPayload {
   tournamentId: string;
   teamName: string;
   change: EntrantChange;
-}
-
-export interface LocalEntrantList {
-  version: number;
-  entrants: LocalEntrant[];
 }
 
 /** Every change that the host makes to entrants and their weights. */
@@ -27,17 +22,20 @@ export const scoringWrite = defineWrite<ScoringPayload>({
       : `/tournaments/${tournamentId}/weigh-in`,
 
   async send(payload, context) {
+    const { api, queryClient } = context;
+    const entrantsQuery = createEntrantsQuery(api, payload.tournamentId);
+    const { queryKey } = entrantsQuery;
+    // Restores the saved list after a restart, so that the offline copy gains the change too.
+    await queryClient.query({ ...entrantsQuery, staleTime: 'static' });
     await sendChange(payload, context);
-    const { queryClient } = context;
 
     // A fetch that began before the write would otherwise overwrite it.
-    const queryKey = tournamentKeys.entrants(payload.tournamentId);
     await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<LocalEntrantList>(
+    queryClient.setQueryData(
       queryKey,
       (list) => list && { ...list, entrants: applyChange(list.entrants, payload.change) },
     );
-    void queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+    void queryClient.invalidateQueries({ queryKey });
   },
 });
 

@@ -3,25 +3,14 @@ import { expect, type Page } from '@playwright/test';
 
 import { PHONE_VIEWPORT } from './environment';
 
-const VIEWPORT_HEIGHT_BY_WIDTH: Record<number, number> = { 320: 568, 430: 932 };
-
 // These describe a web document or a desktop keyboard, which a phone screen does not have.
 const WEB_ONLY_RULES = ['document-title', 'html-has-lang', 'meta-viewport', 'scrollable-region-focusable'];
 
-/** Saves screenshots/<name>.png, and <name>-<width>.png for each of SCREENSHOT_WIDTHS ("320,430"). */
+/** Saves screenshots/<name>.png, or <name>-<width>.png at another width, and scans the screen with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  await saveScreenshot(page, name);
+  const { width } = page.viewportSize() ?? PHONE_VIEWPORT;
+  await saveScreenshot(page, width === PHONE_VIEWPORT.width ? name : `${name}-${width}`);
   await expectNoSeriousViolations(page, name);
-
-  const originalViewport = page.viewportSize() ?? PHONE_VIEWPORT;
-  const extraWidths = (process.env.SCREENSHOT_WIDTHS?.match(/\d+/g) ?? [])
-    .map(Number)
-    .filter((width) => width !== PHONE_VIEWPORT.width);
-  for (const width of extraWidths) {
-    await page.setViewportSize({ width, height: VIEWPORT_HEIGHT_BY_WIDTH[width] ?? PHONE_VIEWPORT.height });
-    await saveScreenshot(page, `${name}-${width}`);
-  }
-  await page.setViewportSize(originalViewport);
 }
 
 /** Waits for two equal frames, because JavaScript-driven transitions ignore `animations: 'disabled'`. */

@@ -18,6 +18,13 @@ export const appUrl = `http://localhost:${appPort}`;
 export const EXPORTED_API_PORT = 8080;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const VIEWPORT_HEIGHT_BY_WIDTH: Record<number, number> = { 320: 568, 430: 932 };
+
+/** One viewport for each of SCREENSHOT_WIDTHS, such as "320,390,430". */
+export function listScreenshotViewports() {
+  const widths = process.env.SCREENSHOT_WIDTHS?.match(/\d+/g)?.map(Number) ?? [PHONE_VIEWPORT.width];
+  return widths.map((width) => ({ width, height: VIEWPORT_HEIGHT_BY_WIDTH[width] ?? PHONE_VIEWPORT.height }));
+}
 
 /** DATABASE_URL with "_browser" appended to the database name. */
 export function getTestDatabaseUrl(): string {

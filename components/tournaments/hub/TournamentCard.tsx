@@ -43,7 +43,9 @@ export function TournamentCard({ tournament, isInSeries }: TournamentCardProps) 
         {myEntrantId !== null && (
           <Badge label={isFinal ? 'You fished' : 'You’re in'} icon="check" color="primary" />
         )}
-        {isHost && status !== 'draft' && <Badge label="Your event" icon="bullhorn-outline" color="primary" />}
+        {isHost && status !== 'draft' && !isInSeries && (
+          <Badge label="Your event" icon="bullhorn-outline" color="primary" />
+        )}
         {seriesName !== null && !isInSeries && <Badge label={seriesName} icon="flag-outline" color="info" />}
       </Row>
     </Card>

@@ -71,7 +71,7 @@ export function TournamentHub({ params, onChangeParams }: TournamentHubProps) {
       {isSignedIn && (
         <Chip
           label="Mine"
-          icon="account-outline"
+
           variant="tinted"
           isSelected={isMineSelected}
           onPress={() => setIsMineSelected(!isMineSelected)}

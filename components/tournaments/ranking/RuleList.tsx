@@ -8,7 +8,7 @@ export function RuleList({ title, sentences }: { title: string; sentences: reado
     <Card title={title}>
       {sentences.map((sentence) => (
         <Row key={sentence} align="flex-start">
-          <Icon name="check" color="primary" />
+          <Icon name="circle-medium" color="primary" />
           <Column isFlexible>
             <Text variant="label" weight="regular">
               {sentence}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -6,24 +6,18 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
 import { useShareResults, type SharedResults, type ShareFormat } from '@/hooks/tournaments/useShareResults';
+import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import { getErrorMessage } from '@/services/api/ApiError';
 
 export function ShareButton(results: SharedResults) {
   const [isOpen, setIsOpen] = useState(false);
-  const chosenFormat = useRef<ShareFormat>(null);
   const share = useShareResults(results);
+  const { closeAndRun, onHidden } = useActionAfterSheet(() => setIsOpen(false));
 
-  const chooseFormat = (format: ShareFormat) => {
-    chosenFormat.current = format;
-    setIsOpen(false);
-  };
-
-  // iOS cannot present its share sheet until ours is hidden.
-  const shareChosenFormat = () => {
-    if (!chosenFormat.current) return;
-    share.mutate(chosenFormat.current, { onError: (error) => showToast(getErrorMessage(error), 'error') });
-    chosenFormat.current = null;
-  };
+  const chooseFormat = (format: ShareFormat) =>
+    closeAndRun(() =>
+      share.mutate(format, { onError: (error) => showToast(getErrorMessage(error), 'error') }),
+    );
 
   return (
     <>
@@ -36,7 +30,7 @@ export function ShareButton(results: SharedResults) {
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        onHidden={shareChosenFormat}
+        onHidden={onHidden}
         title="Share"
         subtitle={results.name}
       >

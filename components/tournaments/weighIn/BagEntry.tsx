@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -25,7 +25,7 @@ type Field = (typeof FIELDS)[number];
 type FieldValues = Record<Field, number | string>;
 
 /** Weighs a whole catch at once: fish count, bag weight and an optional big fish. */
-export function BagEntry(props: EntryProps) {
+export function BagEntry({ ref, ...props }: EntryProps) {
   const { tournament, entrant, scoring, unit, heaviestFishLb, isDisabled, nextLabel, onNext } = props;
   const savedBag = entrant.slip?.bag;
   const isShortScreen = useIsShortScreen();
@@ -41,7 +41,7 @@ export function BagEntry(props: EntryProps) {
     ...edits,
   };
   const hasEdits = editedFishCount !== undefined || Object.keys(edits).length > 0;
-  const hasInput = hasEdits && fishCount > 0 ? values.weightLb !== '' || values.bigFishLb !== '' : hasEdits;
+  const hasInput = hasEdits && (fishCount === 0 || values.weightLb !== '' || values.bigFishLb !== '');
 
   function pressKey(key: KeypadKey) {
     setFailedCheck(undefined);
@@ -93,9 +93,7 @@ export function BagEntry(props: EntryProps) {
     void submitBag({ ...values, [activeField]: weightLb });
   }
 
-  async function goToNextTeam() {
-    if (!hasInput || (await submitBag(values))) onNext();
-  }
+  useImperativeHandle(ref, () => ({ saveInput: async () => !hasInput || submitBag(values) }));
 
   return (
     <Column gap={isShortScreen ? 'sm' : 'md'}>
@@ -141,7 +139,7 @@ export function BagEntry(props: EntryProps) {
         <Button
           label={nextLabel}
           variant={savedBag && !hasInput ? 'primary' : 'secondary'}
-          onPress={() => void goToNextTeam()}
+          onPress={onNext}
         />
         <Button
           isFlexible

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -17,10 +18,20 @@ interface FishChipsProps {
   isDisabled: boolean;
   /** Called without a weigh to start a new fish. */
   onSelect: (weigh?: Weigh) => void;
+  /** Shown at the end of the line. */
+  accessory?: ReactNode;
 }
 
 /** A team's fish in order of entry; each opens for editing. */
-export function FishChips({ weighs, maxFish, unit, editedWeighId, isDisabled, onSelect }: FishChipsProps) {
+export function FishChips({
+  weighs,
+  maxFish,
+  unit,
+  editedWeighId,
+  isDisabled,
+  onSelect,
+  accessory,
+}: FishChipsProps) {
   const countedWeighs = selectCountedWeighs(weighs, maxFish);
 
   return (
@@ -65,6 +76,7 @@ export function FishChips({ weighs, maxFish, unit, editedWeighId, isDisabled, on
           </Text>
         </Touchable>
       )}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
     </Row>
   );
 }
@@ -83,6 +95,7 @@ const styles = StyleSheet.create({
     borderColor: colors.surfaceRaised,
     backgroundColor: colors.surfaceRaised,
   },
+  accessory: { marginLeft: 'auto' },
   editedChip: { borderColor: colors.primary },
   nextChip: { borderStyle: 'dashed', borderColor: colors.primary, backgroundColor: colors.surface },
   culled: { textDecorationLine: 'line-through' },

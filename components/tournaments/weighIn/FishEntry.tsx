@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -26,7 +26,7 @@ interface Draft {
 const EMPTY_DRAFT: Draft = { entry: '', isBigFish: false };
 
 /** Weighs fish one by one. The draft lives here, so that a key press re-renders nothing outside the sheet. */
-export function FishEntry(props: EntryProps) {
+export function FishEntry({ ref, ...props }: EntryProps) {
   const { tournament, entrant, scoring, unit, heaviestFishLb, isDisabled, nextLabel, onNext } = props;
   const isShortScreen = useIsShortScreen();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
@@ -60,9 +60,7 @@ export function FishEntry(props: EntryProps) {
     return false;
   }
 
-  async function goToNextTeam() {
-    if (!hasInput || (await submitEntry())) onNext();
-  }
+  useImperativeHandle(ref, () => ({ saveInput: async () => !hasInput || submitEntry() }));
 
   function deleteFish(weigh: Weigh) {
     setDraft(EMPTY_DRAFT);
@@ -77,30 +75,31 @@ export function FishEntry(props: EntryProps) {
       {failedCheck ? (
         <WeightWarning check={failedCheck} onAccept={(weightLb) => void saveWeight(weightLb)} />
       ) : (
-        <Row>
-          <Column isFlexible>
-            <FishChips
-              weighs={entrant.weighs}
-              maxFish={tournament.maxFish}
-              unit={unit}
-              editedWeighId={editedWeigh?.id}
-              isDisabled={isDisabled}
-              onSelect={(weigh) =>
-                setDraft({ entry: '', isBigFish: weigh?.isBigFish ?? false, editedWeigh: weigh })
-              }
-            />
-          </Column>
-          {entrant.weighs.length === 0 && !entrant.slip?.bag && (
-            <Chip
-              label="No fish"
-              icon="fish-off"
-              isSelected={hasNoFish}
-              isDisabled={isDisabled}
-              onPress={() => void scoring.updateSlip(entrant, { status: hasNoFish ? 'pending' : 'weighed' })}
-            />
-          )}
-        </Row>
-      )}
+        <FishChips
+          weighs={entrant.weighs}
+          maxFish={tournament.maxFish}
+          unit={unit}
+          editedWeighId={editedWeigh?.id}
+          isDisabled={isDisabled}
+          onSelect={(weigh) =>
+            setDraft({ entry: '', isBigFish: weigh?.isBigFish ?? false, editedWeigh: weigh })
+          }
+          accessory={
+            entrant.weighs.length === 0 &&
+            !entrant.slip?.bag && (
+              <Chip
+                label="No fish"
+                icon="fish-off"
+                isSelected={hasNoFish}
+                isDisabled={isDisabled}
+                onPress={() =>
+                  void scoring.updateSlip(entrant, { status: hasNoFish ? 'pending' : 'weighed' })
+                }
+              />
+            )
+          }
+        />
+      )}{' '}
       <Row justify="space-between" isWrapping>
         <Column role="status" aria-label="Weight" aria-live="polite">
           <Figure
@@ -127,7 +126,7 @@ export function FishEntry(props: EntryProps) {
           <Button
             label={nextLabel}
             variant={isBagFull && !hasInput ? 'primary' : 'secondary'}
-            onPress={() => void goToNextTeam()}
+            onPress={onNext}
           />
         )}
         <Button

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -22,6 +22,7 @@ import { useSession } from '@/hooks/account/useSession';
 import { useEntrants, useEntrantSyncStatus } from '@/hooks/tournaments/useEntrants';
 import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
 import { useLiveScoreboard } from '@/hooks/tournaments/useTournaments';
+import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import type { Tournament } from '@/services/api/schema';
 
 import { EntrantSheet } from './EntrantSheet';
@@ -46,7 +47,7 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
   const [isByWeight, setIsByWeight] = useState(false);
   const weighSheet = useSheetSelection<string>();
   const walkUpSheet = useSheetSelection<string>();
-  const addedEntrantId = useRef<string>(null);
+  const afterWalkUp = useActionAfterSheet(walkUpSheet.close);
 
   const entrants = query.data;
   const tallies = useMemo(
@@ -71,11 +72,6 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
       rows.find(({ entrant }) => String(entrant.boatNumber) === searchText.trim()) ??
       (rows.length === 1 ? rows[0] : undefined);
     if (match) openTeam(match.entrant.id);
-  }
-
-  function openAddedTeam() {
-    if (addedEntrantId.current && status === 'live') openTeam(addedEntrantId.current);
-    addedEntrantId.current = null;
   }
 
   // A search that found nobody becomes the walk-up's name, unless it was a boat number.
@@ -122,7 +118,7 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
         listHeader={
           <>
             {status === 'live' ? (
-              entrants && <OfflineBanner message="Offline. Keep weighing: it’s all saved on this phone." />
+              entrants && <OfflineBanner message="Offline. You can keep weighing." />
             ) : (
               <Banner icon="lock-outline" color="info" message={LOCK_MESSAGES[status]} />
             )}
@@ -181,9 +177,9 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
         entrants={entrants ?? []}
         initialTeamName={walkUpSheet.value}
         isOpen={walkUpSheet.isOpen}
-        onSaved={(entrantId) => (addedEntrantId.current = entrantId)}
+        onSaved={(entrantId) => afterWalkUp.closeAndRun(() => openTeam(entrantId))}
         onClose={walkUpSheet.close}
-        onHidden={openAddedTeam}
+        onHidden={afterWalkUp.onHidden}
       />
     </ScreenFrame>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,6 +14,7 @@ import { useScoring } from '@/hooks/tournaments/useScoring';
 import type { Tournament } from '@/services/api/schema';
 
 import { BagEntry } from './BagEntry';
+import type { EntryHandle } from './entryProps';
 import { FishEntry } from './FishEntry';
 import { PenaltyEntry } from './PenaltyEntry';
 
@@ -42,6 +43,7 @@ export function WeighSheet({
 }: WeighSheetProps) {
   const { allowsBags, allowsPenalties } = tournament.clubRules;
   const scoring = useScoring(tournament.id);
+  const entryRef = useRef<EntryHandle>(null);
   // The next team starts in the way that the host last chose to weigh.
   const [weighingMode, setWeighingMode] = useState<Mode>(allowsBags ? 'bag' : 'fish');
   const [modeChoice, setModeChoice] = useState<{ entrantId: string; mode: Mode }>();
@@ -61,6 +63,12 @@ export function WeighSheet({
   const nextEntrant = isDisabled ? undefined : findNextWaitingEntrant(tallies, entrant.boatNumber);
   const Entry = ENTRY_COMPONENTS[mode];
 
+  // Leaving for another mode or team must not lose a typed weight.
+  async function saveInputThen(action: () => void) {
+    if (!entryRef.current || (await entryRef.current.saveInput())) action();
+  }
+
+  const goToNextTeam = () => (nextEntrant ? onSelect(nextEntrant.id) : onClose());
   const chooseMode = (chosenMode: Mode) => {
     setModeChoice({ entrantId: entrant.id, mode: chosenMode });
     if (chosenMode !== 'penalties') setWeighingMode(chosenMode);
@@ -93,10 +101,16 @@ export function WeighSheet({
       )}
       {scoring.error && <Banner color="danger" message={scoring.error.message} />}
       {modes.length > 1 && (
-        <SegmentedControl label="What to enter" options={modes} value={mode} onChange={chooseMode} />
+        <SegmentedControl
+          label="What to enter"
+          options={modes}
+          value={mode}
+          onChange={(value) => void saveInputThen(() => chooseMode(value))}
+        />
       )}
       <Entry
         key={entrant.id}
+        ref={entryRef}
         tournament={tournament}
         entrant={entrant}
         scoring={scoring}
@@ -104,7 +118,7 @@ export function WeighSheet({
         heaviestFishLb={Math.max(...tallies.map(({ heaviestFishLb }) => heaviestFishLb))}
         isDisabled={isDisabled}
         nextLabel={nextEntrant ? 'Next team' : 'Done'}
-        onNext={nextEntrant ? () => onSelect(nextEntrant.id) : onClose}
+        onNext={() => void saveInputThen(goToNextTeam)}
       />
     </Sheet>
   );
