@@ -8,7 +8,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'danger' | 'dashed' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'danger' | 'dashed' | 'text' | 'dangerText';
 
 interface ButtonProps {
   label: string;
@@ -31,6 +31,7 @@ const labelColors: Record<ButtonVariant, ColorName> = {
   danger: 'danger',
   dashed: 'primary',
   text: 'primary',
+  dangerText: 'danger',
 };
 
 export function Button({
@@ -69,7 +70,7 @@ export function Button({
         )}
         <Text
           variant={isSmall ? 'label' : 'body'}
-          weight={variant === 'text' ? 'semibold' : 'bold'}
+          weight={variant === 'text' || variant === 'dangerText' ? 'semibold' : 'bold'}
           color={color}
           align="center"
           style={styles.label}
@@ -95,9 +96,10 @@ const styles = StyleSheet.create({
   flexible: { flex: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.surfaceRaised },
+  secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
   tinted: { backgroundColor: getTint('primary') },
   danger: { backgroundColor: getTint('danger') },
   dashed: { borderWidth: 1, borderStyle: 'dashed', borderColor: getTint('primary', 0.5) },
   text: { paddingHorizontal: spacing.xs },
+  dangerText: { paddingHorizontal: spacing.xs },
 });

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  filled: { backgroundColor: colors.surfaceRaised },
+  filled: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
 });
