@@ -50,6 +50,9 @@ func (r *roster) hasUser(userID uuid.UUID) bool {
 
 // linkEntrant ties an entrant to the team of its name. An unknown name renames the entrant's team, or else adds one.
 func (r *roster) linkEntrant(ctx context.Context, entrant *db.Entrant) error {
+	if _, isLinked := r.teamsByID[getValueOr(entrant.TeamID, uuid.Nil)]; !isLinked {
+		entrant.TeamID = nil // The tournament may have left the team's series.
+	}
 	if r.seriesID == nil {
 		return nil
 	}
@@ -99,6 +102,9 @@ func (r *roster) reassignEntries(ctx context.Context, teamID uuid.UUID, target d
 	err := r.tx.queries.ReassignTeamEntries(ctx, db.ReassignTeamEntriesParams{TeamID: teamID, TargetTeamID: target.ID, TeamName: target.Name})
 	if err != nil {
 		return fmt.Errorf("reassign team entries: %w", err)
+	}
+	if err := r.tx.markSeriesChanged(ctx, r.seriesID); err != nil {
+		return err
 	}
 	return r.tx.markSeriesEventsChanged(ctx, target.SeriesID)
 }

@@ -80,7 +80,11 @@ func (tx transaction) lockHost(ctx context.Context, hostID *uuid.UUID) error {
 // clampTime keeps a device whose clock is ahead from winning every later conflict.
 func (tx transaction) clampTime(deviceTime time.Time) time.Time {
 	if deviceTime.After(tx.now) {
-		deviceTime = tx.now
+		return tx.now.Truncate(time.Microsecond)
+	}
+	// A year before 0 in UTC could be stored but not encoded as JSON.
+	if epoch := time.Unix(0, 0); deviceTime.Before(epoch) {
+		deviceTime = epoch
 	}
 	return deviceTime.UTC().Truncate(time.Microsecond)
 }

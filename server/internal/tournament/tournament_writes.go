@@ -20,6 +20,8 @@ const (
 	// A local day reaches at most 14 hours beyond the UTC day on either side.
 	maxUTCOffset = 14 * time.Hour
 	day          = 24 * time.Hour
+	minYear      = 2000
+	maxYear      = 2100
 )
 
 // CreateTournament stores a draft.
@@ -178,6 +180,12 @@ func (tx transaction) saveTournament(ctx context.Context, hostID, id uuid.UUID, 
 }
 
 func checkSchedule(input contract.TournamentInput) error {
+	if year := input.StartAt.Year(); year < minYear || year > maxYear {
+		return problem.Invalid("startAt", fmt.Sprintf("Choose a start between %d and %d.", minYear, maxYear))
+	}
+	if input.EndAt.After(input.StartAt.AddDate(1, 0, 0)) {
+		return problem.Invalid("endAt", "A tournament can last at most a year.")
+	}
 	if input.EndAt.Sub(input.StartAt) < time.Second {
 		return problem.Invalid("endAt", "The end must be after the start.")
 	}
@@ -221,7 +229,6 @@ func (tx transaction) moveEntriesToSeries(ctx context.Context, entries []entry, 
 		return err
 	}
 	for _, moved := range entries {
-		moved.TeamID = nil
 		if err := teams.linkEntrant(ctx, &moved.Entrant); err != nil {
 			return err
 		}

@@ -5,8 +5,10 @@ import (
 	"net/http"
 	"slices"
 	"testing"
+	"time"
 
 	"weighpoint/server/internal/contract"
+	"weighpoint/server/test/apitest"
 	"weighpoint/server/test/expect"
 	"weighpoint/server/test/tournamenttest"
 )
@@ -70,4 +72,20 @@ func buildTeamNames(firstNumber, count int) []string {
 		teamNames[index] = fmt.Sprint("Team ", firstNumber+index)
 	}
 	return teamNames
+}
+
+func TestTimesBeyondTheCalendarAreRefused(t *testing.T) {
+	host := startHost(t)
+	lastSecond := time.Date(9999, 12, 31, 23, 59, 59, 0, time.FixedZone("", -12*60*60))
+
+	host.Post("/tournaments", host.BuildInput(func(input *contract.TournamentInput) { input.StartAt = lastSecond })).ExpectFieldError("startAt")
+	host.Post("/tournaments", host.BuildInput(func(input *contract.TournamentInput) { input.EndAt = lastSecond })).ExpectFieldError("endAt")
+}
+
+func TestEntryTimeBeforeTheCalendarIsClamped(t *testing.T) {
+	host := startHost(t)
+	weigh := host.BuildWeigh(host.CreateEvent().AddTeam("A").ID, 3)
+	weigh.EnteredAt = time.Date(0, 1, 1, 0, 0, 0, 0, time.FixedZone("", 12*60*60))
+
+	expect.Equal(t, time.Unix(0, 0), apitest.Decode[contract.Weigh](host.Post("/weighs", weigh)).EnteredAt)
 }

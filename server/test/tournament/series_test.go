@@ -4,7 +4,10 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"weighpoint/server/internal/contract"
+	"weighpoint/server/test/apitest"
 	"weighpoint/server/test/expect"
 	"weighpoint/server/test/tournamenttest"
 )
@@ -102,4 +105,17 @@ func TestSeriesCanBeDeletedOnlyWithoutEvents(t *testing.T) {
 	host.Delete(event.Path)
 
 	host.Delete(season.Path).ExpectStatus(http.StatusNoContent)
+}
+
+func TestEntrantRestoredAfterAMoveJoinsTheNewRoster(t *testing.T) {
+	host := startHost(t)
+	event, target := host.CreateSeason(nil).CreateEvent(), host.CreateSeason(nil)
+	entrant := event.AddTeam("A")
+	host.Delete("/entrants/" + entrant.ID.String())
+	host.Put(event.Path, host.BuildInput(tournamenttest.WithSeason(target)))
+
+	restored := apitest.Decode[contract.Entrant](host.Post(event.Path+"/entrants", contract.EntrantInput{ID: entrant.ID, TeamName: "A", UpdatedAt: host.AdvanceClock()}))
+
+	expect.Equal(t, target.GetStandings().Results[0].TeamID, *restored.TeamID)
+	expect.Equal(t, false, *restored.TeamID == uuid.Nil)
 }
