@@ -48,7 +48,7 @@ func (s *Service) GetRoster(ctx context.Context, seriesID uuid.UUID) (contract.R
 // PreviewRoster reads team names from pasted text and stores nothing.
 func (s *Service) PreviewRoster(ctx context.Context, hostID, seriesID uuid.UUID, text string) (contract.RosterPreview, error) {
 	teams, err := readSnapshot(ctx, s, func(tx transaction) (*roster, error) {
-		if _, err := tx.getHostedSeries(ctx, hostID, seriesID); err != nil {
+		if err := tx.checkSeriesHost(ctx, hostID, seriesID); err != nil {
 			return nil, err
 		}
 		return tx.loadRoster(ctx, &seriesID)

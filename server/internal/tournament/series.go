@@ -104,7 +104,7 @@ func (s *Service) changeSeries(ctx context.Context, hostID, id uuid.UUID, change
 		if err := tx.lockHost(ctx, &hostID); err != nil {
 			return err
 		}
-		if _, err := tx.getHostedSeries(ctx, hostID, id); err != nil {
+		if err := tx.checkSeriesHost(ctx, hostID, id); err != nil {
 			return err
 		}
 		if err := change(tx); err != nil {
@@ -119,12 +119,12 @@ func (tx transaction) getSeries(ctx context.Context, id uuid.UUID) (db.Series, e
 	return series, wrapLookupError("get series", err, errSeriesNotFound)
 }
 
-func (tx transaction) getHostedSeries(ctx context.Context, hostID, id uuid.UUID) (db.Series, error) {
+func (tx transaction) checkSeriesHost(ctx context.Context, hostID, id uuid.UUID) error {
 	series, err := tx.getSeries(ctx, id)
 	if err == nil && !isSameID(series.HostID, hostID) {
-		return db.Series{}, errNotHost
+		return errNotHost
 	}
-	return series, err
+	return err
 }
 
 func (tx transaction) saveSeries(ctx context.Context, hostID, id uuid.UUID, input contract.SeriesInput) error {

@@ -29,6 +29,7 @@ var equivalentForms = map[string]string{
 	"title above a blank line": "River Trail\n\nReel Deal\nGrass Rats\nTopwater Two",
 	"tabs":                     "1\tReel Deal\t555-0101\n2\tGrass Rats\t\n3\tTopwater Two\t555-0103",
 	"commas":                   "Reel Deal,a@example.com\n\"Grass Rats\", b@example.com\nTopwater Two,",
+	"commas and a stray tab":   "1,Reel\tDeal\n2,Grass Rats\n3,Topwater Two",
 	"semicolons":               "Reel Deal;12,5\nGrass Rats;9,75\nTopwater Two;0",
 	"table with a title":       "River Trail\n1,Reel Deal\n2,Grass Rats\n3,Topwater Two",
 	"cells with a title":       "River Trail\t\n1\tReel Deal\n2\tGrass Rats\n3\tTopwater Two",

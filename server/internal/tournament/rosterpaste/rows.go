@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"slices"
 	"strings"
 
 	"weighpoint/server/internal/tournament/names"
@@ -74,23 +75,20 @@ func readList(text string) []row {
 	return rows
 }
 
-// detectDelimiter requires a comma or semicolon on most lines, so that one "Smith, Jr." leaves a list a list.
+// detectDelimiter requires a delimiter on most lines, so that one "Smith, Jr." leaves a list a list.
 func detectDelimiter(text string) (delimiter rune, isTable bool) {
-	if strings.ContainsRune(text, '\t') {
-		return '\t', true
-	}
-	lines := readList(text)
-	bestCount := len(lines) / 2
-	for _, candidate := range ";,|" {
+	lines := slices.DeleteFunc(strings.Split(text, "\n"), func(line string) bool { return names.Clean(line) == "" })
+	for _, candidate := range "\t;,|" {
 		lineCount := 0
 		for _, line := range lines {
-			if strings.ContainsRune(line.cells[0], candidate) {
+			if strings.ContainsRune(line, candidate) {
 				lineCount++
 			}
 		}
-		if lineCount > bestCount {
-			delimiter, bestCount = candidate, lineCount
+		if 2*lineCount > len(lines) {
+			return candidate, true
 		}
 	}
-	return delimiter, delimiter != 0
+	// Some programs drop the tabs before empty cells at the end of a row.
+	return '\t', strings.ContainsRune(text, '\t')
 }
