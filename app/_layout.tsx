@@ -14,6 +14,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CurrentUserRefresher } from '@/components/account/CurrentUserRefresher';
 import { ServerDataProvider } from '@/components/app/ServerDataProvider';
 import { ReceiptSync } from '@/components/billing/ReceiptSync';
+import { LogbookPreloader } from '@/components/logbook/LogbookPreloader';
 import { navigationTheme } from '@/components/navigation/navigationTheme';
 import { ToastHost } from '@/components/ui/Toast';
 import { useSavedSession } from '@/hooks/account/useSavedSession';
@@ -55,6 +56,7 @@ export default function RootLayout() {
         <ServerDataProvider>
           <CurrentUserRefresher />
           <ReceiptSync />
+          <LogbookPreloader />
           <StatusBar style="light" />
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />

@@ -1,5 +1,5 @@
 import { formatPosition } from './mapCamera';
-import { formatCount, joinDetails } from './numbers';
+import { formatCount } from './numbers';
 
 interface SpotSummary {
   name: string;
@@ -10,10 +10,13 @@ interface SpotSummary {
   catchCount: number;
 }
 
-/** "Lake Guntersville · 6 trips, 31 fish". */
-export function formatSpotDetails(spot: SpotSummary): string {
-  const totals = `${formatCount(spot.tripCount, 'trip')}, ${formatCount(spot.catchCount, 'fish', 'fish')}`;
-  return joinDetails(spot.waterName ?? formatPosition(spot), spot.tripCount > 0 && totals);
+/** The water of a spot, or its coordinates. */
+export const getSpotPlace = (spot: SpotSummary) => spot.waterName ?? formatPosition(spot);
+
+/** "6 trips, 31 fish"; undefined for a spot without trips. */
+export function formatSpotTotals({ tripCount, catchCount }: SpotSummary): string | undefined {
+  if (tripCount === 0) return undefined;
+  return `${formatCount(tripCount, 'trip')}, ${formatCount(catchCount, 'fish', 'fish')}`;
 }
 
 /** Keeps the spots whose name or water contains `searchText`. */

@@ -44,13 +44,21 @@ function getDistanceFromTrip(instant: Instant, { start, end }: TripTimes): numbe
   return Math.max(0, toMilliseconds(start) - time, time - toMilliseconds(end));
 }
 
+export const isOutsideTrip = (caughtAt: Instant, trip: TripTimes) =>
+  getDistanceFromTrip(caughtAt, trip) > CATCH_MARGIN_MS;
+
 /** Returns the message to show beside a catch's time, if it is invalid. */
 export function validateCatchTime(caughtAt: Instant, trip: TripTimes, now: number): string | undefined {
-  if (getDistanceFromTrip(caughtAt, trip) > CATCH_MARGIN_MS)
-    return 'A catch must be within 1 hour of the trip.';
+  if (isOutsideTrip(caughtAt, trip)) return 'A catch must be within 1 hour of the trip.';
   // The server allows a day, for phones whose clock is wrong.
   if (toMilliseconds(caughtAt) > now + DAY_MS) return 'That time is in the future.';
   return undefined;
+}
+
+/** The shortest trip that holds both `trip` and `caughtAt`. */
+export function extendTrip({ start, end }: TripTimes, caughtAt: Instant): { start: number; end: number } {
+  const time = toMilliseconds(caughtAt);
+  return { start: Math.min(toMilliseconds(start), time), end: Math.max(toMilliseconds(end), time) };
 }
 
 /** Whether one time of day could fall on two dates of the trip. */
@@ -92,9 +100,16 @@ export function shiftByDays(instant: Instant, from: Instant, to: Instant, timeZo
 export const isSameDay = (first: Instant, second: Instant, timeZone: string) =>
   getStartOfDay(first, timeZone) === getStartOfDay(second, timeZone);
 
-/** "May 5, 5:40 – 9:30 AM" or "May 5, 9:00 PM – May 6, 2:00 AM". */
+/** "5:40 – 9:30 AM" or "9:00 PM – May 6, 2:00 AM". */
+export function formatTripHours({ start, end }: TripTimes, timeZone: string): string {
+  if (isSameDay(start, end, timeZone)) return formatTimeRange(start, end, timeZone);
+  return `${formatTime(start, timeZone)} – ${formatDate(end, timeZone, 'short')}, ${formatTime(end, timeZone)}`;
+}
+
+/** "May 5, 5:40 – 9:30 AM", or "May 5 – May 6" for an overnight trip. */
 export function formatTripTimes({ start, end }: TripTimes, timeZone: string): string {
   const startDate = formatDate(start, timeZone, 'short');
-  if (isSameDay(start, end, timeZone)) return `${startDate}, ${formatTimeRange(start, end, timeZone)}`;
-  return `${startDate}, ${formatTime(start, timeZone)} – ${formatDate(end, timeZone, 'short')}, ${formatTime(end, timeZone)}`;
+  return isSameDay(start, end, timeZone)
+    ? `${startDate}, ${formatTimeRange(start, end, timeZone)}`
+    : `${startDate} – ${formatDate(end, timeZone, 'short')}`;
 }

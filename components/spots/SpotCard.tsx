@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { formatNumber } from '@/domain/numbers';
-import { formatSpotDetails } from '@/domain/spots';
+import { formatSpotTotals, getSpotPlace } from '@/domain/spots';
 import { formatAge, HOUR_MS, toMilliseconds } from '@/domain/time';
 import { useActivityScore } from '@/hooks/conditions/useActivityScore';
 import { useWeather } from '@/hooks/conditions/useWeather';
@@ -18,13 +18,14 @@ export function SpotCard({ spot, onPress }: { spot: Spot; onPress: () => void })
   const position = { lat: spot.lat, lon: spot.lon };
   const { data: weather, isPending } = useWeather(position);
   const activity = useActivityScore(weather, position);
+  const totals = formatSpotTotals(spot);
 
   return (
     <Card onPress={onPress}>
       <ListRow
         isFlush
         title={spot.name}
-        subtitle={formatSpotDetails(spot)}
+        subtitle={getSpotPlace(spot)}
         leading={<IconTile icon="map-marker" />}
         trailing={<ActivityFigure activity={activity} />}
       />
@@ -32,6 +33,7 @@ export function SpotCard({ spot, onPress }: { spot: Spot; onPress: () => void })
         {weather && <WeatherBadges weather={weather} />}
         {isPending && <Skeleton width="60%" height={24} />}
         {!weather && !isPending && <Badge icon="cloud-off-outline" label="Weather unavailable" />}
+        {totals && <Badge icon="fish" color="primary" label={totals} />}
         <SyncBadge recordId={spot.id} />
       </Row>
     </Card>

@@ -7,7 +7,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/ListScreen';
 import { QueryFallback, QueryNotice } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { formatCount } from '@/domain/numbers';
 import { filterSpots } from '@/domain/spots';
+import { useSession } from '@/hooks/account/useSession';
 import { useSpots } from '@/hooks/logbook/useSpots';
 import type { Spot } from '@/services/api/schema';
 
@@ -16,12 +19,16 @@ import { SpotSheet } from './SpotSheet';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
+const openMap = () => router.navigate('/map');
+
 export function SpotList() {
   const { spots, query } = useSpots();
   const queryClient = useQueryClient();
   const [searchText, setSearchText] = useState('');
   const [selectedSpot, setSelectedSpot] = useState<Spot | null>(null);
-  const isSearchable = searchText !== '' || (spots?.length ?? 0) >= MIN_SEARCHABLE_COUNT;
+  const { isPro } = useSession();
+  const spotCount = spots?.length ?? 0;
+  const isSearchable = searchText !== '' || spotCount >= MIN_SEARCHABLE_COUNT;
 
   // Includes the weather of each visible spot.
   const refresh = () => queryClient.refetchQueries({ type: 'active' });
@@ -32,7 +39,7 @@ export function SpotList() {
         icon="map-marker-plus-outline"
         title="No spots yet"
         message="Press and hold on the map, or tap Save spot on any water."
-        action={{ label: 'Open the map', icon: 'map-outline', onPress: () => router.navigate('/map') }}
+        action={{ label: 'Open the map', icon: 'map-outline', onPress: openMap }}
       />
     ) : (
       <EmptyState icon="magnify" title="No spots match" message="Try the name of the spot or its water." />
@@ -49,6 +56,12 @@ export function SpotList() {
           <>
             <QueryNotice query={query} subject="spots" />
             <SyncBanner />
+            {spotCount > 0 && (
+              <SectionHeader
+                title={formatCount(spotCount, 'spot')}
+                action={isPro ? { label: 'Add on the map', onPress: openMap } : undefined}
+              />
+            )}
             {isSearchable && (
               <SearchField placeholder="Search your spots" value={searchText} onChangeText={setSearchText} />
             )}

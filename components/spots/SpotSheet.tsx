@@ -10,7 +10,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { formatSpotDetails } from '@/domain/spots';
+import { joinDetails } from '@/domain/numbers';
+import { formatSpotTotals, getSpotPlace } from '@/domain/spots';
 import { useSession } from '@/hooks/account/useSession';
 import { useActivityScore } from '@/hooks/conditions/useActivityScore';
 import { useWeather } from '@/hooks/conditions/useWeather';
@@ -25,13 +26,15 @@ import { SpotForm } from './SpotForm';
 interface SpotSheetProps {
   /** The sheet is open while this is not null. */
   spot: Spot | null;
+  /** Leaves the screen behind undimmed, so that a map pin stays visible. */
+  isBackdropClear?: boolean;
   onClose: () => void;
 }
 
 type SheetView = 'overview' | 'rename' | 'delete';
 
 /** A spot's live weather and actions. Renaming and deleting replace the content, so that sheets never stack. */
-export function SpotSheet({ spot, onClose }: SpotSheetProps) {
+export function SpotSheet({ spot, isBackdropClear, onClose }: SpotSheetProps) {
   const shownSpot = useLastValue(spot);
   const [view, setView] = useState<SheetView>('overview');
   const { closeAndRun, onHidden } = useActionAfterSheet(onClose);
@@ -41,13 +44,14 @@ export function SpotSheet({ spot, onClose }: SpotSheetProps) {
   return (
     <Sheet
       isOpen={spot !== null}
+      isBackdropClear={isBackdropClear}
       onClose={onClose}
       onHidden={() => {
         setView('overview');
         onHidden();
       }}
       title={titles[view]}
-      subtitle={formatSpotDetails(shownSpot)}
+      subtitle={joinDetails(getSpotPlace(shownSpot), formatSpotTotals(shownSpot))}
       accessory={view === 'overview' ? <SpotActivity spot={shownSpot} /> : undefined}
     >
       {view === 'overview' && <SpotOverview spot={shownSpot} onOpenView={setView} onLeave={closeAndRun} />}

@@ -39,7 +39,6 @@ export function AutoFillCard({ location }: { location: TripLocation }) {
       {!isRecent && (
         <Button
           label="Use conditions at trip time"
-          icon="history"
           isLoading={pastFill.isPending}
           isDisabled={currentFill.isPending}
           onPress={() => pastFill.mutate(undefined, { onSuccess: applyFill })}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimeField } from '@/components/forms/DateTimeField';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -12,16 +11,16 @@ import { Row } from '@/components/ui/Layout';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { spacing } from '@/constants/theme';
 import { getRecentChoices } from '@/domain/tripSummary';
-import { alignCatchTime, needsCatchDate } from '@/domain/tripTimes';
+import { needsCatchDate } from '@/domain/tripTimes';
 import { getWeightUnitLabel } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
 import { useTrips } from '@/hooks/logbook/useTrips';
 import type { DraftPhotos } from '@/hooks/tripLogger/useDraftPhotos';
-import { useTripTimeZone } from '@/hooks/tripLogger/useTripTimeZone';
 import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import { TRIP_LIMITS, type TripForm } from '@/services/tripLogger/tripFormSchema';
 
 import { CatchPhotoField } from './CatchPhotoField';
+import { CatchTimeField, ExtendTripButton } from './CatchTimeField';
 import { SpeciesField } from './SpeciesField';
 
 interface CatchEditorProps {
@@ -84,6 +83,7 @@ export function CatchEditor({ index, photos, onRemove }: CatchEditorProps) {
           isFlexible
         />
       </Row>
+      <ExtendTripButton index={index} />
       {bait === '' && recent.baits.length > 0 && (
         <Row role="group" aria-label="Recent baits" isWrapping>
           {recent.baits.slice(0, BAIT_SUGGESTION_COUNT).map((name) => (
@@ -104,32 +104,6 @@ export function CatchEditor({ index, photos, onRemove }: CatchEditorProps) {
         onChange={isPublic.onChange}
       />
     </Card>
-  );
-}
-
-function CatchTimeField({ index, mode }: { index: number; mode: 'date' | 'time' }) {
-  const { control, getValues } = useFormContext<TripForm>();
-  const { field, fieldState } = useController({ control, name: `catches.${index}.caughtAt` });
-  const timeZone = useTripTimeZone();
-  const isTime = mode === 'time';
-
-  const changeTime = (date: Date) => {
-    const trip = getValues();
-    field.onChange(
-      new Date(needsCatchDate(trip) ? date : alignCatchTime(date, trip, timeZone)).toISOString(),
-    );
-  };
-
-  return (
-    <DateTimeField
-      label={isTime ? 'Time' : 'Date'}
-      mode={mode}
-      value={new Date(field.value)}
-      timeZone={timeZone}
-      error={isTime ? fieldState.error?.message : undefined}
-      isFlexible={isTime}
-      onChange={changeTime}
-    />
   );
 }
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { WaterChoice } from '@/components/spots/WaterChoice';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { getLocationDetail, getLocationName } from '@/domain/tripSummary';
@@ -43,10 +43,9 @@ export function LocationField({ value, error, onChange }: LocationFieldProps) {
             subtitle={getLocationDetail(value)}
             leading={<IconTile icon={kindIcons[value.kind]} />}
             action={
-              <Button
-                label={isChanging ? 'Keep' : 'Change'}
-                variant="text"
-                size="small"
+              <IconButton
+                icon={isChanging ? 'chevron-up' : 'pencil-outline'}
+                label={isChanging ? 'Keep this place' : 'Change place'}
                 onPress={() => setIsChanging(!isChanging)}
               />
             }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, type ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -55,9 +55,17 @@ export function TripLogger({ storedDraft, createDraft, onRestart }: TripLoggerPr
     else router.dismissTo({ pathname: '/logbook', params: { view: 'trips' } });
   };
 
+  // Text fields and catches bring their own errors into view; the first step's pickers cannot take focus.
+  const revealError = () => {
+    playHaptic('error');
+    if (stepIndex > 0) return;
+    if (location) scrollRef.current?.scrollToEnd();
+    else scrollRef.current?.scrollTo({ y: 0 });
+  };
+
   const submitStep = async () => {
     Keyboard.dismiss();
-    if (!(await logger.validateStep())) playHaptic('error');
+    if (!(await logger.validateStep())) revealError();
     else if (isLastStep) logger.save(handleSaved);
     else logger.openNextStep();
   };
@@ -82,7 +90,14 @@ export function TripLogger({ storedDraft, createDraft, onRestart }: TripLoggerPr
     <Column gap="sm">
       {logger.saveError && <Banner color="danger" message={logger.saveError.message} />}
       <Row>
-        {stepIndex > 0 && <Button label="Back" variant="secondary" onPress={logger.openPreviousStep} />}
+        {stepIndex > 0 && (
+          <Button
+            label="Back"
+            variant="secondary"
+            style={styles.backButton}
+            onPress={logger.openPreviousStep}
+          />
+        )}
         <Button
           label={isLastStep ? 'Save' : 'Next'}
           isFlexible
@@ -124,3 +139,7 @@ export function TripLogger({ storedDraft, createDraft, onRestart }: TripLoggerPr
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  backButton: { minWidth: '30%' },
+});

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Photo } from '@/components/media/Photo';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import { formatDate, formatTime, toMilliseconds } from '@/domain/time';
 import { isSameDay } from '@/domain/tripTimes';
 import type { Catch, Trip } from '@/services/api/schema';
 
+import { CatchPhoto } from './CatchPhoto';
 import { WeightFigure } from './WeightFigure';
 
 // A trip can hold 500 catches, too many photos to mount at once.
@@ -70,31 +70,22 @@ function CatchEntry({ fish, trip, isLast }: { fish: Catch; trip: Trip; isLast: b
                 day + formatTime(time, timeZone),
                 fish.lengthIn !== null && `${fish.lengthIn} in`,
                 fish.bait,
+                fish.isPublic && 'Shared',
               )}
             </Text>
           </Column>
           {fish.weightLb !== null && <WeightFigure weightLb={fish.weightLb} />}
         </Row>
-        {(solunarWindow !== undefined || fish.isPublic) && (
-          <Row gap="xs" isWrapping>
-            {solunarWindow && (
-              <Badge
-                icon="moon-waning-crescent"
-                color="info"
-                label={solunarWindow.kind === 'major' ? 'Major window' : 'Minor window'}
-              />
-            )}
-            {fish.isPublic && <Badge icon="account-group-outline" label="Shared" />}
+        {solunarWindow && (
+          <Row>
+            <Badge
+              icon="moon-waning-crescent"
+              color="info"
+              label={solunarWindow.kind === 'major' ? 'Major window' : 'Minor window'}
+            />
           </Row>
         )}
-        {fish.photoUrl !== null && (
-          <Photo
-            url={fish.photoUrl}
-            contentFit="contain"
-            accessibilityLabel={`Photo of ${fish.species}`}
-            style={styles.photo}
-          />
-        )}
+        {fish.photoUrl !== null && <CatchPhoto url={fish.photoUrl} species={fish.species} />}
       </Column>
     </Row>
   );
@@ -104,10 +95,4 @@ const styles = StyleSheet.create({
   dot: { width: 10, height: 10, marginTop: 6, borderRadius: radius.pill, backgroundColor: colors.primary },
   line: { flex: 1, width: 2, borderRadius: radius.pill, backgroundColor: colors.track },
   entry: { paddingBottom: spacing.lg },
-  photo: {
-    width: '100%',
-    aspectRatio: 4 / 3,
-    borderRadius: radius.control,
-    backgroundColor: colors.background,
-  },
 });

@@ -13,9 +13,9 @@ import { StatStrip } from '@/components/ui/StatStrip';
 import { Text } from '@/components/ui/Text';
 import { formatPosition } from '@/domain/mapCamera';
 import { joinDetails } from '@/domain/numbers';
-import { formatDate, formatDuration, formatTimeRange, formatZoneName } from '@/domain/time';
+import { formatDate, formatDuration, formatZoneName } from '@/domain/time';
 import { getBestWeight, getCatchWeights, getLocationDetail, getLocationName } from '@/domain/tripSummary';
-import { formatTripTimes, getTripDuration, isSameDay } from '@/domain/tripTimes';
+import { formatTripHours, getTripDuration } from '@/domain/tripTimes';
 import { sumWeights } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
 import { useTrip } from '@/hooks/logbook/useTrips';
@@ -87,18 +87,18 @@ export function TripScreen({ tripId }: { tripId: string }) {
 
 function TripHero({ trip }: { trip: Trip }) {
   const { weightUnit } = useSession();
-  const { start, end, timeZone, catches } = trip;
+  const { start, timeZone, catches } = trip;
   const weights = getCatchWeights(catches);
-  const times = isSameDay(start, end, timeZone)
-    ? formatTimeRange(start, end, timeZone)
-    : formatTripTimes(trip, timeZone);
 
   return (
     <HeroCard aria-label="Trip summary">
       <Column gap="xs" align="flex-start">
         <Text variant="title">{formatDate(start, timeZone, 'full')}</Text>
         <Text color="textSecondary">
-          {joinDetails(`${times} ${formatZoneName(start, timeZone)}`, formatDuration(getTripDuration(trip)))}
+          {joinDetails(
+            `${formatTripHours(trip, timeZone)} ${formatZoneName(start, timeZone)}`,
+            formatDuration(getTripDuration(trip)),
+          )}
         </Text>
         <SyncBadge recordId={trip.id} />
       </Column>

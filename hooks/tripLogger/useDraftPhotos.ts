@@ -1,5 +1,6 @@
 import type { Trip } from '@/services/api/schema';
 import { useAdapters } from '@/services/adapters/AdaptersContext';
+import { deleteDraftPhoto } from '@/services/tripLogger/draftStorage';
 import type { CatchForm } from '@/services/tripLogger/tripFormSchema';
 
 type CatchPhoto = CatchForm['photo'];
@@ -14,8 +15,7 @@ export function useDraftPhotos(original: Trip | undefined) {
       return { id, url: await fileStorage.saveFile(uri, `${id}.jpg`) };
     },
     discardPhoto(photo: CatchPhoto): void {
-      const isSaved = original?.catches.some(({ photoId }) => photoId === photo?.id);
-      if (photo && !isSaved) void fileStorage.deleteFile(photo.url);
+      void deleteDraftPhoto(fileStorage, photo, original);
     },
   };
 }

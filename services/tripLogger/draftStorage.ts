@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { FileStorage } from '@/services/adapters/fileStorage';
 import type { Trip } from '@/services/api/schema';
 
-import type { TripForm } from './tripFormSchema';
+import type { CatchForm, TripForm } from './tripFormSchema';
 
 export interface TripDraft {
   stepIndex: number;
@@ -22,4 +23,25 @@ export async function readDraft(key: string): Promise<TripDraft | null> {
 
 export function writeDraft(key: string, draft: TripDraft | null): Promise<void> {
   return draft ? AsyncStorage.setItem(key, JSON.stringify(draft)) : AsyncStorage.removeItem(key);
+}
+
+/** Deletes a photo that was added in the logger. One that `original` holds belongs to the server or the write queue. */
+export async function deleteDraftPhoto(
+  fileStorage: FileStorage,
+  photo: CatchForm['photo'],
+  original?: Trip,
+): Promise<void> {
+  const isSaved = original?.catches.some(({ photoId }) => photoId === photo?.id);
+  if (photo && !isSaved) await fileStorage.deleteFile(photo.url);
+}
+
+/** Removes every draft of the account, with its photos. */
+export async function deleteAccountDrafts(fileStorage: FileStorage, accountId: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  for (const key of keys.filter((candidate) => candidate.startsWith(getDraftKey(accountId, '')))) {
+    const draft = await readDraft(key);
+    for (const { photo } of draft?.values.catches ?? [])
+      await deleteDraftPhoto(fileStorage, photo, draft?.original);
+    await writeDraft(key, null);
+  }
 }
