@@ -30,8 +30,8 @@ beforeEach(async () => {
 
 // Query garbage collection runs on timers of several minutes, which would keep Jest from exiting.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delay) => (setTimeout(callback, delay) as unknown as NodeJS.Timeout).unref(),
-  setInterval: (callback, delay) => (setInterval(callback, delay) as unknown as NodeJS.Timeout).unref(),
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearTimeout: (timer) => {
     clearTimeout(timer);
   },

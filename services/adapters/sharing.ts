@@ -12,7 +12,7 @@ export const deviceSharing: Sharing = {
   async shareFile({ name, mimeType, content }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    await file.write(content);
+    file.write(content);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
   async shareLink({ title, url }) {

@@ -6,7 +6,7 @@ import { createQueryClient } from './queryClient';
 import { clearPersistedQueries, evictOldestQueries, MAX_EVICTABLE_COUNT } from './queryStorage';
 
 async function persistQuery(accountId: string, queryKey: string[], meta?: QueryMeta) {
-  await createQueryClient(() => accountId).fetchQuery({ queryKey, meta, queryFn: () => 'saved' });
+  await createQueryClient(() => accountId).query({ queryKey, meta, queryFn: () => 'saved' });
 }
 
 async function waitForKeyCount(expectedCount: number) {
@@ -17,7 +17,7 @@ async function waitForKeyCount(expectedCount: number) {
 
 function fetchOfflineAfterRestart(accountId: string, queryKey: string[]) {
   const queryFn = () => Promise.reject(new Error('offline'));
-  return createQueryClient(() => accountId).fetchQuery({ queryKey, queryFn });
+  return createQueryClient(() => accountId).query({ queryKey, queryFn });
 }
 
 test('restores a query offline after a restart', async () => {
