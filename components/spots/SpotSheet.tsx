@@ -104,7 +104,7 @@ function SpotOverview({ spot: { id, lat, lon, waterId }, onOpenView, onLeave }: 
           <Button
             label="Delete"
             icon="trash-can-outline"
-            variant="text"
+            variant="dangerText"
             size="small"
             isFlexible
             onPress={() => onOpenView('delete')}
