@@ -41,6 +41,7 @@ func TestViewerSeesTheStartWithoutAWrite(t *testing.T) {
 	event := host.CreateEvent(startTomorrow)
 	viewer := tournamenttest.WatchTopic(t, host.Server.URL, event.Topic)
 
+	expect.NoError(t, host.Server.Clock.BlockUntilContext(t.Context(), 1))
 	host.Server.Clock.Advance(24 * time.Hour)
 
 	expect.Equal(t, contract.TournamentStatusLive, viewer.ReadMessage().Scoreboard.Status)
