@@ -6,8 +6,8 @@ import ProfileRoute from '@/app/profile';
 import SignInLayout from '@/app/sign-in/_layout';
 import CheckMailRoute from '@/app/sign-in/check-mail';
 import EmailRoute from '@/app/sign-in/index';
+import NameRoute from '@/app/sign-in/name';
 import VerifyLinkRoute from '@/app/sign-in/verify';
-import WelcomeRoute from '@/app/welcome';
 import { RecoveryScreen } from '@/components/account/RecoveryScreen';
 import { Text } from '@/components/ui/Text';
 
@@ -29,10 +29,10 @@ export function renderAccountRoutes(initialUrl: string, { Home, ...options }: Ac
       index: () => (Home ? <Home /> : <Text>Home</Text>),
       upgrade: () => <Text>Upgrade</Text>,
       profile: ProfileRoute,
-      welcome: WelcomeRoute,
       'sign-in/_layout': SignInLayout,
       'sign-in/index': EmailRoute,
       'sign-in/check-mail': CheckMailRoute,
+      'sign-in/name': NameRoute,
       'sign-in/verify': VerifyLinkRoute,
     },
     { initialUrl, wrapper: createWrapper(options) },

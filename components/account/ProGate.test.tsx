@@ -9,7 +9,8 @@ import { CurrentUserRefresher } from './CurrentUserRefresher';
 import { ProGate } from './ProGate';
 
 const server = setUpFakeServer();
-const UPGRADE_TEXT = /^Weighpoint Pro$/i;
+// The price is the last part of Upgrade to load.
+const UPGRADE_TEXT = /^\$\d+\.\d\d$/;
 
 function renderGate({ requiresActive = false } = {}) {
   const Home = () => (

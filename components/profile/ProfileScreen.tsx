@@ -23,9 +23,9 @@ export function ProfileScreen() {
 
   return (
     <Screen header={<StackHeader title="Profile" />} onRefresh={refreshUser}>
-      <OfflineBanner message="You're offline. Profile changes need a connection." />
       {user ? (
         <>
+          <OfflineBanner message="You're offline. Profile changes need a connection." />
           <SyncBanner />
           <IdentityCard user={user} />
           <ProSection />

@@ -44,7 +44,7 @@ export function useCloseSignIn() {
 export function useFinishSignIn() {
   const closeSignIn = useCloseSignIn();
   return useCallback(
-    ({ isNewUser }: Session) => (isNewUser ? router.replace('/welcome') : closeSignIn()),
+    ({ isNewUser }: Session) => (isNewUser ? router.replace('/sign-in/name') : closeSignIn()),
     [closeSignIn],
   );
 }

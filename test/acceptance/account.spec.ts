@@ -37,6 +37,7 @@ test('a new user signs in with the mailed code, chooses a name and returns', asy
   await pressButton(page, 'Continue');
 
   await expect(page.getByRole('heading', { name: 'Jo Angler' })).toBeVisible();
+  await expect(page).toHaveURL('/profile');
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Jo Angler' })).toBeVisible();
 });

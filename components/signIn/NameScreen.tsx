@@ -9,13 +9,16 @@ import { StackHeader } from '@/components/ui/Header';
 import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { useDisplayNameForm } from '@/hooks/account/useDisplayNameForm';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useCloseSignIn } from '@/hooks/account/useSignIn';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 const ARTWORK_SIZE = 72;
 
 /** Asks a new user for a name. Closing it keeps the name that the server generated. */
-export function WelcomeScreen() {
-  const form = useDisplayNameForm('', useGoBack());
+export function NameScreen() {
+  const closeSignIn = useCloseSignIn();
+  useAndroidBack(closeSignIn);
+  const form = useDisplayNameForm('', closeSignIn);
   const typedName = useWatch({ control: form.control, name: 'displayName' }).trim();
   const artwork = typedName ? (
     <Avatar name={typedName} size={ARTWORK_SIZE} />
@@ -26,7 +29,7 @@ export function WelcomeScreen() {
   return (
     <Screen
       backdrop={<Contours />}
-      header={<StackHeader variant="close" />}
+      header={<StackHeader variant="close" onBack={closeSignIn} />}
       footer={<Button label="Continue" isLoading={form.isSaving} onPress={form.save} />}
     >
       <MessageHero artwork={artwork} title="Choose your name">
