@@ -7,11 +7,13 @@ import { useApi } from '@/hooks/useApi';
 import { useAdapters } from '@/services/adapters/AdaptersContext';
 import { unwrapResponse } from '@/services/api/client';
 import { revokeSession } from '@/services/session/revokeSession';
+import { deleteAccountDrafts } from '@/services/tripLogger/draftStorage';
 import { endSession, useSessionStore } from '@/store/session';
 
 /** Returns a function that ends the session and removes the account's writes, drafts, cache and photos. */
 function useClearAccount() {
   const writeQueue = useWriteQueue();
+  const { fileStorage } = useAdapters();
 
   return async () => {
     const { accountId } = useSessionStore.getState();
@@ -22,6 +24,7 @@ function useClearAccount() {
       // A storage failure must not leave the user signed in.
       endSession();
     }
+    await deleteAccountDrafts(fileStorage, accountId);
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(keys.filter((key) => key.includes(accountId)));
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
