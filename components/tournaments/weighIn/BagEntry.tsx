@@ -40,6 +40,7 @@ export function BagEntry({ ref, ...props }: EntryProps) {
     bigFishLb: savedBag?.bigFishLb ?? '',
     ...edits,
   };
+  const buttonSize = isShortScreen ? 'small' : 'regular';
   const hasEdits = editedFishCount !== undefined || Object.keys(edits).length > 0;
   const hasInput = hasEdits && (fishCount === 0 || values.weightLb !== '' || values.bigFishLb !== '');
 
@@ -96,7 +97,7 @@ export function BagEntry({ ref, ...props }: EntryProps) {
   useImperativeHandle(ref, () => ({ saveInput: async () => !hasInput || submitBag(values) }));
 
   return (
-    <Column gap={isShortScreen ? 'sm' : 'md'}>
+    <Column gap={isShortScreen ? 'xs' : 'md'}>
       {failedCheck ? (
         <WeightWarning check={failedCheck} onAccept={acceptWeight} />
       ) : (
@@ -138,11 +139,13 @@ export function BagEntry({ ref, ...props }: EntryProps) {
       <Row>
         <Button
           label={nextLabel}
+          size={buttonSize}
           variant={savedBag && !hasInput ? 'primary' : 'secondary'}
           onPress={onNext}
         />
         <Button
           isFlexible
+          size={buttonSize}
           label={fishCount === 0 ? 'Save no fish' : 'Save bag'}
           isDisabled={isDisabled || !hasInput}
           onPress={() => void submitBag(values)}
@@ -155,7 +158,7 @@ export function BagEntry({ ref, ...props }: EntryProps) {
 const styles = StyleSheet.create({
   field: {
     flex: 1,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderRadius: radius.control,
