@@ -26,7 +26,7 @@ export function PurchaseActions() {
       <>
         <Banner
           icon="cloud-sync-outline"
-          message="You've paid, but we couldn't confirm it yet. You won't be charged again."
+          message="You've paid, but we couldn't confirm it yet. There's no need to pay twice."
         />
         <Button label="Confirm purchase" isLoading={isRestoring} onPress={restorePurchases} />
       </>

@@ -1,15 +1,13 @@
-import { openURL } from 'expo-linking';
-
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { useOpenLegalPage } from '@/hooks/account/useOpenLegalPage';
 import { useRequireSignIn } from '@/hooks/account/useRequireSignIn';
-import { useAdapters } from '@/services/adapters/AdaptersContext';
 
 import { useRestoreAction } from './useRestoreAction';
 
 /** The links that the stores require beside a subscription offer. */
 export function UpgradeLinks() {
-  const { apiUrl } = useAdapters();
+  const openLegalPage = useOpenLegalPage();
   const requireSignIn = useRequireSignIn();
   const { restorePurchases, isRestoring } = useRestoreAction();
 
@@ -22,8 +20,8 @@ export function UpgradeLinks() {
         isLoading={isRestoring}
         onPress={() => requireSignIn(restorePurchases)}
       />
-      <Button label="Terms" variant="text" size="small" onPress={() => void openURL(`${apiUrl}/terms`)} />
-      <Button label="Privacy" variant="text" size="small" onPress={() => void openURL(`${apiUrl}/privacy`)} />
+      <Button label="Terms" variant="text" size="small" onPress={() => openLegalPage('terms')} />
+      <Button label="Privacy" variant="text" size="small" onPress={() => openLegalPage('privacy')} />
     </Row>
   );
 }

@@ -28,7 +28,7 @@ const introductions: Record<ProStatus, { headline: string; message: string }> = 
     message: 'Your trips and spots are all still here. Renew to add to them.',
   },
   active: {
-    headline: "You're all set. Go fishing.",
+    headline: "You're all set.\nGo fishing.",
     message: 'Pro is active on every phone you sign in on. Manage it from your profile.',
   },
 };

@@ -2,6 +2,7 @@
 package providertest
 
 import (
+	"maps"
 	"net/http"
 	"net/http/httptest"
 	"os"
@@ -34,9 +35,7 @@ func Start(t testing.TB, responses ...Response) *Server {
 		defer server.mutex.Unlock()
 		response := responses[min(len(server.requests), len(responses)-1)]
 		server.requests = append(server.requests, request)
-		for name, values := range response.Header {
-			writer.Header()[name] = values
-		}
+		maps.Copy(writer.Header(), response.Header)
 		writer.WriteHeader(max(response.Status, http.StatusOK))
 		_, _ = writer.Write([]byte(response.Body))
 	}))
