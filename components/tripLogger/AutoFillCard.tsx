@@ -18,15 +18,14 @@ import type { TripForm, TripLocation } from '@/services/tripLogger/tripFormSchem
 export function AutoFillCard({ location }: { location: TripLocation }) {
   const { control, setValue } = useFormContext<TripForm>();
   const [start, end, observedAt] = useWatch({ control, name: ['start', 'end', 'conditions.observedAt'] });
-  const currentFill = useCurrentConditionsFill(location);
-  const pastFill = usePastConditionsFill(location, start);
-  const isRecent = isRecentTrip({ start, end }, useNow());
-  const lastFill = pastFill.submittedAt > currentFill.submittedAt ? pastFill : currentFill;
-
   const applyFill = ({ conditions }: ConditionsFill) => {
     setValue('conditions', conditions);
     playHaptic('success');
   };
+  const currentFill = useCurrentConditionsFill(location, applyFill);
+  const pastFill = usePastConditionsFill(location, start, applyFill);
+  const isRecent = isRecentTrip({ start, end }, useNow());
+  const lastFill = pastFill.submittedAt > currentFill.submittedAt ? pastFill : currentFill;
   const { timeZone } = location;
 
   return (
@@ -41,7 +40,7 @@ export function AutoFillCard({ location }: { location: TripLocation }) {
           label="Use conditions at trip time"
           isLoading={pastFill.isPending}
           isDisabled={currentFill.isPending}
-          onPress={() => pastFill.mutate(undefined, { onSuccess: applyFill })}
+          onPress={() => pastFill.mutate()}
         />
       )}
       <Button
@@ -50,7 +49,7 @@ export function AutoFillCard({ location }: { location: TripLocation }) {
         variant={isRecent ? 'primary' : 'secondary'}
         isLoading={currentFill.isPending}
         isDisabled={pastFill.isPending}
-        onPress={() => currentFill.mutate(undefined, { onSuccess: applyFill })}
+        onPress={() => currentFill.mutate()}
       />
       {lastFill.isError && (
         <Banner message="Conditions aren't available right now. Type what you know, or edit the trip later to fill them in." />

@@ -83,6 +83,18 @@ test('a failed Auto-fill keeps what was typed', async () => {
   expect(screen.getByLabelText('Water temp')).toHaveDisplayValue('58.7');
 });
 
+test('an Auto-fill that answers after the next step has opened is still applied', async () => {
+  server.respond('get', '/conditions', createConditions());
+  renderLogger(STEP.conditions, lake, Date.parse('2026-05-02T14:00:00Z'));
+
+  await press('Use conditions at trip time');
+  await press('Next');
+  await screen.findByText('What did you catch?');
+  await press('Back');
+
+  expect(await screen.findByDisplayValue('Partly sunny')).toBeVisible();
+});
+
 test('an older trip asks for the conditions at its start', async () => {
   server.respond('get', '/conditions', createConditions());
   renderLogger(STEP.conditions, lake, Date.parse('2026-05-02T14:00:00Z'));

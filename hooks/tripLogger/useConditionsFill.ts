@@ -16,13 +16,16 @@ export interface ConditionsFill {
   isPartial: boolean;
 }
 
+/** Also called after unmounting, for an angler who moves on while a weak signal answers. */
+type FillHandler = (fill: ConditionsFill) => void;
+
 async function getRecentBlock<Block extends { fetchedAt: string }>(query: UseQueryResult<Block>) {
   const { data } = query.isStale ? await query.refetch({ cancelRefetch: false }) : query;
   return data && Date.now() - toMilliseconds(data.fetchedAt) <= MAX_SNAPSHOT_AGE_MS ? data : null;
 }
 
 /** Reads the same queries as the Conditions screen, so that the values are those the angler saw. */
-export function useCurrentConditionsFill({ kind, lat, lon, waterId }: TripLocation) {
+export function useCurrentConditionsFill({ kind, lat, lon, waterId }: TripLocation, onFill: FillHandler) {
   const target = kind === 'water' && waterId ? { waterId } : { lat, lon, waterId: waterId ?? undefined };
   const waterQuery = useConditionsBlock('water', target);
   const weatherQuery = useConditionsBlock('weather', target);
@@ -42,11 +45,16 @@ export function useCurrentConditionsFill({ kind, lat, lon, waterId }: TripLocati
         isPartial: !water || !weather,
       };
     },
+    onSuccess: onFill,
   });
 }
 
 /** Reads the providers' history at `observedAt`. */
-export function usePastConditionsFill({ lat, lon, waterId }: TripLocation, observedAt: string) {
+export function usePastConditionsFill(
+  { lat, lon, waterId }: TripLocation,
+  observedAt: string,
+  onFill: FillHandler,
+) {
   const api = useApi();
   // The server rounds to 0.01 degrees too; exact spots stay out of URLs.
   const position = { lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
@@ -60,5 +68,6 @@ export function usePastConditionsFill({ lat, lon, waterId }: TripLocation, obser
         isPartial: !blocks.water || !blocks.weather,
       };
     },
+    onSuccess: onFill,
   });
 }

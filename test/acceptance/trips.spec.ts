@@ -205,6 +205,22 @@ test('a spot saved from Conditions is listed with live weather', async ({ page, 
   await expect(page.getByRole('button', { name: /Grass line/ })).toContainText(/\d°F/);
 });
 
+test('two spots saved in turn are both kept', async ({ page, signIn }) => {
+  const account = await signIn({ isPro: true });
+  await page.goto(`/waters/${waterIds.lake}`);
+
+  for (const name of ['Dock', 'Hump']) {
+    await getButton(page, 'Save spot').click();
+    await getTextField(page, 'Spot name').fill(name);
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  await expect
+    .poll(() => unwrapResponse(account.api.GET('/spots')))
+    .toMatchObject({ spots: [{ name: 'Dock' }, { name: 'Hump' }] });
+});
+
 test('deleting a spot keeps its trips', async ({ page, signIn }) => {
   const account = await signIn({ isPro: true });
   const spot = await saveSpot(account);
