@@ -18,7 +18,7 @@ export interface ScoreInputs extends ScoreWeather {
 
 export type Factor = 'pressure' | 'wind' | 'solunar' | 'moon';
 
-export interface Contribution {
+interface Contribution {
   factor: Factor;
   description: string;
   /** Null when the input is unknown, which adds nothing. */

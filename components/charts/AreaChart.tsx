@@ -8,7 +8,7 @@ import { colors, type ColorName } from '@/constants/theme';
 
 import { AxisLabels } from './AxisLabels';
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
 }

@@ -41,7 +41,7 @@ export function HorizontalBars({ title, bars, color = 'primary' }: HorizontalBar
 }
 
 const styles = StyleSheet.create({
-  label: { width: '42%' },
+  label: { width: '47%' },
   track: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.surfaceRaised },
   fill: { height: 8, borderRadius: radius.pill },
 });

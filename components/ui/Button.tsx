@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, getTint, primaryGradient, radius, sizes, spacing, type ColorName } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -47,6 +48,8 @@ export function Button({
 }: ButtonProps) {
   const color = labelColors[variant];
   const isSmall = size === 'small';
+  const isCompact = useIsCompact();
+  const hasSmallLabel = isSmall || (isCompact && isFlexible);
   return (
     <Touchable
       {...props}
@@ -69,7 +72,7 @@ export function Button({
           icon && <Icon name={icon} color={color} />
         )}
         <Text
-          variant={isSmall ? 'label' : 'body'}
+          variant={hasSmallLabel ? 'label' : 'body'}
           weight={variant === 'text' || variant === 'dangerText' ? 'semibold' : 'bold'}
           color={color}
           align="center"
