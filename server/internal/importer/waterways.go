@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"path/filepath"
+	"slices"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/paulmach/orb"
@@ -63,8 +64,7 @@ func (i *Importer) fetchWaterways(ctx context.Context) ([]hydrography.Waterway, 
 func buildDetailLevels(source hydrography.Waterway) []leveledShape {
 	var leveledShapes []leveledShape
 	shapes := waterway.SplitParts(source.Geometry)
-	for level := len(waterway.DetailZooms) - 1; level >= 0; level-- {
-		zoom := waterway.DetailZooms[level]
+	for level, zoom := range slices.Backward(waterway.DetailZooms) {
 		if source.IsGeneralized && zoom > maxGeneralizedZoom {
 			continue
 		}

@@ -4,6 +4,8 @@ package maplayer
 import (
 	"context"
 	"fmt"
+	"math"
+	"slices"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -77,9 +79,14 @@ func (s *Service) GetTemperatureLayer(ctx context.Context, region Region) (contr
 	cells := make([]contract.TemperatureCell, len(rows))
 	for index, row := range rows {
 		cells[index] = contract.TemperatureCell{
-			Lat: row.Lat, Lon: row.Lon, WaterTempF: row.WaterTempF,
-			ReadingCount: int(row.ReadingCount), LatestReadingAt: row.LatestReadingAt,
+			Lat: row.Lat, Lon: row.Lon, WaterTempF: math.Round(computeMedian(row.ReadingsF)*10) / 10,
+			ReadingCount: len(row.ReadingsF), LatestReadingAt: row.LatestReadingAt,
 		}
 	}
 	return contract.TemperatureLayer{Cells: cells}, nil
+}
+
+func computeMedian(values []float64) float64 {
+	slices.Sort(values)
+	return (values[(len(values)-1)/2] + values[len(values)/2]) / 2
 }

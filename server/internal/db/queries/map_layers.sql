@@ -31,24 +31,23 @@ LIMIT sqlc.arg(row_limit);
 -- The box is applied to finished cells, so that no choice of box isolates one reading of a cell.
 -- name: ListTemperatureCells :many
 WITH readings AS (
-    SELECT DISTINCT ON (trip_id) rounded_lat, rounded_lon, water_temp_f, caught_at, floor(rounded_lat / 0.045) AS cell_row
+    SELECT rounded_lat, rounded_lon, water_temp_f, max(caught_at) AS caught_at, floor(rounded_lat / 0.045) AS cell_row
     FROM catches
     WHERE is_public AND water_temp_f IS NOT NULL
       AND caught_at > sqlc.arg(since) AND caught_at <= sqlc.arg(until)
       AND rounded_lat BETWEEN sqlc.arg(south)::float8 - 0.1 AND sqlc.arg(north)::float8 + 0.1
       AND rounded_lon BETWEEN sqlc.arg(west)::float8 - 0.5 AND sqlc.arg(east)::float8 + 0.5
-    ORDER BY trip_id, caught_at DESC
+    GROUP BY trip_id, rounded_lat, rounded_lon, water_temp_f
 ), cells AS (
-    SELECT round(avg(rounded_lat)::numeric, 2)::float8 AS lat,
-           round(avg(rounded_lon)::numeric, 2)::float8 AS lon,
-           round((percentile_cont(0.5) WITHIN GROUP (ORDER BY water_temp_f))::numeric, 1)::float8 AS water_temp_f,
-           count(*) AS reading_count,
+    SELECT (round(avg(rounded_lat) * 100) / 100)::float8 AS lat,
+           (round(avg(rounded_lon) * 100) / 100)::float8 AS lon,
+           array_agg(water_temp_f)::float8[] AS readings_f,
            max(caught_at)::timestamptz AS latest_reading_at
     FROM readings
     GROUP BY cell_row, floor(rounded_lon * cosd((cell_row + 0.5) * 0.045) / 0.045)
 )
-SELECT lat, lon, water_temp_f, reading_count, latest_reading_at
+SELECT lat, lon, readings_f, latest_reading_at
 FROM cells
 WHERE lat BETWEEN sqlc.arg(south)::float8 AND sqlc.arg(north)::float8 AND lon BETWEEN sqlc.arg(west)::float8 AND sqlc.arg(east)::float8
-ORDER BY reading_count DESC, latest_reading_at DESC, lat, lon
+ORDER BY cardinality(readings_f) DESC, latest_reading_at DESC, lat, lon
 LIMIT sqlc.arg(row_limit);

@@ -12,7 +12,7 @@ import (
 
 const (
 	tileSizePoints  = 512
-	tolerancePoints = 0.75
+	tolerancePoints = 1
 	// A smaller lake or island is invisible.
 	minExtentPoints = 4
 	minRingLength   = 4

@@ -123,7 +123,8 @@ func (w *Waterway) extendLine(geometry orb.Geometry) bool {
 	if len(line) == 0 || len(segment) == 0 || line[len(line)-1] != segment[0] {
 		return false
 	}
-	w.Geometry = append(line, segment[1:]...)
+	line = append(line, segment[1:]...)
+	w.Geometry = line
 	return true
 }
 

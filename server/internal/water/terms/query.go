@@ -108,14 +108,14 @@ func (p Phrase) buildOperand(index int) string {
 
 func (p Phrase) buildExactClause() string {
 	words := SplitWords(strings.Join(p.words, " "))
-	clause := quoteTerm(nameKeyPrefix + BuildNameKey(words))
+	operands := []string{quoteTerm(nameKeyPrefix + BuildNameKey(words))}
 	if !slices.ContainsFunc(words, isGeneric) {
 		// Anglers say "the Potomac" and "the Chesapeake".
 		for _, typeWord := range []string{"river", "bay"} {
-			clause += " | " + quoteTerm(nameKeyPrefix+BuildNameKey(append(words, typeWord)))
+			operands = append(operands, quoteTerm(nameKeyPrefix+BuildNameKey(append(words, typeWord))))
 		}
 	}
-	return p.restrictToStates("(" + clause + ")")
+	return p.restrictToStates("(" + strings.Join(operands, " | ") + ")")
 }
 
 // isPrefix reports whether the user may still be typing the word at index.
