@@ -28,7 +28,10 @@ export function MapControls({ camera, onLocate, children }: MapControlsProps) {
   const locate = useMutation({
     mutationFn: getDevicePosition,
     onSuccess: (position) => {
-      if (!position) return setOpenSheet('permission');
+      if (!position) {
+        setOpenSheet('permission');
+        return;
+      }
       onLocate(position);
       camera.moveTo(position, Math.max(camera.getCurrentCamera().zoom, SPOT_ZOOM));
     },

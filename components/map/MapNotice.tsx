@@ -7,35 +7,37 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 interface MapNoticeProps {
   isLoading: boolean;
   hasFailed: boolean;
+  /** Shown when there is nothing else to report. */
+  hint?: string;
   onRetry: () => void;
 }
 
-/** The state of the map's data; nothing once it has loaded. */
-export function MapNotice({ isLoading, hasFailed, onRetry }: MapNoticeProps) {
+/** The state of the map's data. */
+export function MapNotice({ isLoading, hasFailed, hint, onRetry }: MapNoticeProps) {
   const isOnline = useIsOnline();
-  if (!isOnline) {
-    return (
-      <View style={styles.banner}>
-        <OfflineBanner message="Offline. Showing your spots and the map you last loaded." />
-      </View>
-    );
-  }
-  if (isLoading) {
-    return (
-      <View style={styles.spinner}>
-        <ActivityIndicator aria-label="Loading the map" color={colors.primary} />
-      </View>
-    );
-  }
-  return hasFailed ? (
-    <View style={styles.banner}>
-      <Banner
-        color="danger"
-        message="Part of the map didn't load."
-        action={{ label: 'Retry', onPress: onRetry }}
-      />
-    </View>
-  ) : null;
+  const renderBanner = () => {
+    if (!isOnline)
+      return <OfflineBanner message="Offline. Showing your spots and the map you last loaded." />;
+    if (hasFailed)
+      return (
+        <Banner
+          color="danger"
+          message="Part of the map didn't load."
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
+      );
+    return hint ? <Banner color="info" icon="gesture-tap-hold" message={hint} /> : null;
+  };
+  return (
+    <>
+      <View style={styles.banner}>{renderBanner()}</View>
+      {isOnline && isLoading && (
+        <View style={styles.spinner}>
+          <ActivityIndicator aria-label="Loading the map" color={colors.primary} />
+        </View>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Header';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
+import { ToastHost } from '@/components/ui/Toast';
 import type { Position } from '@/domain/astronomy';
 import { formatPosition, getLayerRegion, SPOT_ZOOM, type Camera } from '@/domain/mapCamera';
 import { useInitialCamera } from '@/hooks/map/useInitialCamera';
@@ -38,6 +39,8 @@ export function MapPointPicker({ isOpen, initialPosition, onSelect, onClose }: M
       onRequestClose={onClose}
     >
       {initialCamera && <PickerMap initialCamera={initialCamera} onSelect={onSelect} onClose={onClose} />}
+      {/* The app's own host is behind the modal. */}
+      <ToastHost />
     </Modal>
   );
 }

@@ -9,7 +9,7 @@ import { Column } from '@/components/ui/Layout';
 import { colors, getTint, spacing } from '@/constants/theme';
 import type { Position } from '@/domain/astronomy';
 import { getLayerRegion, type Camera } from '@/domain/mapCamera';
-import { listPins, selectVisiblePins, type Pin } from '@/domain/mapPins';
+import { listPins, placePins, type Pin } from '@/domain/mapPins';
 import { useSession } from '@/hooks/account/useSession';
 import { useSpots } from '@/hooks/logbook/useSpots';
 import { useInitialCamera } from '@/hooks/map/useInitialCamera';
@@ -27,6 +27,7 @@ import { MapControls } from './MapControls';
 import { MapNotice } from './MapNotice';
 import { PinButton } from './PinButton';
 import { PinSheet } from './PinSheet';
+import { SpotPin } from './SpotPin';
 
 const CLUSTER_ZOOM_STEP = 2;
 
@@ -54,15 +55,12 @@ function LayeredMap({ initialCamera }: { initialCamera: Camera }) {
   const [selectedPin, setSelectedPin] = useState<Pin | null>(null);
 
   const { settledCamera } = camera;
-  const [firstCamera] = useState(initialCamera);
-  useEffect(() => {
-    if (settledCamera !== firstCamera) saveLastCamera(settledCamera);
-  }, [settledCamera, firstCamera]);
+  useEffect(() => saveLastCamera(settledCamera), [settledCamera]);
 
   const selectPin = (pin: Pin) => {
     if (pin.kind === 'cluster')
-      return camera.moveTo(pin.position, camera.getCurrentCamera().zoom + CLUSTER_ZOOM_STEP);
-    setSelectedPin(pin);
+      camera.moveTo(pin.position, camera.getCurrentCamera().zoom + CLUSTER_ZOOM_STEP);
+    else setSelectedPin(pin);
   };
 
   const startNewSpot = ({ lat, lon }: Position) => {
@@ -79,14 +77,16 @@ function LayeredMap({ initialCamera }: { initialCamera: Camera }) {
     { spots, temperatureCells: layers.temperatures?.cells, rampLayer: layers.ramps },
     now,
   );
-  const markers = selectVisiblePins(pins, settledCamera, windowSize)
+  const markers = placePins(pins, settledCamera, windowSize)
     .reverse()
-    .map((pin): MapMarker => ({
+    .map(({ pin, anchor }): MapMarker => ({
       id: pin.id,
       position: pin.position,
-      anchor: pin.kind === 'spot' ? 'bottom' : 'center',
+      anchor,
       view: <PinButton pin={pin} onPress={selectPin} />,
     }));
+  if (newSpotPosition)
+    markers.push({ id: 'new-spot', position: newSpotPosition, anchor: 'bottom', view: <SpotPin /> });
 
   return (
     <>
@@ -109,6 +109,7 @@ function LayeredMap({ initialCamera }: { initialCamera: Camera }) {
         <MapNotice
           isLoading={layers.isLoading}
           hasFailed={layers.hasFailed || spotsQuery.isError}
+          hint={isPro && spots?.length === 0 ? 'Press and hold the map to save your first spot.' : undefined}
           onRetry={retry}
         />
       </Column>

@@ -14,7 +14,7 @@ export function PinSheet({ pin, onClose }: { pin: Pin | null; onClose: () => voi
   const spot = pin?.kind === 'spot' ? spots?.find(({ id }) => id === pin.spot.id) : undefined;
   return (
     <>
-      <SpotSheet spot={spot ?? null} onClose={onClose} />
+      <SpotSheet isBackdropClear spot={spot ?? null} onClose={onClose} />
       {lastPin?.kind === 'ramp' && <RampSheet ramp={lastPin.ramp} isOpen={pin !== null} onClose={onClose} />}
       {lastPin?.kind === 'temperature' && (
         <TemperatureSheet cell={lastPin.cell} isOpen={pin !== null} onClose={onClose} />

@@ -22,6 +22,7 @@ export function RampSheet({ ramp, isOpen, onClose }: RampSheetProps) {
   return (
     <Sheet
       isOpen={isOpen}
+      isBackdropClear
       onClose={onClose}
       title={ramp.name ?? 'Boat ramp'}
       subtitle={joinDetails('Public ramp', ramp.waterName)}

@@ -17,6 +17,7 @@ export function TemperatureSheet({ cell, isOpen, onClose }: TemperatureSheetProp
   return (
     <Sheet
       isOpen={isOpen}
+      isBackdropClear
       onClose={onClose}
       title="Water temperature"
       subtitle={`From anglers nearby · latest ${formatAge(cell.latestReadingAt, now)}`}

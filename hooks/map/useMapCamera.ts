@@ -16,6 +16,7 @@ export function useMapCamera(initialCamera: Camera) {
   useEffect(() => () => clearTimeout(settleTimer.current), []);
 
   const trackCamera = useCallback((camera: Camera) => {
+    if (camera === currentCamera.current) return;
     currentCamera.current = camera;
     clearTimeout(settleTimer.current);
     settleTimer.current = setTimeout(() => setSettledCamera(camera), SETTLE_DELAY_MS);

@@ -47,13 +47,13 @@ export function useLayerQuery<Name extends LayerName>(name: Name, region: Region
 /** `data` is undefined while the layer is switched off, and the last loaded layer when a request fails. */
 function useMapLayer<Name extends LayerName>(name: Name, region: Region) {
   const isShown = useMapSettingsStore(({ isLayerShown }) => isLayerShown[name]);
-  const lastData = useLastLayersStore((layers): MapLayers[Name] | undefined => layers[name]);
   const query = useLayerQuery(name, region, isShown);
   const { data } = query;
+  const shownData = useLastLayersStore((lastLayers): MapLayers[Name] | undefined => data ?? lastLayers[name]);
   useEffect(() => {
     if (data) useLastLayersStore.setState({ [name]: data });
   }, [name, data]);
-  return { data: isShown ? (data ?? lastData) : undefined, hasFailed: isShown && query.isError, query };
+  return { data: isShown ? shownData : undefined, hasFailed: isShown && query.isError, query };
 }
 
 export function useMapLayers(region: Region) {

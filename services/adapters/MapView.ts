@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { colors } from '@/constants/theme';
 import type { Position } from '@/domain/astronomy';
 import type { Camera } from '@/domain/mapCamera';
+import type { Anchor } from '@/domain/mapPins';
 import type { WaterwayLayer } from '@/services/api/schema';
 
 export interface MapMarker {
   id: string;
   position: Position;
-  /** The part of `view` that sits on `position`. */
-  anchor: 'center' | 'bottom';
+  anchor: Anchor;
   view: ReactElement;
 }
 

@@ -23,7 +23,7 @@ import {
   type MapViewProps,
 } from './MapView';
 
-const anchors = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+const anchors = { top: { x: 0.5, y: 0 }, center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 // Mapbox's terms require both. The app's own controls take the right edge.
 const logoPosition = { bottom: 8, left: 8 };
 const attributionPosition = { bottom: 8, left: 96 };
@@ -65,6 +65,8 @@ function MapboxMapView({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      logoEnabled
+      attributionEnabled
       logoPosition={logoPosition}
       attributionPosition={attributionPosition}
       // On Android only a TextureView follows a scroll view and its rounded corners.

@@ -17,7 +17,8 @@ async function loadMapView(): Promise<ComponentType<MapViewProps>> {
   }
 }
 
-const LazyMapView = lazy(async () => ({ default: await loadMapView() }));
+// A browser that is offline cannot fetch the chunk of its map.
+const LazyMapView = lazy(async () => ({ default: await loadMapView().catch(() => SvgMapView) }));
 
 /** Mapbox on a phone that has a token; otherwise a fake that draws the same layers on plain ground. */
 export function DevMapView(props: MapViewProps) {

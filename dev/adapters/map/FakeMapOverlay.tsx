@@ -5,10 +5,17 @@ import { colors, radius, spacing } from '@/constants/theme';
 import { getOffset, type Camera } from '@/domain/mapCamera';
 import type { MapMarker, MapViewProps } from '@/services/adapters/MapView';
 
+import { CountryOutline } from './CountryOutline';
+
 export const GROUND_COLOR = '#18271E';
 
 // Each marker is aligned inside a box of this size, so it needs no measuring.
 const BOX_SIZE = 120;
+const alignments = {
+  top: { justifyContent: 'flex-start', shift: 0 },
+  center: { justifyContent: 'center', shift: BOX_SIZE / 2 },
+  bottom: { justifyContent: 'flex-end', shift: BOX_SIZE },
+} as const;
 
 type FakeMapOverlayProps = Pick<MapViewProps, 'markers' | 'userPosition'> & { camera: Camera };
 
@@ -19,21 +26,16 @@ export function FakeMapOverlay({ camera, markers, userPosition }: FakeMapOverlay
     : [];
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <CountryOutline camera={camera} />
       <Text variant="caption" color="textSecondary" style={styles.caption}>
         Sample map, no imagery
       </Text>
       {[...userMarkers, ...markers].map(({ id, position, anchor, view }) => {
         const { x, y } = getOffset(camera, position);
-        const isBottom = anchor === 'bottom';
-        const transform = [
-          { translateX: x - BOX_SIZE / 2 },
-          { translateY: y - (isBottom ? BOX_SIZE : BOX_SIZE / 2) },
-        ];
+        const { justifyContent, shift } = alignments[anchor];
+        const transform = [{ translateX: x - BOX_SIZE / 2 }, { translateY: y - shift }];
         return (
-          <View
-            key={id}
-            style={[styles.box, { transform, justifyContent: isBottom ? 'flex-end' : 'center' }]}
-          >
+          <View key={id} style={[styles.box, { transform, justifyContent }]}>
             {view}
           </View>
         );
