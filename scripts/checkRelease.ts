@@ -4,17 +4,11 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:f
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { exampleReleaseSettings } from './exampleReleaseSettings';
+
 const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_MB = 6;
 const DEVELOPMENT_SOURCE = /^\/?(dev|test)\/|node_modules\/(maplibre-gl|weighpoint-dev)\//;
-
-// An export only embeds these settings; nothing connects to them.
-const exampleSettings = {
-  EXPO_PUBLIC_API_URL: 'https://weighpoint.example',
-  EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN: 'pk.example',
-  GOOGLE_SERVICES_PLIST: 'GoogleService-Info.plist',
-  GOOGLE_SERVICES_JSON: 'google-services.json',
-};
 
 function findBundleProblems(outputDirectory: string, platform: string): string[] {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
@@ -37,7 +31,7 @@ const outputDirectory = mkdtempSync(path.join(tmpdir(), 'weighpoint-release-'));
 try {
   execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', outputDirectory], {
     stdio: 'inherit',
-    env: { ...exampleSettings, ...process.env, EXPO_OFFLINE: '1' },
+    env: { ...exampleReleaseSettings, ...process.env, EXPO_OFFLINE: '1' },
   });
   const problems = PLATFORMS.flatMap((platform) => findBundleProblems(outputDirectory, platform));
   if (problems.length > 0) throw new Error(problems.join('\n'));

@@ -34,7 +34,7 @@ export function PostPicture({ post }: { post: Post }) {
         </>
       ) : (
         <View style={styles.artwork}>
-          <FishArtwork color={color} />
+          <FishArtwork color={color} species={post.species} />
         </View>
       )}
       {post.weightLb !== null && (
