@@ -1,0 +1,25 @@
+import { expect, setOffline, test } from '@/test/browser/fixtures';
+import { causeRefusedTripEdit, openCatchesStep, saveLogger } from '@/test/browser/offlineTrips';
+
+test('sync screen', async ({ page, signIn, captureScreen }) => {
+  const account = await signIn({ isPro: true });
+  await page.goto('/sync');
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  await captureScreen('sync-empty');
+
+  await causeRefusedTripEdit(page, account);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Log a trip' }).click();
+  await page.getByRole('button', { name: /North ledge/ }).click();
+  await setOffline(page, true);
+  await openCatchesStep(page);
+  await saveLogger(page);
+  await expect(page.getByText('Trip saved')).toBeHidden();
+  await captureScreen('trips-unsynced');
+
+  await page.getByRole('button', { name: 'Review' }).click();
+  await captureScreen('sync');
+
+  await page.getByRole('button', { name: 'Discard North ledge' }).first().click();
+  await captureScreen('sync-discard');
+});
