@@ -14,7 +14,7 @@ test('sync screen', async ({ page, signIn, captureScreen }) => {
   await setOffline(page, true);
   await openCatchesStep(page);
   await saveLogger(page);
-  await expect(page.getByText('Trip saved')).toBeHidden();
+  await expect(page.getByText('Trip saved')).not.toBeInViewport();
   await captureScreen('trips-unsynced');
 
   await page.getByRole('button', { name: 'Review' }).click();
