@@ -1,16 +1,18 @@
-import { useWindowDimensions } from 'react-native';
-
 import { BarChart } from '@/components/charts/BarChart';
 import { HeroCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatNumber } from '@/domain/numbers';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { InsightGroup, InsightReport } from '@/services/api/schema';
 
 import { capitalizeKey, formatFishCount, formatRate, formatTimeOfDay } from './labels';
 
-// Below this width, "Afternoon" runs into its neighbours.
-const FULL_LABEL_MIN_WIDTH = 375;
+/** Abbreviates the labels that would run into their neighbours. */
+function getBarLabel(key: string, isCompact: boolean) {
+  if (key === 'afternoon') return 'Aft.';
+  return key === 'morning' && isCompact ? 'Morn.' : capitalizeKey(key);
+}
 
 function describeBestTime(best: InsightGroup, total: InsightGroup) {
   const share = `${formatNumber(best.catchCount)} of your ${formatFishCount(total.catchCount)}.`;
@@ -23,7 +25,7 @@ function describeBestTime(best: InsightGroup, total: InsightGroup) {
 
 export function BestTimeCard({ report }: { report: InsightReport }) {
   const { groups, best } = report.timesOfDay;
-  const hasFullLabels = useWindowDimensions().width >= FULL_LABEL_MIN_WIDTH;
+  const isCompact = useIsCompact();
 
   return (
     <HeroCard title="Your best time">
@@ -40,7 +42,7 @@ export function BestTimeCard({ report }: { report: InsightReport }) {
       <BarChart
         title="Catches by time of day"
         bars={groups.map(({ key, catchCount }) => ({
-          label: key === 'afternoon' && !hasFullLabels ? 'Aft.' : capitalizeKey(key),
+          label: getBarLabel(key, isCompact),
           spokenLabel: capitalizeKey(key),
           value: catchCount,
           isHighlighted: key === best?.key,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Column, Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { useRefreshControl } from '@/components/ui/ScreenFrame';
@@ -56,6 +57,7 @@ export function InsightsView() {
           {query.isPlaceholderData && <ActivityIndicator aria-label="Updating" color={colors.primary} />}
         </Row>
       )}
+      <SyncBanner />
       <QueryView query={query} subject="insights" skeleton={<InsightsSkeleton />}>
         {(insights) =>
           insights.report ? (

@@ -10,18 +10,19 @@ import { formatWeight, type WeightUnit } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
 import type { InsightGroup, InsightReport } from '@/services/api/schema';
 
-import { formatFishCount, formatRate } from './labels';
+import { formatRate, formatSample } from './labels';
 import { type Pattern, patterns } from './patterns';
 import { PatternSheet } from './PatternSheet';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
+/** Returns the lines under the best group's name: its result, then its sample. */
 function describeBest(best: InsightGroup, pattern: Pattern, weightUnit: WeightUnit) {
-  const fishCount = formatFishCount(best.catchCount);
-  if (pattern.measure === 'rate') return `${formatRate(best.catchesPerHour)} an hour, ${fishCount}`;
+  const sample = formatSample(best);
+  if (pattern.measure === 'rate') return [`${formatRate(best.catchesPerHour)} fish an hour`, sample];
   return best.averageWeightLb === null
-    ? fishCount
-    : `${fishCount}, avg ${formatWeight(best.averageWeightLb, weightUnit)}`;
+    ? [sample]
+    : [`${formatWeight(best.averageWeightLb, weightUnit)} average`, sample];
 }
 
 /** Shows the best group of a pattern, and opens all of its groups. */
@@ -31,12 +32,12 @@ function PatternTile({ report, pattern }: { report: InsightReport; pattern: Patt
   const [isOpen, setIsOpen] = useState(false);
   const { best } = report[pattern.breakdown];
   const value = best ? pattern.formatKey(best.key) : 'No pattern';
-  const detail = best ? describeBest(best, pattern, weightUnit) : 'Needs more fish';
+  const details = best ? describeBest(best, pattern, weightUnit) : ['Needs more fish'];
 
   return (
     <>
       <Card
-        aria-label={`${pattern.title}: ${value}. ${detail}`}
+        aria-label={`${pattern.title}: ${value}. ${details.join(', ')}`}
         onPress={() => setIsOpen(true)}
         style={[styles.tile, isSingleColumn && styles.wideTile]}
       >
@@ -50,7 +51,7 @@ function PatternTile({ report, pattern }: { report: InsightReport; pattern: Patt
           <Text variant="heading" color={best ? 'textPrimary' : 'textMuted'} numberOfLines={2}>
             {value}
           </Text>
-          <Text variant="caption">{detail}</Text>
+          <Text variant="caption">{details.join('\n')}</Text>
         </Column>
       </Card>
       <PatternSheet report={report} pattern={pattern} isOpen={isOpen} onClose={() => setIsOpen(false)} />

@@ -43,8 +43,8 @@ export const formatTemperatureBand = (key: string) =>
 
 export const formatFishCount = (count: number) => formatCount(count, 'fish', 'fish');
 
-/** A slow bite needs a second decimal, or it would read as none. */
-export const formatRate = (rate: number | null) => formatNumber(rate, rate && rate < 0.1 ? 2 : 1);
+/** A slow bite needs a second decimal, or different rates would read the same. */
+export const formatRate = (rate: number | null) => formatNumber(rate, rate && rate < 0.5 ? 2 : 1);
 
 /** "31 fish in 7 trips". */
 export const formatSample = (group: InsightGroup) =>

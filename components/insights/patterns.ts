@@ -62,7 +62,7 @@ export const patterns: readonly Pattern[] = [
   },
   {
     breakdown: 'waterTemperatures',
-    title: 'Best water',
+    title: 'Best temp',
     sheetTitle: 'Catch rate by water temperature',
     icon: 'thermometer',
     color: 'info',

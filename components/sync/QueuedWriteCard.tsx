@@ -12,6 +12,8 @@ import { useWriteQueue } from '@/hooks/sync/useWriteQueue';
 import type { QueuedWrite } from '@/services/sync/queuedWrite';
 import { describeWrite, findWriteDefinition } from '@/services/sync/writeDefinitions';
 
+import { SyncStatusBadge } from './SyncBadge';
+
 interface QueuedWriteCardProps {
   write: QueuedWrite;
   /** Whether the write waits for another that was refused. */
@@ -47,9 +49,13 @@ export function QueuedWriteCard({ write, isBlocked, onDiscard }: QueuedWriteCard
           />
         }
       />
-      {isBlocked && !isRefused && (
+      {!isRefused && (
         <Row>
-          <Badge icon="link-variant" label="Waiting on a change that couldn't sync" />
+          {isBlocked ? (
+            <Badge icon="link-variant" label="Waiting on a change that couldn't sync" />
+          ) : (
+            <SyncStatusBadge status="pending" />
+          )}
         </Row>
       )}
       {write.refusal !== null && (

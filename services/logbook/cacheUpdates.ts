@@ -1,3 +1,5 @@
+import { noop } from '@tanstack/react-query';
+
 import type { Spot, Trip, TripPage } from '@/services/api/schema';
 import type { WriteContext } from '@/services/sync/writeDefinition';
 
@@ -17,7 +19,7 @@ import { adjustSummary } from './summary';
 export async function storeAcknowledgedTrip(id: string, trip: Trip | null, context: WriteContext) {
   const { api, queryClient, signal } = context;
   const tripsQuery = createTripsQuery(api);
-  await queryClient.prefetchInfiniteQuery({ ...tripsQuery, staleTime: 'static' });
+  await queryClient.infiniteQuery({ ...tripsQuery, staleTime: 'static' }).catch(noop);
   await queryClient.cancelQueries({ queryKey: logbookQueryKey });
   if (signal.aborted) return;
 
@@ -47,7 +49,7 @@ export async function storeAcknowledgedTrip(id: string, trip: Trip | null, conte
 export async function storeAcknowledgedSpot(id: string, spot: Spot | null, context: WriteContext) {
   const { api, queryClient, signal } = context;
   const spotsQuery = createSpotsQuery(api);
-  await queryClient.prefetchQuery({ ...spotsQuery, staleTime: 'static' });
+  await queryClient.query({ ...spotsQuery, staleTime: 'static' }).catch(noop);
   await queryClient.cancelQueries({ queryKey: logbookQueryKey });
   if (signal.aborted) return;
 

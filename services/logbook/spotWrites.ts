@@ -1,3 +1,4 @@
+import { joinDetails } from '@/domain/numbers';
 import { unwrapResponse } from '@/services/api/client';
 import type { Spot } from '@/services/api/schema';
 import { createVersion } from '@/services/sync/version';
@@ -15,7 +16,7 @@ export interface SpotEdit {
 export const saveSpotWrite = defineWrite<Spot>({
   kind: 'saveSpot',
   getRecordId: (spot) => spot.id,
-  describe: (spot) => ({ title: spot.name, subtitle: spot.waterName ? `Spot · ${spot.waterName}` : 'Spot' }),
+  describe: (spot) => ({ title: spot.name, subtitle: joinDetails('Spot', spot.waterName) }),
   async send({ id, name, lat, lon, waterId, updatedAt }, context) {
     const { api, idempotencyKey, signal } = context;
     const params = { header: { 'Idempotency-Key': idempotencyKey } };

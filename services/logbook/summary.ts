@@ -1,10 +1,11 @@
+import { getBestWeight } from '@/domain/tripSummary';
 import type { LogbookSummary, Trip } from '@/services/api/schema';
 
 function summarizeTrips(trips: readonly Trip[]) {
   const catches = trips.flatMap((trip) => trip.catches);
   return {
     catchCount: catches.length,
-    bestWeightLb: catches.reduce((best, { weightLb }) => Math.max(best, weightLb ?? 0), 0),
+    bestWeightLb: getBestWeight(catches) ?? 0,
   };
 }
 
@@ -16,6 +17,7 @@ export function adjustSummary(
 ): LogbookSummary {
   const previous = summarizeTrips(previousTrips);
   const current = summarizeTrips(currentTrips);
+  // If the best fish was among `previousTrips`, the best of the other trips is unknown until the next fetch.
   const otherBestWeightLb = summary.bestWeightLb === previous.bestWeightLb ? 0 : (summary.bestWeightLb ?? 0);
   return {
     tripCount: Math.max(0, summary.tripCount - previousTrips.length + currentTrips.length),

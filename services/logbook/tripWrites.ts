@@ -1,3 +1,6 @@
+import { joinDetails } from '@/domain/numbers';
+import { formatDate } from '@/domain/time';
+import { getLocationName } from '@/domain/tripSummary';
 import { ApiError } from '@/services/api/ApiError';
 import { unwrapResponse } from '@/services/api/client';
 import type { Catch, Trip } from '@/services/api/schema';
@@ -21,8 +24,6 @@ export interface TripEdit {
   original?: Trip;
 }
 
-const getTripName = (trip: Trip) => trip.spotName ?? trip.waterName ?? 'Map point';
-
 /** The server's photo URLs are paths; anything else is a file on this phone. */
 const getLocalPhotoUri = ({ photoUrl }: Catch) => (photoUrl && !photoUrl.startsWith('/') ? photoUrl : null);
 
@@ -40,9 +41,7 @@ async function postTripWithPhotos(change: TripChange, context: WriteContext) {
     return await postTrip(change, context);
   } catch (error) {
     const fields = error instanceof ApiError ? error.fieldErrors.map(({ field }) => field) : [];
-    const catches = change.trip.catches.filter((_, index) =>
-      fields.includes(`catches.${String(index)}.photoId`),
-    );
+    const catches = change.trip.catches.filter((_, index) => fields.includes(`catches.${index}.photoId`));
     if (catches.length === 0) throw error;
 
     for (const fish of catches) {
@@ -61,8 +60,12 @@ export const saveTripWrite = defineWrite<TripChange>({
   getDependencyIds: ({ trip }) => (trip.spotId ? [trip.spotId] : []),
   getFileUris: ({ trip }) => trip.catches.flatMap((fish) => getLocalPhotoUri(fish) ?? []),
   describe: ({ trip }) => ({
-    title: getTripName(trip),
-    subtitle: `Trip · ${String(trip.catches.length)} fish`,
+    title: getLocationName(trip),
+    subtitle: joinDetails(
+      'Trip',
+      formatDate(trip.start, trip.timeZone, 'short'),
+      `${trip.catches.length} fish`,
+    ),
   }),
   getFixRoute: ({ trip }) => `/trips/new?tripId=${trip.id}`,
   async send(change, context) {
@@ -95,5 +98,5 @@ export function enqueueTripEdit(queue: WriteQueue, { values, original }: TripEdi
 
 export function enqueueTripDeletion(queue: WriteQueue, trip: Trip) {
   const deletedAt = createVersion(trip.updatedAt, ...trip.catches.map((fish) => fish.updatedAt));
-  return queue.enqueue(deleteTripWrite, { id: trip.id, name: getTripName(trip), deletedAt });
+  return queue.enqueue(deleteTripWrite, { id: trip.id, name: getLocationName(trip), deletedAt });
 }

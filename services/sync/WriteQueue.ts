@@ -118,12 +118,11 @@ export class WriteQueue {
   private async sendWrites() {
     clearTimeout(this.retryTimer);
     try {
+      // Waits for the stored writes to load and for any write that is being saved.
       await this.runExclusively(() => Promise.resolve()).finally(() => (this.isFlushWaiting = false));
-      for (
-        let write = findNextWrite(this.writes);
-        write && this.session;
-        write = findNextWrite(this.writes)
-      ) {
+      while (this.session) {
+        const write = findNextWrite(this.writes);
+        if (!write) break;
         await this.sendWrite(write, this.session);
         this.store.setState({ failureCount: 0 });
       }
@@ -172,11 +171,10 @@ export class WriteQueue {
   }
 
   private async updateWrite(updatedWrite: QueuedWrite) {
-    const index = this.writes.findIndex((write) => write.sequence === updatedWrite.sequence);
-    if (index === -1 || updatedWrite.kind === UNREADABLE_KIND) return;
-    this.store.setState({
-      writes: this.writes.map((write, other) => (other === index ? updatedWrite : write)),
-    });
+    const isOutdated = (write: QueuedWrite) => write.sequence === updatedWrite.sequence;
+    // The write may have been discarded meanwhile, and a placeholder must not overwrite an unreadable entry.
+    if (!this.writes.some(isOutdated) || updatedWrite.kind === UNREADABLE_KIND) return;
+    this.store.setState({ writes: this.writes.map((write) => (isOutdated(write) ? updatedWrite : write)) });
     // Only `refusal` changes, and after a restart the server repeats its answer, so a failure is harmless.
     await this.storage.saveWrite(updatedWrite).catch(() => undefined);
   }

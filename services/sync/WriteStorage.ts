@@ -68,6 +68,6 @@ export class WriteStorage {
   }
 
   private getKey(sequence: number) {
-    return `${this.keyPrefix}${String(sequence)}`;
+    return `${this.keyPrefix}${sequence}`;
   }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mock } from 'node:test';
 
-import { QueryClient } from '@tanstack/react-query';
+import { noop, QueryClient } from '@tanstack/react-query';
 
 import type { FileStorage } from '@/services/adapters/fileStorage';
 import { createNetworkError } from '@/services/api/ApiError';
@@ -94,7 +94,7 @@ export class SimulatedPhone {
 
   async sync() {
     await this.queue.flush();
-    await this.queryClient.prefetchInfiniteQuery(createTripsQuery(this.api));
+    await this.queryClient.infiniteQuery(createTripsQuery(this.api)).catch(noop);
   }
 
   /** Leaving `sessionExpired` is a new sign-in. */

@@ -12,7 +12,7 @@ import { createCatch, createTrip } from '@/test/logbookRecords';
 import { connections, SimulatedPhone } from './SimulatedPhone';
 
 const SEED = 20_270_111;
-const RUN_COUNT = 40;
+const RUN_COUNT = 80;
 
 const stepArbitrary = fc.record({
   isFirstPhone: fc.boolean(),

@@ -14,6 +14,10 @@ const outsideSolunarWindows = "outside"
 var (
 	timeOfDayKeys = []string{"dawn", "morning", "midday", "afternoon", "dusk", "night"}
 	monthKeys     = []string{"1", "2", "3", "4", "5", "6", "7", "8", "9", "10", "11", "12"}
+	// The app's names, in the order of the lunar cycle.
+	moonPhaseKeys = []string{
+		"New moon", "Waxing crescent", "First quarter", "Waxing gibbous", "Full moon", "Waning gibbous", "Last quarter", "Waning crescent",
+	}
 )
 
 // getTimeOfDay divides 05:00 to 20:00 into periods of three hours; the rest is night.

@@ -26,7 +26,7 @@ func newReportBuilder() *reportBuilder {
 		months:            newBreakdown(monthKeys...),
 		solunarPeriods:    newBreakdown("major", "minor", outsideSolunarWindows),
 		pressureTrends:    newBreakdown("falling", "steady", "rising"),
-		moonPhases:        newBreakdown(),
+		moonPhases:        newBreakdown(moonPhaseKeys...),
 		waterTemperatures: newBreakdown(),
 		species:           newBreakdown(),
 		baits:             newBreakdown(),
