@@ -106,10 +106,10 @@ export function formatTripHours({ start, end }: TripTimes, timeZone: string): st
   return `${formatTime(start, timeZone)} – ${formatDate(end, timeZone, 'short')}, ${formatTime(end, timeZone)}`;
 }
 
-/** "May 5, 5:40 – 9:30 AM", or "May 5 – May 6" for an overnight trip. */
+/** "May 5, 5:40 – 9:30 AM", or only "May 5" for an overnight trip. */
 export function formatTripTimes({ start, end }: TripTimes, timeZone: string): string {
   const startDate = formatDate(start, timeZone, 'short');
   return isSameDay(start, end, timeZone)
     ? `${startDate}, ${formatTimeRange(start, end, timeZone)}`
-    : `${startDate} – ${formatDate(end, timeZone, 'short')}`;
+    : startDate;
 }

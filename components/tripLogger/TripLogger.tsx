@@ -120,7 +120,7 @@ export function TripLogger({ storedDraft, createDraft, onRestart }: TripLoggerPr
             action={{ label: 'Start over', onPress: () => setPrompt('restart') }}
           />
         )}
-        {stepIndex === 0 && <PlaceTimeStep />}
+        {stepIndex === 0 && <PlaceTimeStep scrollRef={scrollRef} />}
         {stepIndex === 1 && location && <ConditionsStep location={location} />}
         {stepIndex === 2 && <CatchesStep photos={logger.photos} scrollRef={scrollRef} />}
         {hasDraft && <DraftStatus isFailing={logger.isDraftFailing} />}

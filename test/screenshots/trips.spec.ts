@@ -185,6 +185,7 @@ test('a trip logged without signal', async ({ page, signIn, captureScreen }) => 
   await trip.click();
   await getBlock(page, 'Catches').waitFor();
   await captureScreen('trip-pending');
+  await expect(getBlock(page, 'Place').getByRole('img').first()).toBeVisible();
 });
 
 test('unknown link', async ({ page, captureScreen }) => {
