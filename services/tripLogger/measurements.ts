@@ -19,7 +19,7 @@ export const MEASUREMENTS = {
 
 export type MeasurementName = keyof typeof MEASUREMENTS;
 
-export const MEASUREMENT_NAMES = Object.keys(MEASUREMENTS) as MeasurementName[];
+const MEASUREMENT_NAMES = Object.keys(MEASUREMENTS) as MeasurementName[];
 
 export function mapMeasurements<Value>(getValue: (name: MeasurementName) => Value) {
   const entries = MEASUREMENT_NAMES.map((name) => [name, getValue(name)]);
