@@ -6,7 +6,7 @@ export type WeightParseResult = { isValid: true; weightLb: number } | { isValid:
 // Ten-thousandths of a pound represent hundredths and whole ounces exactly.
 const UNITS_PER_POUND = 10_000;
 const UNITS_PER_HUNDREDTH = 100;
-export const OUNCES_PER_POUND = 16;
+const OUNCES_PER_POUND = 16;
 const UNITS_PER_OUNCE = UNITS_PER_POUND / OUNCES_PER_POUND;
 
 const NUMBER = String.raw`(\d+\.?\d*|\.\d+)`;

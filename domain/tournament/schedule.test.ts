@@ -8,7 +8,7 @@ test('a saved upcoming event is live once its start has passed', () => {
 });
 
 test('hours are those at the water', () => {
-  expect(formatHours(createTournament())).toMatch(/^6\sAM\s–\s3\sPM$/);
+  expect(formatHours(createTournament())).toMatch(/^6\sAM\s–\u2060\s3\sPM$/);
 });
 
 test('an end on a later day names that day', () => {

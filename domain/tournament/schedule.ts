@@ -17,8 +17,8 @@ export function formatHours({ startAt, endAt, water }: Schedule): string {
   const formatHour = (instant: string) => formatInTimeZone(instant, timeZone, 'h:mm a').replace(':00', '');
   const isOneDay = formatDate(startAt, timeZone, 'iso') === formatDate(endAt, timeZone, 'iso');
   const endDay = isOneDay ? '' : `${formatDate(endAt, timeZone, 'weekday')} `;
-  // No-break spaces keep the range on one line.
-  return `${formatHour(startAt)} – ${endDay}${formatHour(endAt)}`.replace(/ /g, '\u00A0');
+  // No-break spaces and a word joiner after the dash keep the range on one line.
+  return `${formatHour(startAt)} –\u2060 ${endDay}${formatHour(endAt)}`.replace(/ /g, '\u00A0');
 }
 
 /** Returns the hub heading above `tournament`. `today` and `tournament.date` are "yyyy-MM-dd". */
