@@ -16,7 +16,7 @@ export interface QueuedWrite<Payload = unknown> {
 export type SyncStatus = 'synced' | 'pending' | 'refused';
 
 /** Returns the write that must leave the queue before `write` can be sent, if any. */
-export function findBlockingWrite(write: QueuedWrite, writes: readonly QueuedWrite[]) {
+function findBlockingWrite(write: QueuedWrite, writes: readonly QueuedWrite[]) {
   return writes.find(
     (other) =>
       other !== write &&

@@ -79,10 +79,18 @@ func (s *Service) loadInsightCatches(ctx context.Context, ownerID uuid.UUID) (ma
 	if err != nil {
 		return nil, fmt.Errorf("list catches for insights: %w", err)
 	}
-	catchesByTrip := map[uuid.UUID][]insight.Catch{}
+	catchesByTrip := make(map[uuid.UUID][]insight.Catch, len(rows))
 	for _, row := range rows {
-		catch := insight.Catch{Species: row.Species, Weight: weight.Weight(row.Weight), CaughtAt: row.CaughtAt, Bait: row.Bait}
-		catchesByTrip[row.TripID] = append(catchesByTrip[row.TripID], catch)
+		catches := make([]insight.Catch, len(row.Species))
+		for index, species := range row.Species {
+			catches[index] = insight.Catch{
+				Species:  species,
+				Weight:   weight.Weight(row.Weights[index]),
+				CaughtAt: time.Unix(row.UnixTimes[index], 0).UTC(),
+				Bait:     row.Baits[index],
+			}
+		}
+		catchesByTrip[row.TripID] = catches
 	}
 	return catchesByTrip, nil
 }

@@ -17,8 +17,15 @@ WHERE owner_id = $1
 ORDER BY start_at, id;
 
 -- name: ListInsightCatches :many
-SELECT trip_id, species, coalesce(weight, 0)::bigint AS weight, caught_at, coalesce(bait, '') AS bait
-FROM catches WHERE owner_id = $1;
+-- One row a trip, with parallel arrays: a row for each catch costs several times as much to receive.
+SELECT trip_id,
+       array_agg(species)::text[] AS species,
+       array_agg(coalesce(weight, 0))::bigint[] AS weights,
+       array_agg(floor(date_part('epoch', caught_at)))::bigint[] AS unix_times,
+       array_agg(coalesce(bait, ''))::text[] AS baits
+FROM catches
+WHERE owner_id = $1
+GROUP BY trip_id;
 
 -- name: ListCommunitySpecies :many
 -- Spellings that differ only in case count together, under the most common one.
