@@ -28,8 +28,8 @@ type Feature struct {
 
 // ReadFeatures reads the archive of every state from base, a URL or a directory. The national archive is of no use,
 // because only the state archives tell which states a feature touches.
-func ReadFeatures(ctx context.Context, base string) ([]Feature, error) {
-	var features []Feature
+func ReadFeatures(ctx context.Context, base string) ([]*Feature, error) {
+	var features []*Feature
 	indexByID := map[int32]int{}
 	for _, state := range usstate.All {
 		rows, err := readStateRows(ctx, base, state.Code)
@@ -41,7 +41,7 @@ func ReadFeatures(ctx context.Context, base string) ([]Feature, error) {
 			if !exists {
 				index = len(features)
 				indexByID[row.ID] = index
-				features = append(features, row.Feature)
+				features = append(features, new(row.Feature))
 			}
 			features[index].addState(state, row)
 		}

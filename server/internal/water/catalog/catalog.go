@@ -67,7 +67,7 @@ type TideStation struct {
 
 // Sources is the input of Build. Only Features is required.
 type Sources struct {
-	Features     []gnis.Feature
+	Features     []*gnis.Feature
 	Ramps        []boatramps.Ramp
 	Gauges       []Gauge
 	TideStations []TideStation
@@ -76,6 +76,7 @@ type Sources struct {
 // Build returns the catalogue.
 func Build(sources Sources) []*Water {
 	waters := convertFeatures(sources.Features)
+	sources.Features = nil // Lets the collector free them before the index is built.
 	index := newNameIndex(waters)
 	rampMatches := countRamps(index, sources.Ramps)
 	markDuplicates(index)
@@ -118,7 +119,7 @@ func (w *Water) measureSpanKm() float64 {
 	return w.source.DistanceKm(w.Point)
 }
 
-func convertFeatures(features []gnis.Feature) []*Water {
+func convertFeatures(features []*gnis.Feature) []*Water {
 	waters := make([]*Water, 0, len(features))
 	for _, feature := range features {
 		id := fmt.Sprintf("gnis-%d", feature.ID)
@@ -137,7 +138,7 @@ func convertFeatures(features []gnis.Feature) []*Water {
 }
 
 // classifyFeature returns "" for a feature that nobody fishes by that name.
-func classifyFeature(feature gnis.Feature) Type {
+func classifyFeature(feature *gnis.Feature) Type {
 	hasSuffix := func(suffix string) bool { return strings.HasSuffix(feature.Name, suffix) }
 	switch feature.Class {
 	case "Stream", "Canal":

@@ -13,8 +13,8 @@ import (
 // getPoint returns a point northKm north of a fixed origin.
 func getPoint(northKm float64) geo.Point { return geo.Point{Lat: 30 + northKm/kmPerDegree, Lon: -90} }
 
-func createFeature(id int32, name, class string, northKm float64) gnis.Feature {
-	return gnis.Feature{ID: id, Name: name, Class: class, States: []string{"LA"}, Point: getPoint(northKm)}
+func createFeature(id int32, name, class string, northKm float64) *gnis.Feature {
+	return &gnis.Feature{ID: id, Name: name, Class: class, States: []string{"LA"}, Point: getPoint(northKm)}
 }
 
 func createRamps(count int, waterName string, northKm float64) []boatramps.Ramp {
@@ -34,22 +34,31 @@ func TestFeatureClassDeterminesType(t *testing.T) {
 		{"Lake Apopka", "Swamp", Lake},
 		{"Dismal Swamp", "Swamp", ""},
 	} {
-		expect.Equal(t, testCase.expected, classifyFeature(gnis.Feature{Name: testCase.name, Class: testCase.class}))
+		expect.Equal(t, testCase.expected, classifyFeature(&gnis.Feature{Name: testCase.name, Class: testCase.class}))
 	}
 }
 
 func TestRampsRaiseNearestWaterOfTheirName(t *testing.T) {
 	waters := Build(Sources{
-		Features: []gnis.Feature{createFeature(1, "Long Lake", "Lake", 0), createFeature(2, "Long Lake", "Lake", 150)},
+		Features: []*gnis.Feature{createFeature(1, "Long Lake", "Lake", 0), createFeature(2, "Long Lake", "Lake", 150)},
 		Ramps:    createRamps(9, "Long Reservoir", 140),
 	})
 
 	expect.Equal(t, []float64{0, 1}, []float64{waters[0].Prominence, waters[1].Prominence})
 }
 
+func TestRampsOnRiverDoNotRaiseReservoirNamedAfterIt(t *testing.T) {
+	waters := Build(Sources{
+		Features: []*gnis.Feature{createFeature(1, "Rock River Reservoir", "Reservoir", 0)},
+		Ramps:    createRamps(9, "Rock River", 0),
+	})
+
+	expect.Equal(t, 0, waters[0].Prominence)
+}
+
 func TestRampsInWatershedCountHalf(t *testing.T) {
 	waters := Build(Sources{
-		Features: []gnis.Feature{createFeature(1, "Long Lake", "Lake", 0)},
+		Features: []*gnis.Feature{createFeature(1, "Long Lake", "Lake", 0)},
 		Ramps:    slices.Repeat([]boatramps.Ramp{{WatershedName: "Long Lake", State: "LA", Point: getPoint(5)}}, 18),
 	})
 
@@ -67,7 +76,7 @@ func TestWatersOfOneName(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			waters := Build(Sources{
-				Features: []gnis.Feature{createFeature(1, "Bend Lake", "Lake", 0), createFeature(2, "Bend Lake", "Lake", testCase.distanceKm)},
+				Features: []*gnis.Feature{createFeature(1, "Bend Lake", "Lake", 0), createFeature(2, "Bend Lake", "Lake", testCase.distanceKm)},
 				Ramps:    createRamps(testCase.rampCount, "Bend Lake", 0),
 			})
 			expect.Equal(t, testCase.expectedCount, len(waters))
@@ -78,7 +87,7 @@ func TestWatersOfOneName(t *testing.T) {
 func TestLakeBecomesBayOnlyIfStationCarriesItsName(t *testing.T) {
 	for stationName, expected := range map[string]Type{"East Sabine Lake": Bay, "Pier 4, Sabine Lake": Bay, "Sabine Pass": Lake} {
 		waters := Build(Sources{
-			Features:     []gnis.Feature{createFeature(1, "Sabine Lake", "Lake", 0)},
+			Features:     []*gnis.Feature{createFeature(1, "Sabine Lake", "Lake", 0)},
 			TideStations: []TideStation{{Name: stationName, Point: getPoint(3)}},
 		})
 		expect.Equal(t, expected, waters[0].Type)
@@ -87,7 +96,7 @@ func TestLakeBecomesBayOnlyIfStationCarriesItsName(t *testing.T) {
 
 func TestTideStationBesideRampIsReachOfItsBay(t *testing.T) {
 	waters := Build(Sources{
-		Features:     []gnis.Feature{createFeature(1, "Tampa Bay", "Bay", 0)},
+		Features:     []*gnis.Feature{createFeature(1, "Tampa Bay", "Bay", 0)},
 		Ramps:        createRamps(3, "Tampa Bay", 20),
 		TideStations: []TideStation{{ID: "872", Name: "St. Petersburg", Point: getPoint(22)}},
 	})
@@ -101,7 +110,7 @@ func TestGaugeBelongsToRiverThatPassesIt(t *testing.T) {
 	longRiver.Source, shortRiver.Source = getPoint(320), getPoint(340)
 
 	waters := Build(Sources{
-		Features: []gnis.Feature{longRiver, shortRiver},
+		Features: []*gnis.Feature{longRiver, shortRiver},
 		Gauges:   []Gauge{{ID: "USGS-07", Name: "Red River at Alma", SiteType: "ST", Point: getPoint(300)}},
 	})
 

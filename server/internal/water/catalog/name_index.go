@@ -3,6 +3,7 @@ package catalog
 import (
 	"math"
 	"slices"
+	"strings"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/planar"
@@ -47,8 +48,10 @@ func newNameIndex(waters []*Water) nameIndex {
 func (index nameIndex) findWater(name string, point geo.Point, isEligible func(*Water) bool) *Water {
 	var bestWater *Water
 	bestDistance := 1.0
+	// "Rock River" shares its key with "Rock River Reservoir", but means the river.
+	isStreamName := strings.HasSuffix(name, " River") || strings.HasSuffix(name, " Creek")
 	for _, water := range index[buildNameKey(name)] {
-		if water.isDuplicate || !isEligible(water) {
+		if water.isDuplicate || !isEligible(water) || isStreamName && water.Type == Lake && water.Name != name {
 			continue
 		}
 		if distance := water.measureRelativeDistance(point); distance < bestDistance {
