@@ -8,7 +8,7 @@ const getPins = (page: Page, name: RegExp) => page.getByRole('button', { name })
 async function openMap(page: Page) {
   await page.goto('/map');
   await expect(getPins(page, /^Ramp: /).first()).toBeVisible();
-  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(page.getByTestId('drawn-map')).toBeVisible();
 }
 
 /** The pin nearest the centre is clear of the controls at the edges. */
@@ -62,6 +62,7 @@ test('map of a new account', async ({ page, signIn, captureScreen }) => {
   await signIn({ isPro: true });
   await page.goto('/map');
   await expect(getPins(page, /ramps, zoom in$/).first()).toBeVisible();
+  await expect(page.getByTestId('drawn-map')).toBeVisible();
   await captureScreen('map-empty');
 });
 
@@ -70,5 +71,14 @@ test('map of a lapsed account', async ({ page, signIn, captureScreen }) => {
   await page.goto('/map');
   await expect(page.getByRole('button', { name: 'Renew' })).toBeVisible();
   await expect(getPins(page, /ramp/i).first()).toBeVisible();
+  await expect(page.getByTestId('drawn-map')).toBeVisible();
   await captureScreen('map-lapsed');
+});
+
+test('map point picker', async ({ page, signIn, captureScreen }) => {
+  await signIn({ email: testLogins.pro });
+  await page.goto('/trips/new');
+  await page.getByRole('button', { name: 'Pick on the map' }).click();
+  await expect(page.getByTestId('drawn-map')).toBeVisible();
+  await captureScreen('map-point-picker');
 });

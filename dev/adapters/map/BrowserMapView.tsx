@@ -61,6 +61,7 @@ export function BrowserMapView({
   const [initialTarget] = useState(target);
   const [camera, setCamera] = useState(target);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap>();
+  const [drawnWaterways, setDrawnWaterways] = useState<MapViewProps['waterways']>();
 
   const handleMove = useEffectEvent((map: MapLibreMap) => {
     const { lat, lng } = map.getCenter();
@@ -114,12 +115,16 @@ export function BrowserMapView({
 
   useEffect(() => {
     void loadedMap?.getSource<GeoJSONSource>('waterways')?.setData(convertWaterwaysToGeoJson(waterways));
+    const subscription = loadedMap?.on('idle', () => setDrawnWaterways(waterways));
+    return () => subscription?.unsubscribe();
   }, [loadedMap, waterways]);
 
   return (
     <div style={{ position: 'absolute', inset: 0, background: GROUND_COLOR }}>
       <div
         ref={containerRef}
+        // A screenshot waits for this, because the canvas has no DOM to inspect.
+        data-testid={waterways && waterways === drawnWaterways ? 'drawn-map' : undefined}
         style={{ height: '100%', overflow: 'hidden', touchAction: isStatic ? 'auto' : 'none' }}
       />
       <FakeMapOverlay camera={camera} markers={markers} userPosition={userPosition} />
