@@ -11,7 +11,7 @@ interface SpotSummary {
 }
 
 /** The water of a spot, or its coordinates. */
-export const getSpotPlace = (spot: SpotSummary) => spot.waterName ?? formatPosition(spot);
+export const formatSpotLocation = (spot: SpotSummary) => spot.waterName ?? formatPosition(spot);
 
 /** "6 trips, 31 fish"; undefined for a spot without trips. */
 export function formatSpotTotals({ tripCount, catchCount }: SpotSummary): string | undefined {

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 
+import type { Position } from './astronomy';
 import {
   DAY_MS,
   formatDate,
@@ -22,6 +23,8 @@ const CATCH_MARGIN_MS = HOUR_MS;
 const DEFAULT_DURATION_MS = 3 * HOUR_MS;
 const DEFAULT_TIME_STEP_MS = 5 * MINUTE_MS;
 const RECENT_TRIP_MS = 3 * HOUR_MS;
+const MAX_OVERRUN_MS = 12 * HOUR_MS;
+const MAX_FILL_OFFSET_DEGREES = 0.1;
 
 export const getTripDuration = ({ start, end }: TripTimes) => toMilliseconds(end) - toMilliseconds(start);
 
@@ -85,6 +88,25 @@ export function getDefaultCatchTime(
 ): number {
   if (getDistanceFromTrip(now, trip) <= DEFAULT_TIME_STEP_MS) return now - (now % MINUTE_MS);
   return toMilliseconds(previousCatchTime ?? trip.start);
+}
+
+/** Whether the angler may still be out on `trip`, while `caughtAt` is not already the present. */
+export function canBeCaughtNow(caughtAt: Instant, trip: TripTimes, now: number): boolean {
+  const isUnderWay = now >= toMilliseconds(trip.start) && now - toMilliseconds(trip.end) <= MAX_OVERRUN_MS;
+  return isUnderWay && Math.abs(now - toMilliseconds(caughtAt)) > DEFAULT_TIME_STEP_MS;
+}
+
+/** A trip's position and start. */
+export interface TripOrigin extends Position {
+  start: string;
+}
+
+/** Whether a trip has moved too far in space or time for the conditions filled in at `filledFor`. */
+export function hasTripMoved(filledFor: TripOrigin, { lat, lon, start }: TripOrigin): boolean {
+  return (
+    Math.hypot(lat - filledFor.lat, lon - filledFor.lon) > MAX_FILL_OFFSET_DEGREES ||
+    Math.abs(toMilliseconds(start) - toMilliseconds(filledFor.start)) > RECENT_TRIP_MS
+  );
 }
 
 /** Whether current conditions still describe the trip. */

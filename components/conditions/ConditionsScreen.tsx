@@ -5,9 +5,8 @@ import { CommunitySpeciesBlock } from '@/components/logbook/CommunitySpeciesBloc
 import { WaterActions } from '@/components/spots/WaterActions';
 import { WaterTournamentsBlock } from '@/components/tournaments/WaterTournamentsBlock';
 import { OfflineBanner } from '@/components/ui/Banner';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
-import { QueryFallback } from '@/components/ui/QueryView';
+import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { ReachPicker } from '@/components/waters/ReachPicker';
 import { waterTypes } from '@/components/waters/waterTypes';
@@ -19,7 +18,6 @@ import { useWeather } from '@/hooks/conditions/useWeather';
 import { useNow } from '@/hooks/useNow';
 import { useRefetchAll } from '@/hooks/useRefetchAll';
 import { useWater } from '@/hooks/waters/useWaters';
-import { ApiError } from '@/services/api/ApiError';
 import type { Water } from '@/services/api/schema';
 import { addRecentWater } from '@/store/recentWaters';
 
@@ -68,21 +66,18 @@ function WaterConditions({ water }: { water: Water }) {
 export function ConditionsScreen({ waterId }: { waterId: string }) {
   const router = useRouter();
   const query = useWater(waterId);
-  if (query.data) return <WaterConditions key={waterId} water={query.data} />;
-
-  const isUnknown = query.error instanceof ApiError && query.error.code === 'notFound';
   return (
-    <Screen header={<StackHeader title="Conditions" />}>
-      {isUnknown ? (
-        <EmptyState
-          icon="map-search-outline"
-          title="We can't find that water"
-          message="The link may be out of date."
-          action={{ label: 'Search waters', onPress: () => router.replace('/search') }}
-        />
-      ) : (
-        <QueryFallback query={query} />
-      )}
-    </Screen>
+    <QueryScreen
+      title="Conditions"
+      query={query}
+      notFound={{
+        icon: 'map-search-outline',
+        title: "We can't find that water",
+        message: 'The link may be out of date.',
+        action: { label: 'Search waters', onPress: () => router.replace('/search') },
+      }}
+    >
+      {(water) => <WaterConditions key={waterId} water={water} />}
+    </QueryScreen>
   );
 }

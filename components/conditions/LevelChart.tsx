@@ -7,6 +7,11 @@ import type { LevelSample } from '@/services/api/schema';
 const DAY_COUNT = 7;
 const MIN_SPAN_FT = 0.3;
 
+function describeChange(changeFt: number): string {
+  const amount = formatNumber(Math.abs(changeFt), 2);
+  return amount === '0.00' ? 'unchanged' : `${changeFt < 0 ? 'down' : 'up'} ${amount} ft`;
+}
+
 export function LevelChart({ samples, timeZone }: { samples: LevelSample[]; timeZone: string }) {
   const points = samples.map(({ time, levelFt }) => ({ x: toMilliseconds(time), y: levelFt }));
   const first = points[0];
@@ -15,7 +20,7 @@ export function LevelChart({ samples, timeZone }: { samples: LevelSample[]; time
 
   const levels = points.map(({ y }) => y);
   const range = `${formatNumber(Math.min(...levels), 2)} to ${formatNumber(Math.max(...levels), 2)} ft`;
-  const change = `${last.y < first.y ? 'down' : 'up'} ${formatNumber(Math.abs(last.y - first.y), 2)} ft`;
+  const change = describeChange(last.y - first.y);
   const summary = `Level since ${formatDate(first.x, timeZone, 'short')}: ${range}, ${change}`;
   const ticks = Array.from(
     { length: DAY_COUNT + 1 },

@@ -4,7 +4,7 @@ import { QueryFallback, QueryNotice } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { calculateActivityScore } from '@/domain/activityScore';
-import { getMoon, getSunAltitude } from '@/domain/astronomy';
+import { getMoon } from '@/domain/astronomy';
 import { useWeather } from '@/hooks/conditions/useWeather';
 
 import { ActivityHero } from './ActivityHero';
@@ -44,7 +44,7 @@ export function WeatherBlock({ water, timeZone, now }: BlockProps) {
       {activity ? (
         <>
           <ActivityHero activity={activity} position={water} now={now} />
-          <WeatherStrip weather={weather} moon={getMoon(now)} isNight={getSunAltitude(water, now) < 0} />
+          <WeatherStrip weather={weather} position={water} moon={getMoon(now)} />
         </>
       ) : (
         <Card title="Weather">

@@ -1,7 +1,8 @@
 import type { IconName } from '@/components/ui/Icon';
 import { StatStrip, type Stat } from '@/components/ui/StatStrip';
-import type { Moon } from '@/domain/astronomy';
+import { getSunAltitude, type Moon, type Position } from '@/domain/astronomy';
 import { formatNumber } from '@/domain/numbers';
+import { useNow } from '@/hooks/useNow';
 import type { SkyKind, Trend, WeatherConditions } from '@/services/api/schema';
 
 const skyIcons: Record<SkyKind, IconName> = {
@@ -39,13 +40,14 @@ const moonIcons: Record<Moon['phaseName'], IconName> = {
 
 interface WeatherStripProps {
   weather: WeatherConditions;
+  position: Position;
   /** Adds a fourth cell. */
   moon?: Moon;
-  isNight?: boolean;
-  variant?: 'card' | 'raised' | 'plain';
+  variant?: 'card' | 'raised';
 }
 
-export function WeatherStrip({ weather, moon, isNight, variant }: WeatherStripProps) {
+export function WeatherStrip({ weather, position, moon, variant }: WeatherStripProps) {
+  const isNight = getSunAltitude(position, useNow()) < 0;
   const { airTempF, sky, skyKind, windMph, windDirection, pressureHpa, pressureTrend } = weather;
   const stats: Stat[] = [
     {
@@ -73,7 +75,5 @@ export function WeatherStrip({ weather, moon, isNight, variant }: WeatherStripPr
       unit: '%',
       label: moon.phaseName,
     });
-  return (
-    <StatStrip aria-label={variant === 'plain' ? undefined : 'Weather'} stats={stats} variant={variant} />
-  );
+  return <StatStrip aria-label="Weather" stats={stats} variant={variant} />;
 }

@@ -2,18 +2,15 @@ import { ActivityFigure } from '@/components/conditions/ActivityFigure';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { waterTypes } from '@/components/waters/waterTypes';
-import { calculateActivityScore } from '@/domain/activityScore';
 import { getLocalDay } from '@/domain/astronomy';
 import { getNextBestSegment } from '@/domain/bestWindows';
 import { joinDetails } from '@/domain/numbers';
-import { formatInTimeZone, formatTime, getTimeZoneAt, HOUR_MS, toMilliseconds } from '@/domain/time';
+import { formatInTimeZone, formatTime, getTimeZoneAt } from '@/domain/time';
+import { useActivityScore } from '@/hooks/conditions/useActivityScore';
 import { useWeather } from '@/hooks/conditions/useWeather';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useOpenWater } from '@/hooks/waters/useOpenWater';
 import type { Water } from '@/services/api/schema';
-
-// The row has no room for an age, so it shows no score from weather older than this.
-const MAX_WEATHER_AGE_MS = 3 * HOUR_MS;
 
 function describeBestTime(water: Water, now: number): string | undefined {
   const best = getNextBestSegment(water, now);
@@ -29,9 +26,7 @@ function describeBestTime(water: Water, now: number): string | undefined {
 export function WaterScoreRow({ water, now }: { water: Water; now: number }) {
   const openWater = useOpenWater();
   const isCompact = useIsCompact();
-  const weather = useWeather({ waterId: water.id }).data;
-  const isCurrent = weather !== undefined && now - toMilliseconds(weather.fetchedAt) <= MAX_WEATHER_AGE_MS;
-  const activity = isCurrent ? calculateActivityScore(weather, water, now) : null;
+  const activity = useActivityScore(useWeather({ waterId: water.id }).data, water);
   const { label, icon, color } = waterTypes[water.type];
 
   return (

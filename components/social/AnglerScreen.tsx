@@ -1,80 +1,86 @@
+import { useState } from 'react';
+
 import { AnglerAvatar } from '@/components/account/AnglerAvatar';
+import { createWeightStat } from '@/components/account/createWeightStat';
 import { HeroCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
-import { QueryFallback } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { QueryScreen } from '@/components/ui/QueryScreen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { Text } from '@/components/ui/Text';
-import { formatInTimeZone, getDeviceTimeZone } from '@/domain/time';
-import { formatWeightFigure, getWeightUnitLabel } from '@/domain/weight';
+import { formatDate, getDeviceTimeZone } from '@/domain/time';
 import { useSession } from '@/hooks/account/useSession';
 import { useAnglerProfile } from '@/hooks/social/useAnglers';
 import { useAnglerPosts } from '@/hooks/social/usePosts';
 import { useGoBack } from '@/hooks/useGoBack';
-import { ApiError } from '@/services/api/ApiError';
 import type { AnglerProfile } from '@/services/api/schema';
 
 import { getAnglerColor } from './anglerColor';
 import { FollowButton } from './FollowButton';
+import { ModerationSheet, type ModerationTarget } from './ModerationSheet';
 import { PostList } from './PostList';
-import { useModerationSheet } from './useModerationSheet';
 
 export function AnglerScreen({ anglerId }: { anglerId: string }) {
   const { user } = useSession();
   const goBack = useGoBack();
-  const profile = useAnglerProfile(anglerId);
-  const posts = useAnglerPosts(anglerId);
-  const { openModerationSheet, moderationSheet } = useModerationSheet(goBack);
+  const profileQuery = useAnglerProfile(anglerId);
+  const postsQuery = useAnglerPosts(anglerId);
+  const [moderationTarget, setModerationTarget] = useState<ModerationTarget | null>(null);
+  const isOwnPage = anglerId === user?.id;
 
-  // A saved copy must not outlive a block or a deletion.
-  if (profile.error instanceof ApiError && profile.error.code === 'notFound') {
-    return (
-      <Screen header={<StackHeader title="Angler" />}>
-        <EmptyState
-          icon="account-off-outline"
-          title="This angler isn't available"
-          action={{ label: 'Go back', onPress: goBack }}
-        />
-      </Screen>
-    );
-  }
-  if (!profile.data) {
-    return (
-      <Screen header={<StackHeader title="Angler" />}>
-        <QueryFallback query={profile} />
-      </Screen>
-    );
-  }
-
-  const { angler } = profile.data;
-  const isOwnPage = angler.id === user?.id;
-  const options = !isOwnPage && (
-    <IconButton
-      icon="dots-horizontal"
-      label="Report or block"
-      onPress={() => openModerationSheet({ angler })}
-    />
-  );
   return (
-    <ScreenFrame header={<StackHeader title="Angler" actions={options} />}>
-      <PostList
-        query={posts}
-        listHeader={<AnglerHero profile={profile.data} canFollow={!isOwnPage} />}
-        emptyState={
-          <EmptyState
-            icon="fish"
-            title="No shared catches"
-            message="Catches show here once they are shared."
-          />
-        }
-        onOpenOptions={openModerationSheet}
+    <>
+      <QueryScreen
+        title="Angler"
+        query={profileQuery}
+        notFound={{
+          icon: 'account-off-outline',
+          title: "This angler isn't available",
+          message: 'The link may be out of date.',
+        }}
+      >
+        {(profile) => (
+          <ScreenFrame
+            header={
+              <StackHeader
+                title="Angler"
+                actions={
+                  !isOwnPage && (
+                    <IconButton
+                      icon="dots-horizontal"
+                      label="Report or block"
+                      onPress={() => setModerationTarget({ angler: profile.angler })}
+                    />
+                  )
+                }
+              />
+            }
+          >
+            <PostList
+              query={postsQuery}
+              listHeader={<AnglerHero profile={profile} canFollow={!isOwnPage} />}
+              emptyState={
+                <EmptyState
+                  icon="fish"
+                  title="No shared catches"
+                  message="Catches show here once they are shared."
+                />
+              }
+              onOpenOptions={setModerationTarget}
+            />
+          </ScreenFrame>
+        )}
+      </QueryScreen>
+      {/* Outside the query's screen, because a block turns the profile into a 404 while the sheet closes. */}
+      <ModerationSheet
+        target={moderationTarget}
+        onClose={() => setModerationTarget(null)}
+        onBlocked={goBack}
       />
-      {moderationSheet}
-    </ScreenFrame>
+    </>
   );
 }
 
@@ -92,7 +98,7 @@ function AnglerHero({ profile, canFollow }: { profile: AnglerProfile; canFollow:
             {angler.displayName}
           </Text>
           <Text variant="secondary" align="center">
-            Joined {formatInTimeZone(joinedAt, getDeviceTimeZone(), 'MMMM yyyy')}
+            Joined {formatDate(joinedAt, getDeviceTimeZone(), 'month')}
           </Text>
         </Column>
       </Column>
@@ -100,11 +106,7 @@ function AnglerHero({ profile, canFollow }: { profile: AnglerProfile; canFollow:
         variant="plain"
         stats={[
           { label: 'Shared fish', value: postCount },
-          {
-            label: 'Heaviest',
-            value: heaviestPostLb === null ? null : formatWeightFigure(heaviestPostLb, weightUnit),
-            unit: getWeightUnitLabel(weightUnit),
-          },
+          createWeightStat('Heaviest', heaviestPostLb, weightUnit),
           { label: 'Followers', value: followerCount },
         ]}
       />

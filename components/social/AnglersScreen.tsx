@@ -58,7 +58,7 @@ export function AnglersScreen() {
       header={
         <>
           <StackHeader title="Anglers" />
-          <SearchField placeholder="Search by name" maxLength={100} value={text} onChangeText={setText} />
+          <SearchField placeholder="Search by name" value={text} onChangeText={setText} />
           {view !== 'search' && (
             <SegmentedControl label="Anglers" options={LISTS} value={listName} onChange={setListName} />
           )}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,13 +9,13 @@ import { useAnglerList } from '@/hooks/social/useAnglers';
 import { useFeedPosts } from '@/hooks/social/usePosts';
 
 import { EmptyFeed } from './EmptyFeed';
+import { ModerationSheet, type ModerationTarget } from './ModerationSheet';
 import { PostList } from './PostList';
-import { useModerationSheet } from './useModerationSheet';
 
 export function FeedScreen() {
   const posts = useFeedPosts();
   const followedAnglers = useAnglerList('followed').data;
-  const { openModerationSheet, moderationSheet } = useModerationSheet();
+  const [moderationTarget, setModerationTarget] = useState<ModerationTarget | null>(null);
 
   return (
     <ScreenFrame
@@ -32,8 +33,8 @@ export function FeedScreen() {
         />
       }
     >
-      <PostList query={posts} emptyState={<EmptyFeed />} onOpenOptions={openModerationSheet} />
-      {moderationSheet}
+      <PostList query={posts} emptyState={<EmptyFeed />} onOpenOptions={setModerationTarget} />
+      <ModerationSheet target={moderationTarget} onClose={() => setModerationTarget(null)} />
     </ScreenFrame>
   );
 }

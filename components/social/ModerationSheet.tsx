@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
+import { InlineConfirmation } from '@/components/ui/InlineConfirmation';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useSetBlocked } from '@/hooks/social/useModeration';
-import { getErrorMessage } from '@/services/api/ApiError';
+import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
+import { useLastValue } from '@/hooks/useLastValue';
 import type { Angler } from '@/services/api/schema';
 
 import { ReportForm } from './ReportForm';
@@ -21,17 +20,21 @@ export interface ModerationTarget {
 }
 
 interface ModerationSheetProps {
-  target: ModerationTarget;
-  isOpen: boolean;
+  /** The sheet is open while this is not null. */
+  target: ModerationTarget | null;
   onClose: () => void;
-  onHidden: () => void;
+  /** Called once the sheet is off screen. */
   onBlocked?: () => void;
 }
 
-export function ModerationSheet({ target, onBlocked, ...sheetProps }: ModerationSheetProps) {
+export function ModerationSheet({ target, onClose, onBlocked }: ModerationSheetProps) {
+  const shownTarget = useLastValue(target);
   const [step, setStep] = useState<'menu' | 'report' | 'block'>('menu');
+  const { closeAndRun, onHidden } = useActionAfterSheet(onClose);
   const setBlocked = useSetBlocked();
-  const { angler, id: catchId } = target;
+  if (!shownTarget) return null;
+
+  const { angler, id: catchId } = shownTarget;
   const titles = {
     menu: angler.displayName,
     report: catchId ? 'Report this catch' : 'Report this angler',
@@ -39,13 +42,17 @@ export function ModerationSheet({ target, onBlocked, ...sheetProps }: Moderation
   };
 
   const handleBlocked = () => {
-    sheetProps.onClose();
     showToast(`${angler.displayName} is blocked`, 'success');
-    onBlocked?.();
+    closeAndRun(() => onBlocked?.());
+  };
+  const handleHidden = () => {
+    setStep('menu');
+    setBlocked.reset();
+    onHidden();
   };
 
   return (
-    <Sheet {...sheetProps} title={titles[step]}>
+    <Sheet isOpen={target !== null} onClose={onClose} onHidden={handleHidden} title={titles[step]}>
       {step === 'menu' && (
         <>
           <ListRow
@@ -64,24 +71,18 @@ export function ModerationSheet({ target, onBlocked, ...sheetProps }: Moderation
           />
         </>
       )}
-      {step === 'report' && <ReportForm anglerId={angler.id} catchId={catchId} onSent={sheetProps.onClose} />}
+      {step === 'report' && <ReportForm anglerId={angler.id} catchId={catchId} onSent={onClose} />}
       {step === 'block' && (
-        <>
-          <Text color="textSecondary">
-            You will stop following each other, and neither of you will see the other in the feed or in
-            search. You can unblock them under Anglers.
-          </Text>
-          {setBlocked.error && <Banner color="danger" message={getErrorMessage(setBlocked.error)} />}
-          <Button
-            label="Block"
-            variant="danger"
-            isLoading={setBlocked.isPending}
-            onPress={() =>
-              setBlocked.mutate({ id: angler.id, isBlocked: true }, { onSuccess: handleBlocked })
-            }
-          />
-          <Button label="Cancel" variant="secondary" onPress={sheetProps.onClose} />
-        </>
+        <InlineConfirmation
+          message="You will stop following each other, and neither of you will see the other in the feed or in search. You can unblock them under Anglers."
+          confirmLabel="Block"
+          isLoading={setBlocked.isPending}
+          error={setBlocked.error}
+          onConfirm={() =>
+            setBlocked.mutate({ id: angler.id, isBlocked: true }, { onSuccess: handleBlocked })
+          }
+          onCancel={() => setStep('menu')}
+        />
       )}
     </Sheet>
   );

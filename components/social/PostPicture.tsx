@@ -1,22 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import { WeightFigure } from '@/components/account/WeightFigure';
 import { Photo } from '@/components/media/Photo';
 import { Contours } from '@/components/ui/Contours';
-import { Figure } from '@/components/ui/Figure';
 import { FishArtwork } from '@/components/ui/FishArtwork';
 import { Text } from '@/components/ui/Text';
 import { colors, getTint, radius, spacing } from '@/constants/theme';
 import { joinDetails } from '@/domain/numbers';
-import { formatWeightFigure, getWeightUnitLabel } from '@/domain/weight';
-import { useSession } from '@/hooks/account/useSession';
 import type { Post } from '@/services/api/schema';
 
 import { getAnglerColor } from './anglerColor';
 
 /** The catch's photo, or artwork, under its weight and details. */
 export function PostPicture({ post }: { post: Post }) {
-  const { weightUnit } = useSession();
   const color = getAnglerColor(post.angler.id);
   const details = joinDetails(post.lengthIn !== null && `${post.lengthIn} in`, post.bait);
 
@@ -37,13 +34,7 @@ export function PostPicture({ post }: { post: Post }) {
           <FishArtwork color={color} species={post.species} />
         </View>
       )}
-      {post.weightLb !== null && (
-        <Figure
-          variant="hero"
-          value={formatWeightFigure(post.weightLb, weightUnit)}
-          unit={getWeightUnitLabel(weightUnit)}
-        />
-      )}
+      {post.weightLb !== null && <WeightFigure variant="hero" weightLb={post.weightLb} />}
       <Text weight="bold">
         {post.species}
         {details ? <Text variant="label" color="textSecondary">{` · ${details}`}</Text> : null}

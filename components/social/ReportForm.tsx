@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { useCreateReport } from '@/hooks/social/useModeration';
 import { getErrorMessage } from '@/services/api/ApiError';
@@ -20,6 +22,14 @@ const REASONS: { value: ReportReason; label: string }[] = [
   { value: 'other', label: 'Something else' },
 ];
 
+const reportSchema = z.object({
+  reason: z.enum(
+    REASONS.map(({ value }) => value),
+    'Choose a reason.',
+  ),
+  details: z.string(),
+});
+
 interface ReportFormProps {
   anglerId: string;
   catchId?: string;
@@ -27,40 +37,44 @@ interface ReportFormProps {
 }
 
 export function ReportForm({ anglerId, catchId, onSent }: ReportFormProps) {
-  const [reason, setReason] = useState<ReportReason | null>(null);
-  const [details, setDetails] = useState('');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(reportSchema),
+    defaultValues: { details: '' },
+  });
+  const { field: reason, fieldState } = useController({ control, name: 'reason' });
   const createReport = useCreateReport();
 
   const handleSent = () => {
     onSent();
     showToast('Report sent. Thank you.', 'success');
   };
-  const sendReport = () => {
-    if (reason) createReport.mutate({ anglerId, catchId, reason, details }, { onSuccess: handleSent });
-  };
+  const submit = handleSubmit((values) =>
+    createReport.mutate({ anglerId, catchId, ...values }, { onSuccess: handleSent }),
+  );
 
   return (
     <>
-      <Text color="textSecondary">What is wrong with it?</Text>
-      <Row isWrapping>
-        {REASONS.map(({ value, label }) => (
-          <Chip key={value} label={label} isSelected={reason === value} onPress={() => setReason(value)} />
-        ))}
-      </Row>
-      <TextField
+      <Field label="What is wrong with it?" error={fieldState.error?.message}>
+        <Row isWrapping>
+          {REASONS.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              isSelected={reason.value === value}
+              onPress={() => reason.onChange(value)}
+            />
+          ))}
+        </Row>
+      </Field>
+      <FormTextField
+        control={control}
+        name="details"
         label="Details (optional)"
         multiline
         maxLength={MAX_DETAILS_LENGTH}
-        value={details}
-        onChangeText={setDetails}
       />
       {createReport.error && <Banner color="danger" message={getErrorMessage(createReport.error)} />}
-      <Button
-        label="Send report"
-        isDisabled={!reason}
-        isLoading={createReport.isPending}
-        onPress={sendReport}
-      />
+      <Button label="Send report" isLoading={createReport.isPending} onPress={() => void submit()} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { formatNumber } from '@/domain/numbers';
-import { formatSpotTotals, getSpotPlace } from '@/domain/spots';
+import { formatSpotTotals, formatSpotLocation } from '@/domain/spots';
 import { formatAge, HOUR_MS, toMilliseconds } from '@/domain/time';
 import { useActivityScore } from '@/hooks/conditions/useActivityScore';
 import { useWeather } from '@/hooks/conditions/useWeather';
@@ -25,7 +25,7 @@ export function SpotCard({ spot, onPress }: { spot: Spot; onPress: () => void })
       <ListRow
         isFlush
         title={spot.name}
-        subtitle={getSpotPlace(spot)}
+        subtitle={formatSpotLocation(spot)}
         leading={<IconTile icon="map-marker" />}
         trailing={<ActivityFigure activity={activity} />}
       />

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -12,6 +11,7 @@ import { formatCount } from '@/domain/numbers';
 import { filterSpots } from '@/domain/spots';
 import { useSession } from '@/hooks/account/useSession';
 import { useSpots } from '@/hooks/logbook/useSpots';
+import { useRefetchAll } from '@/hooks/useRefetchAll';
 import type { Spot } from '@/services/api/schema';
 
 import { SpotCard } from './SpotCard';
@@ -23,15 +23,13 @@ const openMap = () => router.navigate('/map');
 
 export function SpotList() {
   const { spots, query } = useSpots();
-  const queryClient = useQueryClient();
+  // Includes the weather of each visible spot.
+  const refetchAll = useRefetchAll();
   const [searchText, setSearchText] = useState('');
   const [selectedSpot, setSelectedSpot] = useState<Spot | null>(null);
   const { isPro } = useSession();
   const spotCount = spots?.length ?? 0;
   const isSearchable = searchText !== '' || spotCount >= MIN_SEARCHABLE_COUNT;
-
-  // Includes the weather of each visible spot.
-  const refresh = () => queryClient.refetchQueries({ type: 'active' });
 
   const emptyState =
     searchText === '' ? (
@@ -51,7 +49,7 @@ export function SpotList() {
         data={filterSpots(spots ?? [], searchText)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SpotCard spot={item} onPress={() => setSelectedSpot(item)} />}
-        onRefresh={refresh}
+        onRefresh={refetchAll}
         listHeader={
           <>
             <QueryNotice query={query} subject="spots" />

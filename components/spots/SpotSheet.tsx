@@ -2,23 +2,25 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ActivityFigure } from '@/components/conditions/ActivityFigure';
+import { BlockView } from '@/components/conditions/BlockView';
+import { WeatherAlerts } from '@/components/conditions/WeatherAlerts';
 import { WeatherStrip } from '@/components/conditions/WeatherStrip';
-import { Banner, OfflineBanner } from '@/components/ui/Banner';
+import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { InlineConfirmation } from '@/components/ui/InlineConfirmation';
 import { Row } from '@/components/ui/Layout';
-import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { joinDetails } from '@/domain/numbers';
-import { formatSpotTotals, getSpotPlace } from '@/domain/spots';
+import { formatSpotTotals, formatSpotLocation } from '@/domain/spots';
+import { getTimeZoneAt } from '@/domain/time';
 import { useSession } from '@/hooks/account/useSession';
 import { useActivityScore } from '@/hooks/conditions/useActivityScore';
 import { useWeather } from '@/hooks/conditions/useWeather';
 import { useDeleteSpot } from '@/hooks/logbook/useSpots';
 import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import { useLastValue } from '@/hooks/useLastValue';
-import { getErrorMessage } from '@/services/api/ApiError';
+import { useNow } from '@/hooks/useNow';
 import type { Spot } from '@/services/api/schema';
 
 import { SpotForm } from './SpotForm';
@@ -51,7 +53,7 @@ export function SpotSheet({ spot, isBackdropClear, onClose }: SpotSheetProps) {
         onHidden();
       }}
       title={titles[view]}
-      subtitle={joinDetails(getSpotPlace(shownSpot), formatSpotTotals(shownSpot))}
+      subtitle={joinDetails(formatSpotLocation(shownSpot), formatSpotTotals(shownSpot))}
       accessory={view === 'overview' ? <SpotActivity spot={shownSpot} /> : undefined}
     >
       {view === 'overview' && <SpotOverview spot={shownSpot} onOpenView={setView} onLeave={closeAndRun} />}
@@ -76,15 +78,21 @@ interface SpotOverviewProps {
 function SpotOverview({ spot: { id, lat, lon, waterId }, onOpenView, onLeave }: SpotOverviewProps) {
   const weatherQuery = useWeather({ lat, lon });
   const { isPro } = useSession();
+  const now = useNow();
   const openConditions = () => router.push({ pathname: '/waters/[id]', params: { id: waterId } });
   const logTrip = () => router.push({ pathname: '/trips/new', params: { spotId: id } });
 
   return (
     <>
-      <OfflineBanner subject="weather" updatedAt={weatherQuery.dataUpdatedAt} />
-      <QueryView query={weatherQuery} variant="block" subject="weather">
-        {(weather) => <WeatherStrip weather={weather} variant="raised" />}
-      </QueryView>
+      <OfflineBanner subject="weather" updatedAt={weatherQuery.data?.fetchedAt} />
+      <BlockView query={weatherQuery}>
+        {(weather) => (
+          <>
+            <WeatherAlerts alerts={weather.alerts} timeZone={getTimeZoneAt(lat, lon)} now={now} />
+            <WeatherStrip weather={weather} position={{ lat, lon }} variant="raised" />
+          </>
+        )}
+      </BlockView>
       <Row align="stretch">
         {waterId !== null && (
           <Button label="Conditions" variant="secondary" isFlexible onPress={() => onLeave(openConditions)} />
@@ -130,16 +138,13 @@ function DeleteConfirmation({
     onDeleted();
   };
   return (
-    <>
-      <Text color="textSecondary">The trips you logged here stay in your logbook.</Text>
-      {deleteSpot.error && <Banner color="danger" message={getErrorMessage(deleteSpot.error)} />}
-      <Button
-        label="Delete spot"
-        variant="danger"
-        isLoading={deleteSpot.isPending}
-        onPress={() => deleteSpot.mutate(spot, { onSuccess: handleDeleted })}
-      />
-      <Button label="Cancel" variant="secondary" onPress={onCancel} />
-    </>
+    <InlineConfirmation
+      message="The trips you logged here stay in your logbook."
+      confirmLabel="Delete spot"
+      isLoading={deleteSpot.isPending}
+      error={deleteSpot.error}
+      onConfirm={() => deleteSpot.mutate(spot, { onSuccess: handleDeleted })}
+      onCancel={onCancel}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatDate, formatTime } from '@/domain/time';
-import { isRecentTrip } from '@/domain/tripTimes';
+import { hasTripMoved, isRecentTrip } from '@/domain/tripTimes';
 import {
   useCurrentConditionsFill,
   usePastConditionsFill,
@@ -18,8 +18,11 @@ import type { TripForm, TripLocation } from '@/services/tripLogger/tripFormSchem
 export function AutoFillCard({ location }: { location: TripLocation }) {
   const { control, setValue } = useFormContext<TripForm>();
   const [start, end, observedAt] = useWatch({ control, name: ['start', 'end', 'conditions.observedAt'] });
+  const filledFor = useWatch({ control, name: 'filledFor' });
+  const origin = { lat: location.lat, lon: location.lon, start };
   const applyFill = ({ conditions }: ConditionsFill) => {
     setValue('conditions', conditions);
+    setValue('filledFor', origin);
     playHaptic('success');
   };
   const currentFill = useCurrentConditionsFill(location, applyFill);
@@ -35,6 +38,9 @@ export function AutoFillCard({ location }: { location: TripLocation }) {
           ? `Conditions from ${formatDate(observedAt, timeZone)}, ${formatTime(observedAt, timeZone)}. Change any that differ.`
           : 'Fill in the water and weather with one tap, or type your own. All are optional.'}
       </Text>
+      {filledFor && hasTripMoved(filledFor, origin) && (
+        <Banner message="The place or time has changed since these were filled in. Fill them in again." />
+      )}
       {!isRecent && (
         <Button
           label="Use conditions at trip time"

@@ -20,7 +20,8 @@ import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import { TRIP_LIMITS, type TripForm } from '@/services/tripLogger/tripFormSchema';
 
 import { CatchPhotoField } from './CatchPhotoField';
-import { CatchTimeField, ExtendTripButton } from './CatchTimeField';
+import { CatchTimeField } from './CatchTimeField';
+import { CatchTimeShortcut } from './CatchTimeShortcut';
 import { SpeciesField } from './SpeciesField';
 
 interface CatchEditorProps {
@@ -83,7 +84,7 @@ export function CatchEditor({ index, photos, onRemove }: CatchEditorProps) {
           isFlexible
         />
       </Row>
-      <ExtendTripButton index={index} />
+      <CatchTimeShortcut index={index} />
       {bait === '' && recent.baits.length > 0 && (
         <Row role="group" aria-label="Recent baits" isWrapping>
           {recent.baits.slice(0, BAIT_SUGGESTION_COUNT).map((name) => (

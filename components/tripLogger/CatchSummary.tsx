@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { WeightFigure } from '@/components/account/WeightFigure';
 import { Photo } from '@/components/media/Photo';
-import { WeightFigure } from '@/components/trips/WeightFigure';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,7 +30,7 @@ export function CatchSummary({ index, onPress }: { index: number; onPress: () =>
             <IconTile icon="fish" />
           )
         }
-        trailing={weightLb === null ? undefined : <WeightFigure weightLb={weightLb} />}
+        trailing={weightLb === null ? undefined : <WeightFigure weightLb={weightLb} align="right" />}
         onPress={onPress}
       />
     </ListGroup>

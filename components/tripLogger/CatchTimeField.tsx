@@ -1,15 +1,7 @@
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 
 import { DateTimeField } from '@/components/forms/DateTimeField';
-import { Button } from '@/components/ui/Button';
-import { formatTime } from '@/domain/time';
-import {
-  alignCatchTime,
-  extendTrip,
-  isOutsideTrip,
-  needsCatchDate,
-  validateTripTimes,
-} from '@/domain/tripTimes';
+import { alignCatchTime, needsCatchDate } from '@/domain/tripTimes';
 import { useTripTimeZone } from '@/hooks/tripLogger/useTripTimeZone';
 import type { TripForm } from '@/services/tripLogger/tripFormSchema';
 
@@ -35,28 +27,6 @@ export function CatchTimeField({ index, mode }: { index: number; mode: 'date' | 
       error={isTime ? fieldState.error?.message : undefined}
       isFlexible={isTime}
       onChange={changeTime}
-    />
-  );
-}
-
-/** For an angler who started the trip on the water and is still out. Shown only for a catch outside the trip. */
-export function ExtendTripButton({ index }: { index: number }) {
-  const { control, setValue } = useFormContext<TripForm>();
-  const [start, end, caughtAt] = useWatch({ control, name: ['start', 'end', `catches.${index}.caughtAt`] });
-  const timeZone = useTripTimeZone();
-  const extendedTrip = extendTrip({ start, end }, caughtAt);
-  if (!isOutsideTrip(caughtAt, { start, end }) || validateTripTimes(extendedTrip)) return null;
-
-  const applyTimes = () => {
-    setValue('start', new Date(extendedTrip.start).toISOString());
-    setValue('end', new Date(extendedTrip.end).toISOString());
-  };
-  return (
-    <Button
-      label={`Extend the trip to ${formatTime(caughtAt, timeZone)}`}
-      variant="tinted"
-      size="small"
-      onPress={applyTimes}
     />
   );
 }

@@ -19,12 +19,15 @@ interface CatchesStepProps {
 
 // Leaves the previous catch in view above the editor.
 const SCROLL_MARGIN = 96;
+// Every mounted row follows the form, so 500 of them would slow each keystroke.
+const PAGE_SIZE = 25;
 
 /** The catches as rows, of which one is open for editing. */
 export function CatchesStep({ photos, scrollRef }: CatchesStepProps) {
   const { control, getValues, trigger } = useFormContext<TripForm>();
   const { fields, append, remove } = useFieldArray({ control, name: 'catches' });
   const { errors } = useFormState({ control, name: 'catches' });
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   // An invalid catch opens, and stays open once it is corrected.
@@ -33,6 +36,7 @@ export function CatchesStep({ photos, scrollRef }: CatchesStepProps) {
 
   const addCatch = async () => {
     if (!(await trigger('catches'))) return;
+    setVisibleCount(visibleCount + 1);
     append(createCatchForm(getValues(), Date.now()), { shouldFocus: false });
     setOpenIndex(fields.length);
   };
@@ -54,15 +58,24 @@ export function CatchesStep({ photos, scrollRef }: CatchesStepProps) {
     );
   }
 
+  const hiddenCount = fields.length - visibleCount;
   return (
     <>
+      {hiddenCount > 0 && (
+        <Button
+          label="Show earlier catches"
+          variant="secondary"
+          size="small"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
       {fields.map(({ id }, index) =>
         index === openIndex ? (
           <ScrollTarget key={id} scrollRef={scrollRef}>
             <CatchEditor index={index} photos={photos} onRemove={() => removeCatch(index)} />
           </ScrollTarget>
         ) : (
-          <CatchSummary key={id} index={index} onPress={() => setOpenIndex(index)} />
+          index >= hiddenCount && <CatchSummary key={id} index={index} onPress={() => setOpenIndex(index)} />
         ),
       )}
       {fields.length < TRIP_LIMITS.catchCount ? (

@@ -7,7 +7,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { filterSpots, getSpotPlace } from '@/domain/spots';
+import { filterSpots, formatSpotLocation } from '@/domain/spots';
 import { useSpots } from '@/hooks/logbook/useSpots';
 import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import type { Spot } from '@/services/api/schema';
@@ -26,7 +26,7 @@ function SpotRows({ spots, onSelect }: SpotOptionsProps & { spots: Spot[] }) {
         <ListRow
           key={spot.id}
           title={spot.name}
-          subtitle={getSpotPlace(spot)}
+          subtitle={formatSpotLocation(spot)}
           leading={<IconTile icon="map-marker" />}
           onPress={() => onSelect(spot)}
         />

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTripForm } from '@/services/tripLogger/tripForm';
-import type { TripLocation } from '@/services/tripLogger/tripFormSchema';
+import { HOUR_MS } from '@/domain/time';
+import { getDraftKey, readDraft } from '@/services/tripLogger/draftStorage';
+import { createCatchForm, createTripForm } from '@/services/tripLogger/tripForm';
+import type { TripForm, TripLocation } from '@/services/tripLogger/tripFormSchema';
 import { createWaterLocation } from '@/services/tripLogger/tripLocation';
 import { setUpFakeServer } from '@/test/fakeServer';
 import {
@@ -24,7 +26,7 @@ jest.mock('expo-router', () => ({
 
 const server = setUpFakeServer();
 const lake = createWaterLocation(createWater());
-const STEP = { place: 0, conditions: 1, catches: 2 };
+const STEP = { location: 0, conditions: 1, catches: 2 };
 
 function renderLogger(stepIndex: number, location: TripLocation | null = lake, endTime = Date.now()) {
   const createDraft = () => ({ stepIndex, values: createTripForm(location, endTime) });
@@ -42,7 +44,7 @@ async function addCatch(weight: string) {
 beforeEach(() => signInAs(proUser));
 
 test('step 2 does not open without a place', async () => {
-  renderLogger(STEP.place, null);
+  renderLogger(STEP.location, null);
 
   await press('Next');
 
@@ -115,7 +117,7 @@ test('a draft is restored on its step after a restart', async () => {
   );
   unmount();
 
-  renderLogger(STEP.place, null);
+  renderLogger(STEP.location, null);
 
   expect(await screen.findByRole('button', { name: /Crappie/ })).toHaveTextContent(/0\.75/);
 });
@@ -145,4 +147,54 @@ test('a full phone shows the failure and keeps the form', async () => {
 
   expect(await screen.findByText(/storage|space/i)).toBeVisible();
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('1.5');
+});
+
+function renderDraft(stepIndex: number, values: TripForm) {
+  renderWithProviders(<TripLoggerScreen createDraft={() => ({ stepIndex, values })} />, { server });
+}
+
+function createLongTripForm(catchCount: number): TripForm {
+  const trip = createTripForm(lake, Date.now());
+  const catches = Array.from({ length: catchCount }, () => ({
+    ...createCatchForm(trip, Date.now()),
+    species: 'Bluegill',
+  }));
+  return { ...trip, catches };
+}
+
+test('a trip of 500 catches lists only its last 25', async () => {
+  renderDraft(STEP.catches, createLongTripForm(500));
+
+  expect(await screen.findAllByText('Bluegill')).toHaveLength(25);
+});
+
+test('an invalid catch among the earlier ones opens on saving', async () => {
+  const values = createLongTripForm(30);
+  const catches = values.catches.map((fish, index) => (index === 0 ? { ...fish, species: '' } : fish));
+  renderDraft(STEP.catches, { ...values, catches });
+
+  await press('Save');
+
+  expect(await screen.findByText('Choose a species.')).toBeVisible();
+});
+
+test('"Caught just now" extends a trip that the angler is still on', async () => {
+  const pressedAt = Date.now();
+  renderLogger(STEP.catches, lake, pressedAt - 4 * HOUR_MS);
+  await addCatch('2');
+
+  await press('Caught just now');
+
+  await waitFor(async () => {
+    const values = (await readDraft(getDraftKey(proUser.id)))?.values;
+    expect(Date.parse(values?.end ?? '')).toBeGreaterThanOrEqual(pressedAt);
+    expect(values?.catches[0]?.caughtAt).toBe(values?.end);
+  });
+});
+
+test('conditions filled in for another location are flagged', async () => {
+  const values = createTripForm(lake, Date.now());
+  renderDraft(STEP.conditions, { ...values, filledFor: { lat: 27.76, lon: -82.54, start: values.start } });
+
+  expect(await screen.findByText(/has changed since these were filled in/)).toBeVisible();
 });

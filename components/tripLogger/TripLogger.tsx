@@ -22,7 +22,7 @@ import type { TripDraft } from '@/services/tripLogger/draftStorage';
 import { CatchesStep } from './CatchesStep';
 import { ConditionsStep } from './ConditionsStep';
 import { DiscardDraftSheet, DraftStatus, LeaveLoggerSheet } from './DraftPrompts';
-import { PlaceTimeStep } from './PlaceTimeStep';
+import { LocationTimeStep } from './LocationTimeStep';
 
 interface TripLoggerProps {
   /** Read once, on mount. */
@@ -32,6 +32,13 @@ interface TripLoggerProps {
 }
 
 const stepTitles = LOGGER_STEPS.map(({ title }) => title);
+
+/** Names the place, because the draft also opens from a link to another water. */
+function describeRestoredDraft({ values: { location }, original }: TripDraft): string {
+  return location && !original
+    ? `Picking up your trip at ${getLocationName(location)}.`
+    : 'Picking up where you left off.';
+}
 
 export function TripLogger({ storedDraft, createDraft, onRestart }: TripLoggerProps) {
   const [initialDraft] = useState(() => storedDraft ?? createDraft());
@@ -116,11 +123,11 @@ export function TripLogger({ storedDraft, createDraft, onRestart }: TripLoggerPr
           <Banner
             color="info"
             icon="history"
-            message="Picking up where you left off."
+            message={describeRestoredDraft(initialDraft)}
             action={{ label: 'Start over', onPress: () => setPrompt('restart') }}
           />
         )}
-        {stepIndex === 0 && <PlaceTimeStep scrollRef={scrollRef} />}
+        {stepIndex === 0 && <LocationTimeStep scrollRef={scrollRef} />}
         {stepIndex === 1 && location && <ConditionsStep location={location} />}
         {stepIndex === 2 && <CatchesStep photos={logger.photos} scrollRef={scrollRef} />}
         {hasDraft && <DraftStatus isFailing={logger.isDraftFailing} />}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { WeightFigure } from '@/components/account/WeightFigure';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +14,6 @@ import { isSameDay } from '@/domain/tripTimes';
 import type { Catch, Trip } from '@/services/api/schema';
 
 import { CatchPhoto } from './CatchPhoto';
-import { WeightFigure } from './WeightFigure';
 
 // A trip can hold 500 catches, too many photos to mount at once.
 const PAGE_SIZE = 25;
@@ -74,7 +74,7 @@ function CatchEntry({ fish, trip, isLast }: { fish: Catch; trip: Trip; isLast: b
               )}
             </Text>
           </Column>
-          {fish.weightLb !== null && <WeightFigure weightLb={fish.weightLb} />}
+          {fish.weightLb !== null && <WeightFigure weightLb={fish.weightLb} align="right" />}
         </Row>
         {solunarWindow && (
           <Row>

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { showToast } from '@/components/ui/Toast';
+import { showErrorToast, showToast } from '@/components/ui/Toast';
 import { formatCount } from '@/domain/numbers';
 import { useDeleteTrip } from '@/hooks/logbook/useTrips';
+import { useDiscardTripDraft } from '@/hooks/tripLogger/useTripDraft';
 import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import { useGoBack } from '@/hooks/useGoBack';
-import { getErrorMessage } from '@/services/api/ApiError';
 import type { Trip } from '@/services/api/schema';
 
 export function DeleteTripButton({ trip }: { trip: Trip }) {
@@ -15,16 +15,17 @@ export function DeleteTripButton({ trip }: { trip: Trip }) {
   const close = () => setIsOpen(false);
   const { closeAndRun, onHidden } = useActionAfterSheet(close);
   const deleteTrip = useDeleteTrip();
+  const discardDraft = useDiscardTripDraft(trip.id);
   const goBack = useGoBack();
   const catchCount = trip.catches.length;
 
   // Leaves first, so that the screen never shows its own trip as missing. The promise outlives this component.
   const leaveAndDelete = () => {
     goBack();
-    deleteTrip.mutateAsync(trip).then(
-      () => showToast('Trip deleted', 'success'),
-      (error: unknown) => showToast(getErrorMessage(error), 'error'),
-    );
+    deleteTrip.mutateAsync(trip).then(() => {
+      discardDraft.mutate();
+      showToast('Trip deleted', 'success');
+    }, showErrorToast);
   };
 
   return (

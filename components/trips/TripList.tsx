@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
+import { createWeightStat } from '@/components/account/createWeightStat';
 import { ExportLogbookButton } from '@/components/logbook/ExportLogbookButton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/ListScreen';
@@ -12,13 +12,12 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { spacing } from '@/constants/theme';
 import { formatNumber } from '@/domain/numbers';
-import { getLocationName, insertMonthHeadings } from '@/domain/tripSummary';
+import { insertMonthHeadings } from '@/domain/tripSummary';
 import { useSession } from '@/hooks/account/useSession';
 import { useLogbookSummary, useTrips } from '@/hooks/logbook/useTrips';
-import { useTripDraft } from '@/hooks/tripLogger/useTripDraft';
 import type { LogbookSummary } from '@/services/api/schema';
 
-import { createWeightStat } from './createWeightStat';
+import { DraftBanner } from './DraftBanner';
 import { TripCard } from './TripCard';
 
 const openLogger = () => router.push('/trips/new');
@@ -96,19 +95,6 @@ function SummaryStrip({ summary }: { summary: LogbookSummary | undefined }) {
           ...createWeightStat('Personal best', summary?.bestWeightLb ?? null, weightUnit),
         },
       ]}
-    />
-  );
-}
-
-function DraftBanner() {
-  const location = useTripDraft()?.values.location;
-  if (!location) return null;
-  return (
-    <Banner
-      color="info"
-      icon="pencil-outline"
-      message={`Unfinished trip at ${getLocationName(location)}.`}
-      action={{ label: 'Continue', onPress: openLogger }}
     />
   );
 }

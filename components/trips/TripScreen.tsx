@@ -1,7 +1,10 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
+import { createWeightStat } from '@/components/account/createWeightStat';
 import { LocationPreview } from '@/components/map/LocationPreview';
 import { SyncBadge } from '@/components/sync/SyncBadge';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { Card, HeroCard } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
@@ -19,20 +22,30 @@ import { formatTripHours, getTripDuration } from '@/domain/tripTimes';
 import { sumWeights } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
 import { useTrip } from '@/hooks/logbook/useTrips';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import type { Trip } from '@/services/api/schema';
 
 import { CatchTimeline } from './CatchTimeline';
-import { createWeightStat } from './createWeightStat';
 import { DeleteTripButton } from './DeleteTripButton';
-import { MissingTripScreen } from './MissingTripScreen';
+import { DraftBanner } from './DraftBanner';
 import { TripConditionsCard } from './TripConditionsCard';
+import { TripQueryScreen } from './TripQueryScreen';
 
 export function TripScreen({ tripId }: { tripId: string }) {
   const { trip, query } = useTrip(tripId);
-  const { isPro } = useSession();
-  if (!trip) return <MissingTripScreen isDeleted={trip === null} query={query} />;
+  return (
+    <TripQueryScreen trip={trip} query={query}>
+      {(loadedTrip) => <TripDetail trip={loadedTrip} query={query} />}
+    </TripQueryScreen>
+  );
+}
 
-  const editTrip = (step?: 'catches') => router.push({ pathname: '/trips/new', params: { tripId, step } });
+function TripDetail({ trip, query }: { trip: Trip; query: UseQueryResult }) {
+  const { isPro } = useSession();
+  const isRefused = useSyncStatus(trip.id) === 'refused';
+
+  const editTrip = (step?: 'catches') =>
+    router.push({ pathname: '/trips/new', params: { tripId: trip.id, step } });
   const actions = (
     <>
       <IconButton icon="pencil-outline" label="Edit trip" onPress={() => editTrip()} />
@@ -52,6 +65,8 @@ export function TripScreen({ tripId }: { tripId: string }) {
       onRefresh={query.refetch}
     >
       <QueryNotice query={query} subject="this trip" />
+      {isRefused && <SyncBanner />}
+      <DraftBanner tripId={trip.id} />
       <TripHero trip={trip} />
       <CatchTimeline trip={trip}>
         {isPro && (

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/numbers';
+import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import { useWaterReaches } from '@/hooks/waters/useWaters';
 import type { Water } from '@/services/api/schema';
 import { addRecentWater } from '@/store/recentWaters';
@@ -37,6 +38,8 @@ function getReachLocation(name: string): string {
 export function ReachPicker({ water }: { water: Water }) {
   const router = useRouter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  const { closeAndRun, onHidden } = useActionAfterSheet(closeSheet);
   const reaches = useWaterReaches(water.id).data?.filter(({ id }) => id !== water.id) ?? [];
   if (reaches.length === 0) return null;
 
@@ -47,7 +50,6 @@ export function ReachPicker({ water }: { water: Water }) {
     : formatCount(reaches.length, `other ${text.singular}`, `other ${text.plural}`);
 
   const openReach = (reach: Water) => {
-    setIsSheetOpen(false);
     addRecentWater(reach);
     router.setParams({ id: reach.id });
   };
@@ -64,7 +66,8 @@ export function ReachPicker({ water }: { water: Water }) {
       </ListGroup>
       <Sheet
         isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={closeSheet}
+        onHidden={onHidden}
         title={text.title}
         subtitle={text.order}
       >
@@ -74,7 +77,7 @@ export function ReachPicker({ water }: { water: Water }) {
               key={reach.id}
               title={getReachLocation(reach.name)}
               trailing={<Text variant="secondary">{reach.state}</Text>}
-              onPress={() => openReach(reach)}
+              onPress={() => closeAndRun(() => openReach(reach))}
             />
           ))}
         </ListGroup>

@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { Position } from '@/domain/astronomy';
+import { roundPosition } from '@/domain/position';
 import { MINUTE_MS } from '@/domain/time';
 import { useApi } from '@/hooks/useApi';
 import { unwrapResponse, type ApiClient } from '@/services/api/client';
@@ -28,15 +29,10 @@ async function fetchBlock<Block extends ConditionsBlock>(
   return content;
 }
 
-// The server rounds to 0.01 degrees too, so nearby points share one query and exact spots stay out of URLs.
-function normalizeTarget(target: ConditionsTarget): ConditionsTarget {
-  if ('lat' in target)
-    return {
-      lat: Number(target.lat.toFixed(2)),
-      lon: Number(target.lon.toFixed(2)),
-      waterId: target.waterId,
-    };
-  return { waterId: target.waterId };
+// Equal targets must give equal query keys, so that screens share their saved results.
+function normalizeTarget(target: ConditionsTarget, block: ConditionsBlock): ConditionsTarget {
+  if (!('lat' in target)) return { waterId: target.waterId };
+  return { ...roundPosition(target), waterId: block === 'weather' ? undefined : target.waterId };
 }
 
 /** Each block is its own query, so that it loads, fails and retries alone. A null `target` disables it. */
@@ -45,7 +41,7 @@ export function useConditionsBlock<Block extends ConditionsBlock>(
   target: ConditionsTarget | null,
 ) {
   const api = useApi();
-  const normalizedTarget = target && normalizeTarget(target);
+  const normalizedTarget = target && normalizeTarget(target, block);
   return useQuery({
     queryKey: ['conditions', normalizedTarget, block],
     queryFn: normalizedTarget ? ({ signal }) => fetchBlock(api, block, normalizedTarget, signal) : skipToken,

@@ -21,13 +21,13 @@ export function useAnglerList(name: keyof typeof listPaths) {
   });
 }
 
-export function useAnglerSearch(q: string) {
+export function useAnglerSearch(searchText: string) {
   const api = useApi();
   return useQuery({
-    queryKey: socialKeys.search(q),
+    queryKey: socialKeys.search(searchText),
     queryFn: async ({ signal }) =>
-      (await unwrapResponse(api.GET('/anglers', { params: { query: { q } }, signal }))).anglers,
-    enabled: q.length >= MIN_SEARCH_LENGTH,
+      (await unwrapResponse(api.GET('/anglers', { params: { query: { q: searchText } }, signal }))).anglers,
+    enabled: searchText.length >= MIN_SEARCH_LENGTH,
     placeholderData: keepPreviousData,
     meta: { isPersisted: false },
   });

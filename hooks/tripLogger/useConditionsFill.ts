@@ -1,5 +1,6 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 
+import { roundPosition } from '@/domain/position';
 import { HOUR_MS, toMilliseconds } from '@/domain/time';
 import { useConditionsBlock } from '@/hooks/conditions/useConditionsBlock';
 import { useApi } from '@/hooks/useApi';
@@ -50,18 +51,12 @@ export function useCurrentConditionsFill({ kind, lat, lon, waterId }: TripLocati
 }
 
 /** Reads the providers' history at `observedAt`. */
-export function usePastConditionsFill(
-  { lat, lon, waterId }: TripLocation,
-  observedAt: string,
-  onFill: FillHandler,
-) {
+export function usePastConditionsFill(location: TripLocation, observedAt: string, onFill: FillHandler) {
   const api = useApi();
-  // The server rounds to 0.01 degrees too; exact spots stay out of URLs.
-  const position = { lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
 
   return useMutation({
     async mutationFn(): Promise<ConditionsFill> {
-      const query = { ...position, waterId: waterId ?? undefined, observedAt };
+      const query = { ...roundPosition(location), waterId: location.waterId ?? undefined, observedAt };
       const blocks = await unwrapResponse(api.GET('/conditions', { params: { query } }));
       return {
         conditions: fillConditionsForm(blocks, { observedAt, scoredAt: observedAt }),

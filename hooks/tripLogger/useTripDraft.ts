@@ -1,7 +1,14 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useSession } from '@/hooks/account/useSession';
-import { getDraftKey, readDraft, writeDraft, type TripDraft } from '@/services/tripLogger/draftStorage';
+import { useAdapters } from '@/services/adapters/AdaptersContext';
+import {
+  deleteDraft,
+  getDraftKey,
+  readDraft,
+  writeDraft,
+  type TripDraft,
+} from '@/services/tripLogger/draftStorage';
 
 function useDraftKey(tripId?: string): string {
   return getDraftKey(useSession().user?.id ?? 'guest', tripId);
@@ -30,5 +37,17 @@ export function useWriteTripDraft(tripId?: string) {
     scope: { id: key },
     // Each keystroke is a mutation that holds a copy of the form.
     gcTime: 0,
+  });
+}
+
+/** Removes the draft and its photos, after the writes that came before. */
+export function useDiscardTripDraft(tripId?: string) {
+  const key = useDraftKey(tripId);
+  const queryClient = useQueryClient();
+  const { fileStorage } = useAdapters();
+  return useMutation({
+    mutationFn: () => deleteDraft(fileStorage, key),
+    onSuccess: () => queryClient.setQueryData([key], null),
+    scope: { id: key },
   });
 }

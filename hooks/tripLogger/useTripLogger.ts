@@ -8,7 +8,7 @@ import { toTripValues } from '@/services/tripLogger/tripForm';
 import { tripFormSchema, type TripForm } from '@/services/tripLogger/tripFormSchema';
 
 import { useDraftPhotos } from './useDraftPhotos';
-import { useWriteTripDraft } from './useTripDraft';
+import { useDiscardTripDraft, useWriteTripDraft } from './useTripDraft';
 
 export const LOGGER_STEPS: readonly { title: string; fields: (keyof TripForm)[] }[] = [
   { title: 'Place & time', fields: ['location', 'start', 'end'] },
@@ -26,6 +26,7 @@ export function useTripLogger(initialDraft: TripDraft) {
   const [stepIndex, setStepIndex] = useState(initialDraft.stepIndex);
   const photos = useDraftPhotos(original);
   const writeDraft = useWriteTripDraft(original?.id);
+  const discardDraft = useDiscardTripDraft(original?.id);
   const saveTrip = useSaveTrip();
   const stepFields = LOGGER_STEPS[stepIndex]?.fields ?? [];
 
@@ -67,8 +68,7 @@ export function useTripLogger(initialDraft: TripDraft) {
       saveTrip.mutate(edit, { onSuccess: () => writeDraft.mutate(null, { onSettled: onSaved }) });
     },
     discard(onDiscarded: () => void): void {
-      for (const { photo } of form.getValues('catches')) photos.discardPhoto(photo);
-      writeDraft.mutate(null, { onSettled: onDiscarded });
+      discardDraft.mutate(undefined, { onSettled: onDiscarded });
     },
   };
 }

@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
 import type { Position } from '@/domain/astronomy';
+import { roundPosition } from '@/domain/position';
 import { DAY_MS } from '@/domain/time';
 import { useApi } from '@/hooks/useApi';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -32,21 +33,22 @@ export function useWater(id: string | null | undefined) {
 /** Keeps the previous results on screen while the next ones load. */
 export function useWaterSearch(text: string) {
   const api = useApi();
-  const q = useDebouncedValue(text, SEARCH_DELAY_MS);
+  const searchText = useDebouncedValue(text, SEARCH_DELAY_MS);
   return useQuery({
-    queryKey: ['waters', 'search', q],
+    queryKey: ['waters', 'search', searchText],
     queryFn: ({ signal }) =>
-      unwrapResponse(api.GET('/waters', { params: { query: { q, limit: RESULT_COUNT } }, signal })),
+      unwrapResponse(
+        api.GET('/waters', { params: { query: { q: searchText, limit: RESULT_COUNT } }, signal }),
+      ),
     select: selectWaters,
     placeholderData: keepPreviousData,
     meta: { isPersisted: false },
   });
 }
 
-export function useNearbyWaters({ lat, lon }: Position) {
+export function useNearbyWaters(position: Position) {
   const api = useApi();
-  // About 1 km: enough to order waters, without sending the user's exact position.
-  const query = { lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)), limit: RESULT_COUNT };
+  const query = { ...roundPosition(position), limit: RESULT_COUNT };
   return useQuery({
     queryKey: ['waters', 'nearby', query],
     queryFn: ({ signal }) => unwrapResponse(api.GET('/waters', { params: { query }, signal })),

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { createTestAdapters } from '@/test/createTestAdapters';
 import { createCatch, createTrip } from '@/test/logbookRecords';
 
@@ -31,4 +33,12 @@ test('discarding an edit keeps a photo that still waits for upload', async () =>
   await deleteDraftPhoto(fileStorage, photo, trip);
 
   expect(fileStorage.deleteFile).not.toHaveBeenCalled();
+});
+
+test("an unreadable draft does not stop the deletion of an account's drafts", async () => {
+  await AsyncStorage.setItem(getDraftKey('dana'), '{"stepIndex":');
+
+  await deleteAccountDrafts(createTestAdapters().fileStorage, 'dana');
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

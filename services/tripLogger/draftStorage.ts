@@ -35,13 +35,17 @@ export async function deleteDraftPhoto(
   if (photo && !isSaved) await fileStorage.deleteFile(photo.url);
 }
 
-/** Removes every draft of the account, with its photos. */
+/** Removes a draft with the photos that were added in it. */
+export async function deleteDraft(fileStorage: FileStorage, key: string): Promise<void> {
+  // An unreadable draft is removed too.
+  const draft = await readDraft(key).catch(() => null);
+  await writeDraft(key, null);
+  for (const { photo } of draft?.values.catches ?? [])
+    await deleteDraftPhoto(fileStorage, photo, draft?.original);
+}
+
 export async function deleteAccountDrafts(fileStorage: FileStorage, accountId: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  for (const key of keys.filter((candidate) => candidate.startsWith(getDraftKey(accountId, '')))) {
-    const draft = await readDraft(key);
-    for (const { photo } of draft?.values.catches ?? [])
-      await deleteDraftPhoto(fileStorage, photo, draft?.original);
-    await writeDraft(key, null);
-  }
+  for (const key of keys.filter((candidate) => candidate.startsWith(getDraftKey(accountId, ''))))
+    await deleteDraft(fileStorage, key);
 }

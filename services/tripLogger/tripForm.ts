@@ -19,6 +19,7 @@ export function createTripForm(location: TripLocation | null, now: number): Trip
     start: new Date(start).toISOString(),
     end: new Date(end).toISOString(),
     conditions: toConditionsForm(null),
+    filledFor: null,
     notes: '',
     catches: [],
   };
@@ -60,6 +61,7 @@ export function toTripForm(trip: Trip, weightUnit: WeightUnit): TripForm {
     start,
     end,
     conditions: toConditionsForm(trip.conditions),
+    filledFor: trip.conditions?.observedAt ? { lat, lon, start } : null,
     notes,
     catches: trip.catches.map((fish) => toCatchForm(fish, weightUnit)),
   };

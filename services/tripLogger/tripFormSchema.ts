@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { formatNumber } from '@/domain/numbers';
-import { validateCatchTime, validateTripTimes } from '@/domain/tripTimes';
+import { validateCatchTime, validateTripTimes, type TripOrigin } from '@/domain/tripTimes';
 import { parseWeight } from '@/domain/weight';
 import type { TideEvent, Trend } from '@/services/api/schema';
 
@@ -81,6 +81,8 @@ export const tripFormSchema = z
     start: z.string(),
     end: z.string(),
     conditions: conditionsSchema,
+    /** The trip as it was when `conditions` was last filled in; null for typed conditions. */
+    filledFor: z.nullable(z.custom<TripOrigin>()),
     notes: z.string(),
     catches: z.array(catchSchema),
   })

@@ -7,7 +7,7 @@ import type { TripForm, TripLocation } from '@/services/tripLogger/tripFormSchem
 import { LocationField } from './LocationField';
 import { TripTimeFields } from './TripTimeFields';
 
-export function PlaceTimeStep({ scrollRef }: { scrollRef: RefObject<ScrollView | null> }) {
+export function LocationTimeStep({ scrollRef }: { scrollRef: RefObject<ScrollView | null> }) {
   const { field, fieldState } = useController<TripForm, 'location'>({ name: 'location' });
 
   // The chosen place replaces a longer list of options, which may have been scrolled.
