@@ -6,6 +6,7 @@ import {
   formatTimeRange,
   formatZoneName,
   getLocalHour,
+  getTimeZoneAt,
   HOUR_MS,
   MINUTE_MS,
 } from './time';
@@ -56,4 +57,8 @@ test.each([
   [50 * HOUR_MS, '2 days ago'],
 ])('an age of %d ms reads %s', (ageMs, expected) => {
   expect(formatAge(0, ageMs)).toBe(expected);
+});
+
+test('a point on the open sea takes the zone of its coast', () => {
+  expect(getTimeZoneAt(36, -72)).toBe('America/New_York');
 });

@@ -13,8 +13,21 @@ export function toMilliseconds(instant: Instant): number {
   return new Date(instant).getTime();
 }
 
+// Open sea has only fixed offsets, which Hermes on iOS can reject. A boat keeps the time of its port anyway.
+const COASTAL_ZONES: Record<string, string> = {
+  'Etc/GMT+4': 'America/New_York',
+  'Etc/GMT+5': 'America/New_York',
+  'Etc/GMT+6': 'America/Chicago',
+  'Etc/GMT+7': 'America/Los_Angeles',
+  'Etc/GMT+8': 'America/Los_Angeles',
+  'Etc/GMT+9': 'America/Anchorage',
+  'Etc/GMT+10': 'Pacific/Honolulu',
+  'Etc/GMT+11': 'Pacific/Honolulu',
+};
+
 export function getTimeZoneAt(lat: number, lon: number): string {
-  return lookUpTimeZone(lat, lon);
+  const timeZone = lookUpTimeZone(lat, lon);
+  return timeZone.startsWith('Etc/') ? (COASTAL_ZONES[timeZone] ?? 'UTC') : timeZone;
 }
 
 export function getDeviceTimeZone(): string {

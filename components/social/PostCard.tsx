@@ -26,7 +26,7 @@ export const PostCard = memo(function PostCard({ post, onOpenOptions }: PostCard
   const { angler } = post;
 
   return (
-    <Card>
+    <Card aria-label={`Catch by ${angler.displayName}`}>
       <ListRow
         isFlush
         leading={<AnglerAvatar angler={angler} color={getAnglerColor(angler.id)} />}

@@ -1,5 +1,10 @@
+import type { Page } from '@playwright/test';
+
 import { expect, setOffline, test } from '@/test/browser/fixtures';
 import { createSharingAngler, followAngler } from '@/test/browser/social';
+import { getBlock } from '@/test/browser/waters';
+
+const getPost = (page: Page, anglerName: string) => getBlock(page, `Catch by ${anglerName}`);
 
 test('following an angler found by name fills the feed', async ({ page, signIn }) => {
   await createSharingAngler('Marisol Quintero', 'Spotted bass');
@@ -11,7 +16,7 @@ test('following an angler found by name fills the feed', async ({ page, signIn }
   await page.getByRole('button', { name: 'Follow', exact: true }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(page.getByText('Spotted bass')).toBeVisible();
+  await expect(getPost(page, 'Marisol Quintero')).toContainText('Spotted bass');
   await expect(page.getByText('Following 1 angler')).toBeVisible();
 });
 
@@ -19,7 +24,7 @@ test.describe('with a followed angler', () => {
   test.beforeEach(async ({ page, signIn }) => {
     await followAngler(await signIn({ isPro: true }), await createSharingAngler('Ledge Runner', 'Walleye'));
     await page.goto('/feed');
-    await expect(page.getByText('Walleye')).toBeVisible();
+    await expect(getPost(page, 'Ledge Runner')).toBeVisible();
   });
 
   test('a reaction shows before the server answers', async ({ page }) => {
