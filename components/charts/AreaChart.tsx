@@ -1,4 +1,3 @@
-import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { useId, useState } from 'react';
 import { View } from 'react-native';
@@ -37,6 +36,16 @@ function getExtent(values: number[], minSpan = 0): [number, number] {
   return [min - padding, max + padding];
 }
 
+type Range = readonly [number, number];
+
+/** Maps `domain` onto `range`. A domain without width maps to the middle. */
+function createLinearScale([domainStart, domainEnd]: Range, [rangeStart, rangeEnd]: Range) {
+  return (value: number) => {
+    const ratio = domainStart === domainEnd ? 0.5 : (value - domainStart) / (domainEnd - domainStart);
+    return rangeStart + ratio * (rangeEnd - rangeStart);
+  };
+}
+
 export function AreaChart({
   summary,
   points,
@@ -49,8 +58,8 @@ export function AreaChart({
 }: AreaChartProps) {
   const [width, setWidth] = useState(0);
   const gradientId = useId();
-  const getPosition = scaleLinear(domain ?? getExtent(points.map((point) => point.x)), [0, 1]);
-  const getY = scaleLinear(
+  const getPosition = createLinearScale(domain ?? getExtent(points.map((point) => point.x)), [0, 1]);
+  const getY = createLinearScale(
     getExtent(
       points.map((point) => point.y),
       minSpan,
