@@ -15,7 +15,7 @@ const REQUIRED_SETTINGS = {
 const APP_ID = process.env.APP_ID ?? 'com.weighpoint.app';
 const BUILD_NUMBER = Number(process.env.BUILD_NUMBER ?? 1);
 const BACKGROUND_COLOR = '#06121E';
-const APP_LINK_PATHS = ['/sign-in', '/tournaments/', '/series/'];
+const APP_LINK_PATHS = ['/sign-in', '/scoreboards/', '/standings/'];
 const ASYNC_STORAGE_SIZE_MB = 100;
 
 function checkSettings(): void {
