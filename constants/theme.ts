@@ -34,7 +34,7 @@ export function getTint(color: ColorName, opacity = 0.13): string {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const radius = { card: 20, control: 16, tile: 13, bar: 6, pill: 999 } as const;
+export const radius = { sheet: 28, card: 20, control: 16, tile: 13, bar: 6, pill: 999 } as const;
 
 export const sizes = { touchTarget: 44, control: 52 } as const;
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import type { FieldProps } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
-import { Sheet } from '@/components/ui/Sheet';
 import { formatDate, formatInTimeZone, formatTime } from '@/domain/time';
 import { useAdapters } from '@/services/adapters/AdaptersContext';
 import type { DateTimePickerProps } from '@/services/adapters/DateTimePicker';
+
+import { PickerDialog } from './PickerDialog';
 
 interface DateTimeFieldProps extends FieldProps, Omit<DateTimePickerProps, 'onDismiss'> {
   label: string;
@@ -39,25 +39,18 @@ export function DateTimeField(props: DateTimeFieldProps) {
           setIsOpen(true);
         }}
       />
-      {Platform.OS === 'android' ? (
-        isOpen && <DateTimePicker {...pickerProps} />
-      ) : (
-        <Sheet
-          isOpen={isOpen}
-          onClose={close}
-          title={props.label}
-          footer={<Button label="Done" onPress={close} />}
-        >
-          <View style={styles.picker}>
+      {isOpen &&
+        (Platform.OS === 'android' ? (
+          <DateTimePicker {...pickerProps} />
+        ) : (
+          <PickerDialog title={props.label} onClose={close}>
             <DateTimePicker {...pickerProps} />
-          </View>
-        </Sheet>
-      )}
+          </PickerDialog>
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  picker: { alignItems: 'center' },
 });

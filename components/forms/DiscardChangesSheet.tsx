@@ -3,12 +3,15 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 
 /** Asks before Back, a swipe or the Android back button leaves a screen with unsaved input. */
 export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  const close = () => setBlockedAction(null);
+  const { closeAndRun, onHidden } = useActionAfterSheet(close);
 
   return (
     <ConfirmSheet
@@ -19,10 +22,10 @@ export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={() => {
-        setBlockedAction(null);
-        if (blockedAction) navigation.dispatch(blockedAction);
+        if (blockedAction) closeAndRun(() => navigation.dispatch(blockedAction));
       }}
-      onClose={() => setBlockedAction(null)}
+      onClose={close}
+      onHidden={onHidden}
     />
   );
 }

@@ -1,19 +1,21 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { colors, spacing } from '@/constants/theme';
+import { colors, radius, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { ToastHost } from './Toast';
 
 interface SheetProps {
   isOpen: boolean;
   /** Called when the user dismisses the sheet; it must set `isOpen` to false. */
   onClose: () => void;
-  /** Called once the sheet is off screen. iOS cannot present another sheet or a picker before then. */
+  /** Called once the sheet is off screen. To navigate or present something else, use `useActionAfterSheet`. */
   onHidden?: () => void;
   title: string;
   subtitle?: string;
@@ -60,6 +62,12 @@ export function Sheet({
     else if (sheetRef.current?.isOpen()) sheetRef.current.hide();
   }, [isOpen]);
 
+  // A native modal would stay above a screen that a link or an expired session opens.
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    if (isOpen) return navigation?.addListener('blur', () => latestProps.current.onClose());
+  }, [isOpen, navigation]);
+
   const handleHidden = () => {
     if (latestProps.current.isOpen) latestProps.current.onClose();
     latestProps.current.onHidden?.();
@@ -74,6 +82,7 @@ export function Sheet({
       overlayColor={colors.shadow}
       defaultOverlayOpacity={isBackdropClear ? 0.15 : 0.6}
       backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+      ExtraOverlayComponent={isOpen && <ToastHost />}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
     >
@@ -110,7 +119,11 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: 28, borderTopRightRadius: 28, backgroundColor: colors.surface },
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
   indicator: { width: 38, height: 4, marginTop: spacing.sm, backgroundColor: colors.track },
   body: { flexShrink: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   inset: { paddingHorizontal: spacing.lg },

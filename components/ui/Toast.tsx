@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -18,11 +19,19 @@ const appearances = {
 
 type ToastType = keyof typeof appearances;
 
+let lastToast: { type: ToastType; text1: string; endTime: number } | undefined;
+
+function showLastToast(): void {
+  const visibilityTime = (lastToast?.endTime ?? 0) - Date.now();
+  if (visibilityTime > 0) Toast.show({ ...lastToast, visibilityTime });
+}
+
 /** Reports the outcome of an action, with a haptic for success and error. */
 export function showToast(message: string, type: ToastType = 'success'): void {
   if (type !== 'info') playHaptic(type);
   AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2500 });
+  lastToast = { type, text1: message, endTime: Date.now() + (type === 'error' ? 5000 : 2500) };
+  showLastToast();
 }
 
 export function showErrorToast(error: unknown): void {
@@ -49,9 +58,11 @@ const config: ToastConfig = {
   info: createRenderer('info'),
 };
 
-/** Rendered once, as the last child of the root layout. */
+/** The last child of the root layout, and of each native modal, which covers the root's. The newest host shows. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
+  // A toast such as "Saved" outlives the modal that it was shown in.
+  useEffect(() => showLastToast, []);
   return <Toast config={config} topOffset={top + spacing.sm} />;
 }
 
