@@ -11,11 +11,11 @@ import { freeUser, signInAs } from '@/test/session';
 
 const server = setUpFakeServer();
 
-function Home() {
+function Home({ headers }: { headers?: Record<string, string> }) {
   const api = useApi();
   const { data, isError } = useQuery({
     queryKey: ['private'],
-    queryFn: () => unwrapResponse(api.GET('/me')),
+    queryFn: () => unwrapResponse(api.GET('/me', { headers })),
   });
   return <Text>{data?.email ?? (isError ? 'Failed' : 'Loading')}</Text>;
 }
@@ -37,6 +37,15 @@ test('a 403 for missing Pro opens Upgrade', async () => {
   renderAccountRoutes('/', { server, Home });
 
   expect(await screen.findByText('Upgrade')).toBeOnTheScreen();
+});
+
+test('a 403 for a queued write leaves the current screen open', async () => {
+  server.fail('get', '/me', { status: 403, code: 'proRequired' });
+
+  renderAccountRoutes('/', { server, Home: () => <Home headers={{ 'Idempotency-Key': 'key' }} /> });
+
+  await screen.findByText('Failed');
+  expect(screen.queryByText('Upgrade')).not.toBeOnTheScreen();
 });
 
 test("an account never sees the previous account's responses", async () => {

@@ -21,9 +21,11 @@ function createSessionApiClient(baseUrl: string, queryClient: QueryClient) {
       expireSession();
       router.navigate('/sign-in');
     },
-    onProRequired() {
+    onProRequired(request) {
       void queryClient.invalidateQueries({ queryKey: currentUserQueryKey });
-      router.navigate('/upgrade');
+      // The write queue sends at any time, and shows a refusal on the Sync screen instead.
+      const isQueuedWrite = request.headers.has('Idempotency-Key');
+      if (!isQueuedWrite) router.navigate('/upgrade');
     },
   });
 }

@@ -15,7 +15,7 @@ export interface ApiClientOptions {
   /** Called when the server rejects the current session token. */
   onUnauthenticated?: () => void;
   /** Called when the server answers 403 because the account lacks Pro. */
-  onProRequired?: () => void;
+  onProRequired?: (request: Request) => void;
 }
 
 /** Creates a client whose calls reject with `ApiError` on any status outside 2xx. */
@@ -33,7 +33,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     // A late answer to a previous session must not end the current one.
     const isCurrentSession = token !== null && token === getToken();
     if (isCurrentSession && error.code === 'unauthenticated') onUnauthenticated?.();
-    if (isCurrentSession && error.code === 'proRequired') onProRequired?.();
+    if (isCurrentSession && error.code === 'proRequired') onProRequired?.(request);
     throw error;
   }
 
