@@ -4,11 +4,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AnglerAvatar } from '@/components/account/AnglerAvatar';
 import { PhotoSourceSheet } from '@/components/media/PhotoSourceSheet';
 import { Icon } from '@/components/ui/Icon';
-import { showToast } from '@/components/ui/Toast';
+import { showErrorToast, showToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius } from '@/constants/theme';
 import { useSetAvatar } from '@/hooks/account/useProfile';
-import { getErrorMessage } from '@/services/api/ApiError';
 import type { User } from '@/services/api/schema';
 import type { PickedPhoto } from '@/services/media/pickPhoto';
 
@@ -19,7 +18,7 @@ export function AvatarButton({ user }: { user: User }) {
   const saveAvatar = (photo: PickedPhoto | null) =>
     setAvatar.mutate(photo, {
       onSuccess: () => showToast(photo ? 'Photo updated' : 'Photo removed'),
-      onError: (error) => showToast(getErrorMessage(error), 'error'),
+      onError: showErrorToast,
     });
 
   return (

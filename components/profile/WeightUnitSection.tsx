@@ -1,10 +1,9 @@
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { showToast } from '@/components/ui/Toast';
+import { showErrorToast } from '@/components/ui/Toast';
 import { formatWeight } from '@/domain/weight';
 import { useUpdateUser } from '@/hooks/account/useProfile';
 import { useSession } from '@/hooks/account/useSession';
-import { getErrorMessage } from '@/services/api/ApiError';
 import type { WeightUnit } from '@/services/api/schema';
 
 const EXAMPLE_WEIGHT_LB = 3.5;
@@ -23,12 +22,7 @@ export function WeightUnitSection() {
         label="Show weights as"
         options={options}
         value={pendingUnit ?? weightUnit}
-        onChange={(unit) =>
-          updateUser.mutate(
-            { weightUnit: unit },
-            { onError: (error) => showToast(getErrorMessage(error), 'error') },
-          )
-        }
+        onChange={(unit) => updateUser.mutate({ weightUnit: unit }, { onError: showErrorToast })}
       />
     </>
   );

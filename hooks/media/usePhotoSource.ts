@@ -6,10 +6,11 @@ import { useSessionStore } from '@/store/session';
 
 /** Resolves a `/media/…` path or a local file URI. The session token goes only to our own server. */
 export function usePhotoSource(url: string | null | undefined, size: MediaSize): ImageSource | undefined {
-  const { apiUrl } = useAdapters();
+  const { apiUrl, fileStorage } = useAdapters();
   const token = useSessionStore((state) => state.token);
 
   if (!url) return undefined;
+  if (url.startsWith('file:')) return { uri: fileStorage.resolveUri?.(url) ?? url };
   if (!url.startsWith('/')) return { uri: url };
   return {
     uri: `${apiUrl}${url}?size=${size}`,

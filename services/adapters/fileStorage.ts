@@ -6,6 +6,8 @@ export interface FileStorage {
   saveFile: (sourceUri: string, name: string) => Promise<string>;
   /** Returns a saved file as a `FormData` part. Rejects when the file is missing. */
   readFile: (uri: string) => Promise<Blob>;
+  /** Returns the current URI of a saved file, for an image source. Absent where files never move. */
+  resolveUri?: (uri: string) => string;
   /** Does nothing when the file is missing. */
   deleteFile: (uri: string) => Promise<void>;
 }
@@ -22,6 +24,10 @@ export const deviceFileStorage: FileStorage = {
   readFile(uri) {
     const file = resolveFile(uri);
     return file.exists ? Promise.resolve(file) : Promise.reject(new Error(`file ${uri} does not exist`));
+  },
+  resolveUri(uri) {
+    const file = resolveFile(uri);
+    return file.exists ? file.uri : uri;
   },
   deleteFile(uri) {
     const file = resolveFile(uri);

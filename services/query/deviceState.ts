@@ -16,6 +16,8 @@ export function subscribeToDeviceState(apiUrl: string): () => void {
   });
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     focusManager.setFocused(status === 'active');
+    // iOS sends no network event to a suspended app, so the state from before it may be wrong.
+    if (status === 'active') void NetInfo.refresh();
   });
 
   return () => {
