@@ -1,7 +1,9 @@
 import type { CrashReporter } from '@/services/adapters/CrashReporter';
 
+export const CRASH_REPORT_PREFIX = 'Crash report:';
+
 export const consoleCrashReporter: CrashReporter = {
   recordError(error) {
-    console.error('Crash report:', error);
+    console.error(CRASH_REPORT_PREFIX, error);
   },
 };

@@ -1,15 +1,17 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { PHONE_VIEWPORT } from './environment';
+import { fontScale, PHONE_VIEWPORT } from './environment';
 
 // These describe a web document or a desktop keyboard, which a phone screen does not have.
 const WEB_ONLY_RULES = ['document-title', 'html-has-lang', 'meta-viewport', 'scrollable-region-focusable'];
 
-/** Saves screenshots/<name>.png, or <name>-<width>.png at another width, and scans the screen with axe. */
+/** Saves screenshots/<name>[-<width>][-large-text].png, and scans the screen with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const { width } = page.viewportSize() ?? PHONE_VIEWPORT;
-  await saveScreenshot(page, width === PHONE_VIEWPORT.width ? name : `${name}-${width}`);
+  const widthSuffix = width === PHONE_VIEWPORT.width ? '' : `-${width}`;
+  const textSuffix = fontScale === 1 ? '' : '-large-text';
+  await saveScreenshot(page, name + widthSuffix + textSuffix);
   await expectNoSeriousViolations(page, name);
 }
 

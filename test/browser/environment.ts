@@ -20,6 +20,9 @@ export const EXPORTED_API_PORT = 8080;
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORT_HEIGHT_BY_WIDTH: Record<number, number> = { 320: 568, 430: 932 };
 
+/** The phone's text size, such as 2 for 200%. */
+export const fontScale = Number(process.env.SCREENSHOT_FONT_SCALE ?? 1);
+
 /** One viewport for each of SCREENSHOT_WIDTHS, such as "320,390,430". */
 export function listScreenshotViewports() {
   const widths = process.env.SCREENSHOT_WIDTHS?.match(/\d+/g)?.map(Number) ?? [PHONE_VIEWPORT.width];

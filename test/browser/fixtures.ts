@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
+import { CRASH_REPORT_PREFIX } from '@/dev/adapters/consoleCrashReporter';
 import { createApiClient, unwrapResponse, type ApiClient } from '@/services/api/client';
 import type { User } from '@/services/api/schema';
 import { SESSION_STORAGE_KEY } from '@/services/session/sessionStorageKey';
 import type { SavedSession } from '@/store/session';
 
 import { captureScreen } from './captureScreen';
-import { apiUrl } from './environment';
+import { enlargeText } from './enlargeText';
+import { apiUrl, fontScale } from './environment';
 
 export { expect, unwrapResponse };
 
@@ -33,7 +35,7 @@ interface Fixtures {
   /** Opens a second phone with its own storage: a guest, or signed in as `account`. */
   openDevice: (account?: Account) => Promise<Page>;
   captureScreen: (name: string, page?: Page) => Promise<void>;
-  /** Uncaught errors of every page; the test fails unless this is empty when it ends. */
+  /** Uncaught errors and recovery screens of every page; the test fails unless this is empty when it ends. */
   pageErrors: Error[];
 }
 
@@ -70,15 +72,24 @@ async function storeSession(context: BrowserContext, { token, user }: Account): 
   );
 }
 
+async function prepareContext(context: BrowserContext, errors: Error[]): Promise<void> {
+  context.on('weberror', (event) => errors.push(event.error()));
+  // An error that the recovery screen catches is only reported, not thrown.
+  context.on('console', (message) => {
+    if (message.text().startsWith(CRASH_REPORT_PREFIX)) errors.push(new Error(message.text()));
+  });
+  if (fontScale !== 1) await enlargeText(context, fontScale);
+}
+
 export const test = base.extend<Fixtures>({
   api: createApiClient({ baseUrl: apiUrl, getToken: () => null }),
 
   pageErrors: [
     async ({ context }, provide) => {
       const errors: Error[] = [];
-      context.on('weberror', (event) => errors.push(event.error()));
+      await prepareContext(context, errors);
       await provide(errors);
-      expect(errors, 'uncaught page errors').toEqual([]);
+      expect(errors, 'uncaught errors and recovery screens').toEqual([]);
     },
     { auto: true },
   ],
@@ -96,7 +107,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (account) => {
       const context = await browser.newContext();
       contexts.push(context);
-      context.on('weberror', (event) => pageErrors.push(event.error()));
+      await prepareContext(context, pageErrors);
       if (account) await storeSession(context, account);
       return context.newPage();
     });

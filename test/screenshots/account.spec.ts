@@ -148,13 +148,15 @@ test('deletion on a small phone', async ({ page, signIn, captureScreen }) => {
   await captureScreen('profile-delete-small');
 });
 
-test('recovery', async ({ page, signIn, captureScreen }) => {
+test('recovery', async ({ page, signIn, captureScreen, pageErrors }) => {
   const { user } = await signIn();
   // An unparsable date makes Profile throw while rendering.
   await page.route('**/me', (route) => route.fulfill({ json: { ...user, createdAt: 'invalid' } }));
   await page.goto('/profile');
   await waitForText(page, 'We hit a snag');
   await captureScreen('recovery');
+  // This crash is expected, so it is taken off the list that fails the test.
+  expect(pageErrors.splice(0)).toHaveLength(1);
 
   await pressButton(page, 'Restart Weighpoint');
   await expect(page.getByRole('tab', { name: 'Waters' })).toBeVisible();
