@@ -2,8 +2,8 @@
 import '@date-fns/tz';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 
 import { useSessionStore } from '@/store/session';
@@ -17,10 +17,14 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/lib/module/mock'));
 // The sheet library calls removeListener, which Reanimated's mock lacks.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual<object>('react-native-reanimated'));
+// The root layout loads the fonts before any screen renders.
+jest.mock('expo-font', () => ({ ...jest.requireActual<object>('expo-font'), isLoaded: () => true }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
 Object.assign(globalThis, { WebSocket });
 configure({ asyncUtilTimeout: 10_000 });
+// Responses arrive over real HTTP at any time, so React is told that these updates are expected.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   onlineManager.setOnline(true);
