@@ -3,19 +3,21 @@ SELECT * FROM waters WHERE id = $1;
 
 -- Typing a whole name adds 1 to the score, so an obscure exact match can outrank a prominent partial one.
 -- ts_match_vq is @@ in a form that no index serves: the index gets only the cheaper lookup query.
+-- The subqueries hide each tsquery from the planner, which overestimates one with many corrections and then
+-- scans the whole table. They also keep a generic plan from parsing it for every row.
 -- name: SearchProminentWaters :many
-SELECT sqlc.embed(waters), (prominence + (search_terms @@ (sqlc.arg(exact)::text)::tsquery)::int)::float8 AS score
+SELECT sqlc.embed(waters), (prominence + (search_terms @@ (SELECT sqlc.arg(exact)::text::tsquery))::int)::float8 AS score
 FROM waters
 WHERE is_listed
-  AND (prominence >= 1 AND search_terms @@ (sqlc.arg(lookup)::text)::tsquery OR search_terms @@ (sqlc.arg(exact)::text)::tsquery)
-  AND ts_match_vq(search_terms, (sqlc.arg(match)::text)::tsquery)
+  AND (prominence >= 1 AND search_terms @@ (SELECT sqlc.arg(lookup)::text::tsquery) OR search_terms @@ (SELECT sqlc.arg(exact)::text::tsquery))
+  AND ts_match_vq(search_terms, (SELECT sqlc.arg(match)::text::tsquery))
 ORDER BY score DESC, length(name), id
 LIMIT sqlc.arg(row_limit);
 
 -- name: SearchAllWaters :many
-SELECT sqlc.embed(waters), (prominence + (search_terms @@ (sqlc.arg(exact)::text)::tsquery)::int)::float8 AS score
+SELECT sqlc.embed(waters), (prominence + (search_terms @@ (SELECT sqlc.arg(exact)::text::tsquery))::int)::float8 AS score
 FROM waters
-WHERE is_listed AND search_terms @@ (sqlc.arg(lookup)::text)::tsquery AND ts_match_vq(search_terms, (sqlc.arg(match)::text)::tsquery)
+WHERE is_listed AND search_terms @@ (SELECT sqlc.arg(lookup)::text::tsquery) AND ts_match_vq(search_terms, (SELECT sqlc.arg(match)::text::tsquery))
 ORDER BY score DESC, length(name), id
 LIMIT sqlc.arg(row_limit);
 
