@@ -1,4 +1,11 @@
 -- +goose Up
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- The ILIKE pattern of the names that contain search_text literally.
+CREATE FUNCTION build_substring_pattern(search_text text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN '%' || replace(replace(replace(search_text, '\', '\\'), '%', '\%'), '_', '\_') || '%';
+
 CREATE TABLE series (
     id uuid PRIMARY KEY,
     host_id uuid REFERENCES users ON DELETE SET NULL,
@@ -11,6 +18,7 @@ CREATE TABLE series (
     updated_at timestamptz NOT NULL
 );
 CREATE INDEX series_host_id_index ON series (host_id);
+CREATE INDEX series_name_index ON series USING gin (name gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX series_created_at_index ON series (created_at, id);
 
 CREATE TABLE roster_teams (
@@ -50,6 +58,9 @@ CREATE TABLE tournaments (
     updated_at timestamptz NOT NULL
 );
 CREATE INDEX tournaments_state_index ON tournaments (state, start_at, id);
+-- Orders a list of several states, which tournaments_state_index cannot.
+CREATE INDEX tournaments_open_index ON tournaments (start_at, id) WHERE state <> 'final';
+CREATE INDEX tournaments_name_index ON tournaments USING gin (name gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX tournaments_host_id_index ON tournaments (host_id);
 CREATE INDEX tournaments_series_id_index ON tournaments (series_id);
 CREATE INDEX tournaments_water_id_index ON tournaments (water_id);
@@ -96,3 +107,4 @@ CREATE TABLE weigh_slips (
 
 -- +goose Down
 DROP TABLE weigh_slips, weighs, entrants, tournaments, roster_teams, series;
+DROP FUNCTION build_substring_pattern;

@@ -36,7 +36,7 @@ WHERE t.state = ANY(@states::text[])
     AND (t.state <> 'published' OR CASE WHEN t.start_at <= @now THEN @includes_live::boolean ELSE @includes_upcoming::boolean END)
     AND (sqlc.narg(water_id)::text IS NULL OR t.water_id = sqlc.narg(water_id))
     AND (sqlc.narg(series_id)::uuid IS NULL OR t.series_id = sqlc.narg(series_id))
-    AND (@name_text::text = '' OR strpos(lower(t.name), lower(@name_text)) > 0)
+    AND (@name_text::text = '' OR t.name ILIKE build_substring_pattern(@name_text))
     AND (NOT @is_mine::boolean OR t.host_id = @viewer_id::uuid
         OR t.id = ANY(ARRAY(SELECT tournament_id FROM entrants WHERE user_id = @viewer_id::uuid AND NOT is_deleted)))
     AND (t.start_at, t.id) > (@after_start_at::timestamptz, @after_id::uuid)
@@ -48,7 +48,7 @@ SELECT t.id, t.start_at FROM tournaments AS t
 WHERE t.state = 'final'
     AND (sqlc.narg(water_id)::text IS NULL OR t.water_id = sqlc.narg(water_id))
     AND (sqlc.narg(series_id)::uuid IS NULL OR t.series_id = sqlc.narg(series_id))
-    AND (@name_text::text = '' OR strpos(lower(t.name), lower(@name_text)) > 0)
+    AND (@name_text::text = '' OR t.name ILIKE build_substring_pattern(@name_text))
     AND (NOT @is_mine::boolean OR t.host_id = @viewer_id::uuid
         OR t.id = ANY(ARRAY(SELECT tournament_id FROM entrants WHERE user_id = @viewer_id::uuid AND NOT is_deleted)))
     AND (t.start_at, t.id) < (coalesce(sqlc.narg(before_start_at)::timestamptz, 'infinity'), @before_id::uuid)

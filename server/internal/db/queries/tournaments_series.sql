@@ -19,7 +19,7 @@ ORDER BY array_position(@ids::uuid[], series.id);
 
 -- name: ListSeriesKeys :many
 SELECT s.id, s.created_at FROM series AS s
-WHERE (@name_text::text = '' OR strpos(lower(s.name), lower(@name_text)) > 0)
+WHERE (@name_text::text = '' OR s.name ILIKE build_substring_pattern(@name_text))
     AND (NOT @is_mine::boolean OR s.host_id = @viewer_id::uuid OR s.id = ANY(@entered_ids::uuid[]))
     AND (s.created_at, s.id) < (coalesce(sqlc.narg(before_created_at)::timestamptz, 'infinity'), @before_id::uuid)
 ORDER BY s.created_at DESC, s.id DESC
