@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { TeamChoices } from '@/components/tournaments/TeamChoices';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -62,16 +63,19 @@ export function MergeTeamButton({ team, otherTeams, merge }: MergeTeamButtonProp
             <Button label="Choose another" variant="secondary" onPress={() => chooseTeam(undefined)} />
           </>
         ) : (
-          otherTeams.map((other) => (
-            <ListRow
-              key={other.id}
-              isFlush
-              title={other.name}
-              subtitle={formatCount(other.entryCount, 'event')}
-              leading={<Avatar name={other.name} />}
-              onPress={() => chooseTeam(other)}
-            />
-          ))
+          <TeamChoices
+            teams={otherTeams}
+            renderTeam={(other) => (
+              <ListRow
+                key={other.id}
+                isFlush
+                title={other.name}
+                subtitle={formatCount(other.entryCount, 'event')}
+                leading={<Avatar name={other.name} />}
+                onPress={() => chooseTeam(other)}
+              />
+            )}
+          />
         )}
       </Sheet>
     </>

@@ -21,6 +21,7 @@ export const StandingRow = memo(function StandingRow({ standing, isOwnTeam, onSe
 
   return (
     <RankRow
+      id={teamId}
       aria-label={[
         describePlace(standing),
         teamName,
@@ -33,7 +34,7 @@ export const StandingRow = memo(function StandingRow({ standing, isOwnTeam, onSe
       points={String(points)}
       movement={(previousPlace ?? place) - place}
       isOwnTeam={isOwnTeam}
-      onPress={() => onSelect(teamId)}
+      onSelect={onSelect}
       details={
         <>
           {scores.map((score, index) => (

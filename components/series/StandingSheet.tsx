@@ -5,8 +5,8 @@ import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { formatCount, joinDetails, MISSING_VALUE } from '@/domain/numbers';
-import { describePlace, formatSignedPoints } from '@/domain/tournament/labels';
+import { joinDetails, MISSING_VALUE } from '@/domain/numbers';
+import { describePlaceAndPoints, formatSignedPoints } from '@/domain/tournament/labels';
 import type { Standing, StandingsEvent } from '@/services/api/schema';
 
 interface StandingSheetProps {
@@ -18,14 +18,9 @@ interface StandingSheetProps {
 
 /** How a team's season total adds up. */
 export function StandingSheet({ standing, events, isOpen, onClose }: StandingSheetProps) {
-  const { teamName, points, scores, adjustment } = standing;
+  const { teamName, scores, adjustment } = standing;
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={teamName}
-      subtitle={joinDetails(describePlace(standing), formatCount(points, 'point'))}
-    >
+    <Sheet isOpen={isOpen} onClose={onClose} title={teamName} subtitle={describePlaceAndPoints(standing)}>
       {events.map(({ id, name, date, status }, index) => {
         const eventPoints = scores[index]?.points ?? null;
         const isDropped = eventPoints !== null && scores[index]?.isDropped;

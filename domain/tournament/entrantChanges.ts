@@ -7,7 +7,7 @@ export type LocalEntrant = Pick<
 > & { weighs: Weigh[] };
 
 export type EntrantChange =
-  | { type: 'saveEntrant'; entrantId: string; entrant: Required<EntrantInput> }
+  | { type: 'saveEntrant'; entrantId: string; entrant: EntrantInput & { boatNumber: number } }
   | { type: 'deleteEntrant'; entrantId: string; updatedAt: string }
   | { type: 'saveWeigh'; entrantId: string; weigh: Weigh }
   | { type: 'deleteWeigh'; entrantId: string; weighId: string; updatedAt: string }
@@ -31,7 +31,7 @@ export function applyChange(entrants: LocalEntrant[], change: EntrantChange): Lo
     case 'saveEntrant':
       return entrants.some(({ id }) => id === change.entrantId)
         ? updateEntrant(() => change.entrant)
-        : [...entrants, { ...change.entrant, slip: null, weighs: [] }];
+        : [...entrants, { isGuest: false, ...change.entrant, slip: null, weighs: [] }];
     case 'deleteEntrant':
       return entrants.filter(({ id }) => id !== change.entrantId);
     case 'saveWeigh':
@@ -49,14 +49,4 @@ export function applyChange(entrants: LocalEntrant[], change: EntrantChange): Lo
 
 export function getNextBoatNumber(entrants: readonly LocalEntrant[]): number {
   return Math.max(0, ...entrants.map(({ boatNumber }) => boatNumber)) + 1;
-}
-
-/** Matches a boat number exactly, or any part of the team name. */
-export function matchesTeamSearch({ teamName, boatNumber }: LocalEntrant, searchText: string): boolean {
-  const query = normalizeTeamName(searchText);
-  return String(boatNumber) === query.replace(/^#/, '') || normalizeTeamName(teamName).includes(query);
-}
-
-export function normalizeTeamName(teamName: string): string {
-  return teamName.trim().replace(/\s+/g, ' ').replace(/’/g, "'").toLowerCase();
 }

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 
-import { normalizeTeamName, type LocalEntrant } from './entrantChanges';
+import type { LocalEntrant } from './entrantChanges';
 import { createIntegerSchema, createWeightSchema, nameSchema } from './fieldSchemas';
 import { MAX_FISH_WEIGHT_LB, MIN_FISH_WEIGHT_LB } from './keypad';
+import { normalizeTeamName } from './teamSearch';
 
 const MAX_BOAT_NUMBER = 9999;
 

@@ -1,11 +1,4 @@
-import {
-  formatWeight,
-  formatWeightFigure,
-  parseWeight,
-  toWeightUnits,
-  type WeightUnit,
-} from '@/domain/weight';
-import type { Bag } from '@/services/api/schema';
+import { formatWeight, parseWeight, toWeightUnits, type WeightUnit } from '@/domain/weight';
 
 export type KeypadKey = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | 'separator' | 'backspace';
 
@@ -30,15 +23,20 @@ export type WeightCheck =
   | { verdict: 'queried'; weightLb: number; message: string; suggestedLb: number | null }
   | { verdict: 'refused'; message: string; suggestedLb: number | null };
 
-interface WeightContext {
-  /** 1 for a single fish; more for a bag. */
-  fishCount: number;
+export type FailedCheck = Exclude<WeightCheck, { verdict: 'accepted' }>;
+
+export interface EntryContext {
+  unit: WeightUnit;
   /** The heaviest fish of the event so far, or 0. */
   heaviestFishLb: number;
 }
 
-/** Refuses a weight out of range, and queries one far above the event's other fish. */
-export function checkEntry(entry: string, { fishCount, heaviestFishLb }: WeightContext): WeightCheck {
+/** Refuses a weight out of range, and queries one far above the event's other fish. A bag has a `fishCount` over 1. */
+export function checkEntry(
+  entry: string,
+  fishCount: number,
+  { unit, heaviestFishLb }: EntryContext,
+): WeightCheck {
   const parsed = parseWeight(entry.replace(/[.-]$/, ''));
   if (!parsed.isValid) return { verdict: 'refused', message: parsed.message, suggestedLb: null };
 
@@ -54,9 +52,7 @@ export function checkEntry(entry: string, { fishCount, heaviestFishLb }: WeightC
   const maxWeightLb = MAX_FISH_WEIGHT_LB * fishCount;
   const plausibleLimitLb =
     Math.max(ALWAYS_PLAUSIBLE_WEIGHT_LB, heaviestFishLb * PLAUSIBLE_MULTIPLE_OF_HEAVIEST) * fishCount;
-  // The usual slip is a missed decimal point: 385 for 3.85.
-  const isMissingPoint = /^\d{2,}$/.test(entry);
-  const suggestedLb = isMissingPoint ? weightLb / (entry.length === 2 ? 10 : 100) : null;
+  const suggestedLb = suggestWeight(entry, unit, maxWeightLb);
 
   if (weightLb > maxWeightLb) {
     return {
@@ -67,22 +63,18 @@ export function checkEntry(entry: string, { fishCount, heaviestFishLb }: WeightC
   }
   if (weightLb >= plausibleLimitLb) {
     const subject = fishCount === 1 ? 'one fish' : `${fishCount} fish`;
-    const message = `${formatWeight(weightLb)} is a lot for ${subject}. Is it right?`;
+    const message = `${formatWeight(weightLb, unit)} is a lot for ${subject}. Is it right?`;
     return { verdict: 'queried', weightLb, message, suggestedLb };
   }
   return { verdict: 'accepted', weightLb };
 }
 
-/** Returns what the display shows: the entry, or else the saved weight that it would replace. */
-export function formatEntry(entry: string, savedLb: number | null | undefined, unit: WeightUnit): string {
-  return entry || formatWeightFigure(savedLb ?? 0, unit);
-}
-
-/** Returns why a bag and its heaviest fish contradict each other, or null. */
-export function findBagProblem({ fishCount, weightLb, bigFishLb }: Omit<Bag, 'enteredAt'>): string | null {
-  if (bigFishLb === null) return null;
-  if (bigFishLb > weightLb) return 'The big fish can’t weigh more than the bag.';
-  if (fishCount === 1 && bigFishLb !== weightLb)
-    return 'With one fish, the big fish and the bag weigh the same.';
+/** Assumes a missed separator key: 385 for 3.85 lb, or 38 for 3 lb 8 oz. */
+function suggestWeight(entry: string, unit: WeightUnit, maxWeightLb: number): number | null {
+  if (!/^\d+$/.test(entry)) return null;
+  for (const digitCount of [2, 1].filter((count) => count < entry.length)) {
+    const parsed = parseWeight(entry.slice(0, -digitCount) + SEPARATORS[unit] + entry.slice(-digitCount));
+    if (parsed.isValid && parsed.weightLb <= maxWeightLb) return parsed.weightLb;
+  }
   return null;
 }

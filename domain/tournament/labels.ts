@@ -18,6 +18,13 @@ export function describePlace({ place, isTied }: Pick<Result, 'place' | 'isTied'
   return `${isTied ? 'Tied ' : ''}${formatOrdinal(place)}`;
 }
 
+/** "3rd · 153 points", or "3rd · Guest". */
+export function describePlaceAndPoints(
+  result: Pick<Result, 'place' | 'isTied' | 'points'> & { isGuest?: boolean },
+): string {
+  return joinDetails(describePlace(result), result.isGuest ? 'Guest' : formatCount(result.points, 'point'));
+}
+
 export function describeFormat({ format, maxFish }: Pick<Tournament, 'format' | 'maxFish'>): string {
   return format === 'bigFishOnly' || maxFish === 1 ? 'Heaviest fish' : `Best ${maxFish} fish`;
 }

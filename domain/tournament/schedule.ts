@@ -11,6 +11,10 @@ export function getCurrentStatus(
   return status === 'upcoming' && Date.parse(startAt) <= now ? 'live' : status;
 }
 
+export function hasStarted({ status }: Pick<Tournament, 'status'>): boolean {
+  return status === 'live' || status === 'final';
+}
+
 /** "6 AM – 3:30 PM" at the water; an end on a later day adds its weekday. */
 export function formatHours({ startAt, endAt, water }: Schedule): string {
   const timeZone = getTimeZoneAt(water.lat, water.lon);

@@ -2,8 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { applyChange } from '@/domain/tournament/entrantChanges';
+import { tallyEntrant } from '@/domain/tournament/unofficialOrder';
 import { useQueuedWrites } from '@/hooks/sync/useQueuedWrites';
 import { useApi } from '@/hooks/useApi';
+import type { Tournament } from '@/services/api/schema';
 import type { SyncStatus } from '@/services/sync/queuedWrite';
 import { isWriteOf } from '@/services/sync/writeDefinition';
 import { createEntrantsQuery } from '@/services/tournaments/entrantsQuery';
@@ -46,6 +48,16 @@ export function useEntrants(tournamentId: string, scoreboardVersion = 0) {
   );
 
   return { data: entrants, dataUpdatedAt, error, isFetching, refetch };
+}
+
+/** Each entrant's catch as this phone knows it; empty until the entrants are loaded. */
+export function useTallies(tournament: Tournament, scoreboardVersion: number | undefined) {
+  const query = useEntrants(tournament.id, scoreboardVersion);
+  const tallies = useMemo(
+    () => (query.data ?? []).map((entrant) => tallyEntrant(entrant, tournament)),
+    [query.data, tournament],
+  );
+  return { query, tallies };
 }
 
 /** Returns a function that gives the sync status of an entrant together with its weights. */

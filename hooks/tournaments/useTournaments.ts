@@ -62,15 +62,17 @@ export function useLiveScoreboard({ id, status, entrantCount }: Tournament) {
     structuralSharing: keepNewerVersion,
   });
 
-  // The socket carries only the scoreboard, so the tournament is refetched when the two disagree.
+  // The socket carries only the scoreboard, so a disagreement between the two is settled by refetching.
   const scoreboard = query.data;
-  const isTournamentStale =
-    scoreboard !== undefined && (scoreboard.status !== status || scoreboard.results.length !== entrantCount);
+  const hasStatusMismatch = scoreboard !== undefined && scoreboard.status !== status;
+  const hasCountMismatch = scoreboard !== undefined && scoreboard.results.length !== entrantCount;
   useEffect(() => {
-    if (!isTournamentStale) return;
-    void queryClient.invalidateQueries({ queryKey: tournamentKeys.detail(id) });
+    if (!hasStatusMismatch && !hasCountMismatch) return;
+    // The scoreboard can be the stale one, because a final tournament no longer subscribes.
+    const queryKey = hasStatusMismatch ? tournamentKeys.record(id) : tournamentKeys.detail(id);
+    void queryClient.invalidateQueries({ queryKey });
     void queryClient.invalidateQueries({ queryKey: tournamentKeys.lists });
-  }, [queryClient, id, isTournamentStale, scoreboard?.version]);
+  }, [queryClient, id, hasStatusMismatch, hasCountMismatch, scoreboard?.version]);
 
   return { query, connectionStatus };
 }

@@ -1,4 +1,13 @@
-import { createAccount, expect, setOffline, test, unwrapResponse } from '@/test/browser/fixtures';
+import type { Page } from '@playwright/test';
+
+import {
+  createAccount,
+  expect,
+  setOffline,
+  test,
+  unwrapResponse,
+  type Account,
+} from '@/test/browser/fixtures';
 import {
   addTeams,
   closeSheet,
@@ -11,6 +20,15 @@ import {
   typeWeight,
   weighFish,
 } from '@/test/browser/tournaments';
+
+/** Opens the keypad of Reel Deal, the only team of a new live event. */
+async function openKeypad(page: Page, host: Account, weightsLb: number[] = []) {
+  const tournament = await createTournament(host);
+  await addTeams(host, tournament, { 'Reel Deal': weightsLb });
+  await page.goto(`/tournaments/${tournament.id}/weigh-in`);
+  await openTeam(page, 'Reel Deal');
+  return tournament;
+}
 
 test('7. Points: 12.4, 10.1 and 9.8 lb with the big fish score 151, 149 and 153', async ({
   page,
@@ -127,10 +145,7 @@ test('undo restores a deleted fish on the server', async ({ page, signIn, openDe
 
 test('a weigh that arrives after Finalise is refused visibly', async ({ page, signIn }) => {
   const host = await signIn();
-  const tournament = await createTournament(host);
-  await addTeams(host, tournament, { 'Reel Deal': [] });
-  await page.goto(`/tournaments/${tournament.id}/weigh-in`);
-  await openTeam(page, 'Reel Deal');
+  const tournament = await openKeypad(page, host);
   await setOffline(page, true);
   await weighFish(page, '4');
   await closeSheet(page);
@@ -146,11 +161,7 @@ test('the panel opens with its teams and unsent fish after a restart without the
   page,
   signIn,
 }) => {
-  const host = await signIn();
-  const tournament = await createTournament(host);
-  await addTeams(host, tournament, { 'Reel Deal': [3] });
-  await page.goto(`/tournaments/${tournament.id}/weigh-in`);
-  await openTeam(page, 'Reel Deal');
+  await openKeypad(page, await signIn(), [3]);
   await page.route(
     (url) => url.origin !== new URL(page.url()).origin,
     (route) => route.abort(),
@@ -179,15 +190,22 @@ test('a viewer who loses signal is told, and catches up afterwards', async ({ pa
 });
 
 test('385 is refused, and one tap saves 3.85', async ({ page, signIn }) => {
-  const host = await signIn();
-  const tournament = await createTournament(host);
-  await addTeams(host, tournament, { 'Reel Deal': [] });
-  await page.goto(`/tournaments/${tournament.id}/weigh-in`);
-  await openTeam(page, 'Reel Deal');
+  await openKeypad(page, await signIn());
 
   await typeWeight(page, '385');
   await getButton(page, 'Save fish').click();
   await getButton(page, 'Use 3.85 lb').click();
+
+  await expect(getButton(page, 'Fish 1, 3.85 lb')).toBeVisible();
+});
+
+test('closing the keypad asks before it drops a typed weight', async ({ page, signIn }) => {
+  await openKeypad(page, await signIn());
+  await typeWeight(page, '3.85');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Keep weighing').click();
+  await getButton(page, 'Save fish').click();
 
   await expect(getButton(page, 'Fish 1, 3.85 lb')).toBeVisible();
 });

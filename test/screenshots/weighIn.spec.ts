@@ -37,7 +37,11 @@ test('weighing fish by fish', async ({ page, signIn, captureScreen }) => {
   await typeWeight(page, '38');
   await getButton(page, 'Save fish').click();
   await captureScreen('weigh-in-queried');
-  await closeSheet(page);
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Discard')).toBeVisible();
+  await captureScreen('weigh-in-discard');
+  await getButton(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await captureScreen('weigh-in-offline');
 
   await openTeam(page, 'Reel Deal');

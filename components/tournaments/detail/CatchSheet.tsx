@@ -1,7 +1,6 @@
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatCount, joinDetails } from '@/domain/numbers';
-import { describePlace } from '@/domain/tournament/labels';
+import { describePlaceAndPoints } from '@/domain/tournament/labels';
 import { useEntrants } from '@/hooks/tournaments/useEntrants';
 import type { Scoreboard, Tournament } from '@/services/api/schema';
 
@@ -19,10 +18,7 @@ export function CatchSheet({ isOpen, onClose, ...contentProps }: CatchSheetProps
   const result = contentProps.scoreboard?.results.find(
     ({ entrantId }) => entrantId === contentProps.entrantId,
   );
-  const subtitle =
-    result && result.status !== 'pending'
-      ? joinDetails(describePlace(result), result.isGuest ? 'Guest' : formatCount(result.points, 'point'))
-      : undefined;
+  const subtitle = result && result.status !== 'pending' ? describePlaceAndPoints(result) : undefined;
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={result?.teamName ?? 'Team'} subtitle={subtitle}>

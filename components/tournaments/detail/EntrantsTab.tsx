@@ -13,14 +13,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { List } from '@/components/ui/ListScreen';
 import { QueryFallback, QueryNotice } from '@/components/ui/QueryView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { formatCount } from '@/domain/numbers';
+import { formatCount, joinDetails } from '@/domain/numbers';
 import type { LocalEntrant } from '@/domain/tournament/entrantChanges';
-import { useEntrants } from '@/hooks/tournaments/useEntrants';
+import { hasStarted } from '@/domain/tournament/schedule';
+import { useEntrants, useEntrantSyncStatus } from '@/hooks/tournaments/useEntrants';
 import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
 import { useIsHost } from '@/hooks/tournaments/useTournaments';
 import type { Tournament } from '@/services/api/schema';
 
 import { RosterPickerSheet } from './RosterPickerSheet';
+
+const SYNC_LABELS = { synced: null, pending: 'Not sent yet', refused: 'A change was refused' };
 
 interface EntrantsTabProps {
   tournament: Tournament;
@@ -31,16 +34,16 @@ interface EntrantsTabProps {
 export function EntrantsTab({ tournament, scoreboardVersion, onShowCatch }: EntrantsTabProps) {
   const { id, status, seriesId, myEntrantId } = tournament;
   const query = useEntrants(id, scoreboardVersion);
+  const getSyncStatus = useEntrantSyncStatus(id);
   const editor = useSheetSelection<LocalEntrant | undefined>();
   const [isRosterOpen, setIsRosterOpen] = useState(false);
 
   const entrants = query.data ?? [];
   const canEdit = useIsHost(tournament) && status !== 'final' && query.data !== undefined;
-  const hasStarted = status === 'live' || status === 'final';
 
   function getPressHandler(entrant: LocalEntrant) {
     if (canEdit) return () => editor.open(entrant);
-    return hasStarted ? () => onShowCatch(entrant.id) : undefined;
+    return hasStarted(tournament) ? () => onShowCatch(entrant.id) : undefined;
   }
 
   return (
@@ -55,7 +58,7 @@ export function EntrantsTab({ tournament, scoreboardVersion, onShowCatch }: Entr
             <QueryNotice query={query} subject="entrants" />
             {canEdit && <SyncBanner />}
             {canEdit && (
-              <Row>
+              <Row align="stretch">
                 <Button
                   isFlexible
                   label="Add team"
@@ -96,12 +99,12 @@ export function EntrantsTab({ tournament, scoreboardVersion, onShowCatch }: Entr
           <ListGroupItem index={index} count={entrants.length}>
             <ListRow
               title={item.teamName}
+              subtitle={joinDetails(item.isGuest && 'Guest', SYNC_LABELS[getSyncStatus(item.id)])}
               isHighlighted={item.id === myEntrantId}
               leading={<BoatNumber value={item.boatNumber} />}
               trailing={
                 <Row>
                   {item.id === myEntrantId && <Badge label="You" color="primary" />}
-                  {item.isGuest && <Badge label="Guest" />}
                   {canEdit && <Icon name="pencil-outline" color="textMuted" />}
                 </Row>
               }

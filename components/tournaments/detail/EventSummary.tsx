@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/numbers';
 import { DAY_MS, formatDate, formatDuration, formatZoneName, getTimeZoneAt } from '@/domain/time';
 import { describeFormat } from '@/domain/tournament/labels';
-import { formatHours } from '@/domain/tournament/schedule';
+import { formatHours, hasStarted } from '@/domain/tournament/schedule';
 import { useNow } from '@/hooks/useNow';
 import type { Tournament } from '@/services/api/schema';
 
@@ -52,11 +52,11 @@ export function EventCountdown({ tournament }: { tournament: Tournament }) {
 
 export function EventDetails({ tournament }: { tournament: Tournament }) {
   const router = useRouter();
-  const { status, date, water, hostName, seriesId, seriesName } = tournament;
+  const { date, water, hostName, seriesId, seriesName } = tournament;
 
   return (
     <ListGroup>
-      {(status === 'live' || status === 'final') && (
+      {hasStarted(tournament) && (
         <ListRow
           title={formatDate(date, 'UTC', 'full')}
           subtitle={formatLocalHours(tournament)}

@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/Toast';
+import { showErrorToast, showToast } from '@/components/ui/Toast';
 import { useEntrants } from '@/hooks/tournaments/useEntrants';
 import { usePublishTournament } from '@/hooks/tournaments/useTournamentMutations';
-import { getErrorMessage } from '@/services/api/ApiError';
 import type { Tournament } from '@/services/api/schema';
 
 import { EntryButton } from './EntryButton';
@@ -25,7 +24,7 @@ export function HostActions({ tournament, scoreboardVersion }: HostActionsProps)
   const publishDraft = () =>
     publish.mutate(undefined, {
       onSuccess: () => showToast('Published. Everyone can see it now.'),
-      onError: (error) => showToast(getErrorMessage(error), 'error'),
+      onError: showErrorToast,
     });
 
   switch (tournament.status) {

@@ -13,7 +13,7 @@ import { colors, getTint, radius, spacing, type ColorName } from '@/constants/th
 import { joinDetails } from '@/domain/numbers';
 import { describeResult, formatPlace } from '@/domain/tournament/labels';
 import { useSession } from '@/hooks/account/useSession';
-import { useIsNarrow } from '@/hooks/tournaments/useIsNarrow';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Result } from '@/services/api/schema';
 
 export const PODIUM_SIZE = 3;
@@ -52,7 +52,7 @@ interface PodiumStepProps extends Pick<PodiumProps, 'onSelect'> {
 
 const PodiumStep = memo(function PodiumStep({ result, isOwnTeam, onSelect }: PodiumStepProps) {
   const { weightUnit } = useSession();
-  const isCompact = useIsNarrow() || weightUnit === 'poundsOunces';
+  const isCompact = useIsCompact() || weightUnit === 'poundsOunces';
   const isFirst = result.place === 1;
   const color = PLACE_COLORS[result.place - 1] ?? 'bronze';
 

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { RankRow } from '@/components/tournaments/ranking/RankRow';
 import { joinDetails, MISSING_VALUE } from '@/domain/numbers';
 import { describeCatch, describeResult, formatPlace } from '@/domain/tournament/labels';
@@ -17,13 +15,7 @@ interface ResultRowProps {
   onSelect: (entrantId: string) => void;
 }
 
-export const ResultRow = memo(function ResultRow({
-  result,
-  isFinal,
-  gapText,
-  onSelect,
-  ...rowProps
-}: ResultRowProps) {
+export function ResultRow({ result, isFinal, gapText, ...rowProps }: ResultRowProps) {
   const { weightUnit } = useSession();
   const { entrantId, teamName, status, totalLb, points, isGuest } = result;
   const isWaiting = status === 'pending' && !isFinal;
@@ -31,6 +23,7 @@ export const ResultRow = memo(function ResultRow({
   return (
     <RankRow
       {...rowProps}
+      id={entrantId}
       aria-label={isWaiting ? `${teamName}, not weighed` : describeResult(result, weightUnit)}
       place={isWaiting ? MISSING_VALUE : formatPlace(result)}
       teamName={teamName}
@@ -38,7 +31,6 @@ export const ResultRow = memo(function ResultRow({
       details={joinDetails(describeCatch(result, weightUnit), gapText)}
       weight={totalLb > 0 ? formatWeightFigure(totalLb, weightUnit) : MISSING_VALUE}
       points={isWaiting || isGuest ? MISSING_VALUE : String(points)}
-      onPress={() => onSelect(entrantId)}
     />
   );
-});
+}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { TeamChoices } from '@/components/tournaments/TeamChoices';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
@@ -9,7 +10,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { formatCount } from '@/domain/numbers';
-import { normalizeTeamName, type LocalEntrant } from '@/domain/tournament/entrantChanges';
+import type { LocalEntrant } from '@/domain/tournament/entrantChanges';
+import { normalizeTeamName } from '@/domain/tournament/teamSearch';
 import { useRoster } from '@/hooks/tournaments/useRoster';
 import { useEnterRosterTeams } from '@/hooks/tournaments/useTournamentMutations';
 import { getErrorMessage } from '@/services/api/ApiError';
@@ -86,17 +88,22 @@ export function RosterPickerSheet({
                     : { label: 'Select all', onPress: () => setExcludedIds([]) }
                 }
               />
-              {teams.map(({ id, name, isGuest }) => (
-                <SwitchRow
-                  key={id}
-                  label={name}
-                  description={isGuest ? 'Guest' : undefined}
-                  value={!excludedIds.includes(id)}
-                  onChange={(isSelected) =>
-                    setExcludedIds((ids) => (isSelected ? ids.filter((other) => other !== id) : [...ids, id]))
-                  }
-                />
-              ))}
+              <TeamChoices
+                teams={teams}
+                renderTeam={({ id, name, isGuest }) => (
+                  <SwitchRow
+                    key={id}
+                    label={name}
+                    description={isGuest ? 'Guest' : undefined}
+                    value={!excludedIds.includes(id)}
+                    onChange={(isSelected) =>
+                      setExcludedIds((ids) =>
+                        isSelected ? ids.filter((other) => other !== id) : [...ids, id],
+                      )
+                    }
+                  />
+                )}
+              />
             </>
           )
         }

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Layout';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatCount, joinDetails } from '@/domain/numbers';
@@ -16,6 +17,7 @@ import { formatAge, formatDate } from '@/domain/time';
 import { formatOrdinal } from '@/domain/tournament/labels';
 import { formatWeight, getWeightUnitLabel, sumWeights } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
+import { useIsLargeText } from '@/hooks/tournaments/useIsLargeText';
 import { useMovements } from '@/hooks/tournaments/useMovements';
 import { useNow } from '@/hooks/useNow';
 import type { BigFish, Result, Scoreboard, Tournament } from '@/services/api/schema';
@@ -23,6 +25,9 @@ import type { ConnectionStatus } from '@/services/realtime/RealtimeClient';
 
 import { Podium, PODIUM_SIZE } from './Podium';
 import { ResultRow } from './ResultRow';
+
+// The viewer's team is repeated at the top when it is listed after this many others.
+const FIRST_SCREEN_RESULT_COUNT = 8;
 
 interface ScoreboardTableProps {
   tournament: Pick<Tournament, 'status' | 'date' | 'myEntrantId'>;
@@ -40,15 +45,34 @@ export function ScoreboardTable(props: ScoreboardTableProps) {
   const { weightUnit } = useSession();
   const movements = useMovements(results);
   const now = useNow();
+  const isLargeText = useIsLargeText();
 
   const isFinal = tournament.status === 'final';
   const lastOnPodium = results[PODIUM_SIZE - 1];
-  const hasPodium = lastOnPodium !== undefined && lastOnPodium.totalLb > 0;
+  const isPodiumFull = lastOnPodium !== undefined && lastOnPodium.totalLb > 0;
+  const hasPodium = isPodiumFull && !isLargeText;
+  const distantOwnResult = results
+    .slice(FIRST_SCREEN_RESULT_COUNT)
+    .find(({ entrantId }) => entrantId === tournament.myEntrantId);
 
   function describeGap({ totalLb }: Result) {
-    if (!hasPodium || totalLb === 0 || totalLb === lastOnPodium.totalLb) return undefined;
+    if (!isPodiumFull || totalLb === 0 || totalLb >= lastOnPodium.totalLb) return undefined;
     const gap = formatWeight(sumWeights([lastOnPodium.totalLb, -totalLb]), weightUnit);
     return `${gap} behind ${formatOrdinal(lastOnPodium.place)}`;
+  }
+
+  function renderRow(result: Result) {
+    const isOwnTeam = result.entrantId === tournament.myEntrantId;
+    return (
+      <ResultRow
+        result={result}
+        isFinal={isFinal}
+        isOwnTeam={isOwnTeam}
+        movement={isFinal ? 0 : (movements.get(result.entrantId) ?? 0)}
+        gapText={isOwnTeam ? describeGap(result) : undefined}
+        onSelect={onSelect}
+      />
+    );
   }
 
   return (
@@ -84,22 +108,11 @@ export function ScoreboardTable(props: ScoreboardTableProps) {
           {hasPodium && (
             <Podium results={results} ownEntrantId={tournament.myEntrantId} onSelect={onSelect} />
           )}
+          {distantOwnResult && <ListGroup>{renderRow(distantOwnResult)}</ListGroup>}
           {bigFish && <BigFishCard bigFish={bigFish} />}
         </>
       }
-      renderRow={(result) => {
-        const isOwnTeam = result.entrantId === tournament.myEntrantId;
-        return (
-          <ResultRow
-            result={result}
-            isFinal={isFinal}
-            isOwnTeam={isOwnTeam}
-            movement={isFinal ? 0 : (movements.get(result.entrantId) ?? 0)}
-            gapText={isOwnTeam ? describeGap(result) : undefined}
-            onSelect={onSelect}
-          />
-        );
-      }}
+      renderRow={renderRow}
     />
   );
 }

@@ -11,6 +11,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { joinDetails } from '@/domain/numbers';
 import { describeFormat } from '@/domain/tournament/labels';
+import { hasStarted } from '@/domain/tournament/schedule';
 import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
 import { useIsHost, useLiveScoreboard, useRefreshTournament } from '@/hooks/tournaments/useTournaments';
 import type { Tournament } from '@/services/api/schema';
@@ -37,9 +38,8 @@ export function TournamentDetail({
   const { query, connectionStatus } = useLiveScoreboard(tournament);
   const catchSheet = useSheetSelection<string>();
 
-  const hasStarted = status === 'live' || status === 'final';
   const tabs = [
-    { value: 'scoreboard', label: hasStarted ? 'Scoreboard' : 'Overview' },
+    { value: 'scoreboard', label: hasStarted(tournament) ? 'Scoreboard' : 'Overview' },
     { value: 'entrants', label: 'Entrants' },
     { value: 'rules', label: 'Rules' },
   ];
@@ -56,7 +56,7 @@ export function TournamentDetail({
         />
       );
     }
-    if (!hasStarted) {
+    if (!hasStarted(tournament)) {
       return (
         <TabContent onRefresh={refresh}>
           <QueryNotice query={query} subject="this event" />

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
@@ -7,8 +7,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getTint, spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/numbers';
+import { useIsLargeText } from '@/hooks/tournaments/useIsLargeText';
 
 interface RankRowProps {
+  id: string;
   place: string;
   teamName: string;
   details: ReactNode;
@@ -19,15 +21,16 @@ interface RankRowProps {
   isOwnTeam: boolean;
   isGuest?: boolean;
   'aria-label': string;
-  onPress: () => void;
+  onSelect: (id: string) => void;
 }
 
 const MAX_COLUMN_FONT_SCALE = 1.3;
 
-/** A row of the scoreboard or the standings. */
-export function RankRow(props: RankRowProps) {
-  const { place, teamName, details, weight, points, movement, isOwnTeam, isGuest, onPress } = props;
+/** A row of the scoreboard or the standings. It re-renders only when what it shows changes. */
+export const RankRow = memo(function RankRow(props: RankRowProps) {
+  const { id, place, teamName, details, weight, points, movement, isOwnTeam, isGuest, onSelect } = props;
   const columns = useColumnStyles();
+  const isLargeText = useIsLargeText();
   const label = [
     props['aria-label'],
     isOwnTeam && 'your team',
@@ -37,7 +40,7 @@ export function RankRow(props: RankRowProps) {
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => onSelect(id)}
       style={[styles.row, isOwnTeam && styles.ownRow]}
     >
       <Text
@@ -48,26 +51,30 @@ export function RankRow(props: RankRowProps) {
       >
         {place}
       </Text>
-      <Column gap="none" isFlexible>
-        <Row gap="xs" isWrapping>
-          <Text weight="semibold" style={styles.teamName}>
-            {teamName}
+      <View style={[styles.body, isLargeText ? styles.stackedBody : styles.inlineBody]}>
+        <Column gap="none" isFlexible={!isLargeText}>
+          <Row gap="xs" isWrapping>
+            <Text weight="semibold" numberOfLines={3} style={styles.teamName}>
+              {teamName}
+            </Text>
+            {isOwnTeam && <Badge label="You" color="primary" />}
+            {isGuest && <Badge label="Guest" />}
+            <MovementBadge movement={movement} />
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {details}
           </Text>
-          {isOwnTeam && <Badge label="You" color="primary" />}
-          {isGuest && <Badge label="Guest" />}
-          <MovementBadge movement={movement} />
+        </Column>
+        <Row justify="flex-end">
+          <Text {...figureProps}>{weight}</Text>
+          <Text {...figureProps} align="right" color="primary" style={columns.points}>
+            {points}
+          </Text>
         </Row>
-        <Text variant="caption" color="textSecondary">
-          {details}
-        </Text>
-      </Column>
-      <Text {...figureProps}>{weight}</Text>
-      <Text {...figureProps} align="right" color="primary" style={columns.points}>
-        {points}
-      </Text>
+      </View>
     </Touchable>
   );
-}
+});
 
 function MovementBadge({ movement }: { movement: number }) {
   if (movement === 0) return null;
@@ -79,14 +86,14 @@ export function RankHeadings({ teamHeading, weightHeading }: { teamHeading: stri
   const columns = useColumnStyles();
   return (
     <Row aria-hidden style={styles.headings}>
-      <Text variant="caption" align="center" style={columns.place}>
+      <Text {...headingProps} align="center" style={columns.place}>
         #
       </Text>
       <Column isFlexible>
-        <Text variant="caption">{teamHeading}</Text>
+        <Text {...headingProps}>{teamHeading}</Text>
       </Column>
-      <Text variant="caption">{weightHeading}</Text>
-      <Text variant="caption" align="right" style={columns.points}>
+      <Text {...headingProps}>{weightHeading}</Text>
+      <Text {...headingProps} align="right" style={columns.points}>
         Pts
       </Text>
     </Row>
@@ -104,6 +111,8 @@ const figureProps = {
   maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE,
 } as const;
 
+const headingProps = { variant: 'caption', maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE } as const;
+
 const styles = StyleSheet.create({
   row: {
     minHeight: 60,
@@ -114,6 +123,9 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,
   },
+  body: { flex: 1 },
+  inlineBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedBody: { gap: spacing.xs },
   ownRow: { backgroundColor: getTint('primary', 0.09) },
   teamName: { flexShrink: 1 },
   headings: { paddingVertical: spacing.sm, paddingLeft: spacing.sm, paddingRight: spacing.lg },

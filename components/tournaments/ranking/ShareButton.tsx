@@ -4,10 +4,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/Toast';
+import { showErrorToast } from '@/components/ui/Toast';
 import { useShareResults, type SharedResults, type ShareFormat } from '@/hooks/tournaments/useShareResults';
 import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
-import { getErrorMessage } from '@/services/api/ApiError';
 
 export function ShareButton(results: SharedResults) {
   const [isOpen, setIsOpen] = useState(false);
@@ -15,9 +14,7 @@ export function ShareButton(results: SharedResults) {
   const { closeAndRun, onHidden } = useActionAfterSheet(() => setIsOpen(false));
 
   const chooseFormat = (format: ShareFormat) =>
-    closeAndRun(() =>
-      share.mutate(format, { onError: (error) => showToast(getErrorMessage(error), 'error') }),
-    );
+    closeAndRun(() => share.mutate(format, { onError: showErrorToast }));
 
   return (
     <>

@@ -75,12 +75,14 @@ function EntrantForm({
     write.mutate({ tournamentId: tournament.id, teamName, change }, { onSuccess });
   }
 
-  const submit = form.handleSubmit((values) => {
+  const submit = form.handleSubmit(({ isGuest, ...values }) => {
     const updatedAt = createVersion(entrant?.updatedAt);
+    // Omitted for a new team, so that a guest on the roster stays a guest.
+    const guestField = entrant !== undefined || isGuest ? { isGuest } : {};
     enqueueChange(values.teamName, {
       type: 'saveEntrant',
       entrantId,
-      entrant: { ...values, id: entrantId, updatedAt },
+      entrant: { ...values, ...guestField, id: entrantId, updatedAt },
     });
   });
 

@@ -10,6 +10,9 @@ import { selectCountedWeighs } from '@/domain/tournament/unofficialOrder';
 import { formatWeight, formatWeightFigure, type WeightUnit } from '@/domain/weight';
 import type { Weigh } from '@/services/api/schema';
 
+// Larger chips would wrap and push the keypad off screen.
+const MAX_FONT_SCALE = 1.3;
+
 interface FishChipsProps {
   weighs: readonly Weigh[];
   maxFish: number;
@@ -17,7 +20,7 @@ interface FishChipsProps {
   editedWeighId: string | undefined;
   isDisabled: boolean;
   /** Called without a weigh to start a new fish. */
-  onSelect: (weigh?: Weigh) => void;
+  onSelect: (weigh: Weigh | undefined) => void;
   /** Shown at the end of the line. */
   accessory?: ReactNode;
 }
@@ -56,6 +59,7 @@ export function FishChips({
             <Text
               variant="label"
               color={isCulled ? 'textMuted' : 'textPrimary'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               isTabular
               style={isCulled && styles.culled}
             >
@@ -70,8 +74,8 @@ export function FishChips({
         );
       })}
       {weighs.length < maxFish && !isDisabled && (
-        <Touchable onPress={() => onSelect()} style={[styles.chip, styles.nextChip]}>
-          <Text variant="label" color="primary">
+        <Touchable onPress={() => onSelect(undefined)} style={[styles.chip, styles.nextChip]}>
+          <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             Fish {weighs.length + 1}
           </Text>
         </Touchable>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, sizes } from '@/constants/theme';
 import type { KeypadKey } from '@/domain/tournament/keypad';
 import type { WeightUnit } from '@/domain/weight';
+import { useIsShortScreen } from '@/hooks/tournaments/useIsShortScreen';
 import { playHaptic } from '@/services/haptics';
 
 const KEY_ROWS: KeypadKey[][] = [
@@ -19,12 +20,6 @@ const SEPARATOR_KEYS = {
   decimalPounds: { text: '.', label: 'Decimal point' },
   poundsOunces: { text: 'lb', label: 'Pounds' },
 };
-const MIN_REGULAR_HEIGHT = 740;
-
-/** Whether the weigh sheet must shrink to keep its keypad and Save on screen. */
-export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-}
 
 interface KeypadProps {
   unit: WeightUnit;

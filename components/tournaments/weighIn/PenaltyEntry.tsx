@@ -1,20 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Divider, Row } from '@/components/ui/Layout';
+import { Column, Divider } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { EMPTY_SLIP } from '@/domain/tournament/entrantChanges';
-import { deductionSchema } from '@/domain/tournament/entrantForm';
-import { formatWeight } from '@/domain/weight';
-import type { Deduction, WeighSlip } from '@/services/api/schema';
-
-import type { EntryProps } from './entryProps';
+import { EMPTY_SLIP, type LocalEntrant } from '@/domain/tournament/entrantChanges';
+import type { ScoringRules } from '@/domain/tournament/unofficialOrder';
+import { formatWeight, type WeightUnit } from '@/domain/weight';
+import type { Scoring } from '@/hooks/tournaments/useScoring';
+import type { WeighSlip } from '@/services/api/schema';
 
 const MAX_DEDUCTION_COUNT = 10;
 const EXCLUSIONS = [
@@ -22,29 +16,28 @@ const EXCLUSIONS = [
   { status: 'disqualified', label: 'Disqualified' },
 ] as const;
 
+interface PenaltyEntryProps {
+  entrant: LocalEntrant;
+  scoring: Scoring;
+  rules: ScoringRules;
+  unit: WeightUnit;
+  isDisabled: boolean;
+  onAddDeduction: () => void;
+}
+
 /** Dead fish, other deductions and exclusions. Each change saves at once. */
 export function PenaltyEntry({
-  tournament,
   entrant,
   scoring,
+  rules,
   unit,
   isDisabled,
-  nextLabel,
-  onNext,
-}: EntryProps) {
-  const [isAddingDeduction, setIsAddingDeduction] = useState(false);
+  onAddDeduction,
+}: PenaltyEntryProps) {
   const { status, bag, deadFishCount, deductions } = entrant.slip ?? EMPTY_SLIP;
-  const { deadFishPenaltyLb } = tournament.clubRules;
-  const fishCount = bag?.fishCount ?? Math.min(entrant.weighs.length, tournament.maxFish);
+  const { deadFishPenaltyLb } = rules.clubRules;
+  const fishCount = bag?.fishCount ?? Math.min(entrant.weighs.length, rules.maxFish);
   const updateSlip = (fields: Partial<WeighSlip>) => void scoring.updateSlip(entrant, fields);
-
-  async function addDeduction(deduction: Deduction) {
-    if (await scoring.updateSlip(entrant, { deductions: [...deductions, deduction] }))
-      setIsAddingDeduction(false);
-  }
-
-  if (isAddingDeduction)
-    return <DeductionForm onSubmit={addDeduction} onCancel={() => setIsAddingDeduction(false)} />;
 
   return (
     <Column>
@@ -81,8 +74,9 @@ export function PenaltyEntry({
         label="Add a deduction"
         icon="plus"
         variant="dashed"
+        size="small"
         isDisabled={isDisabled || deductions.length >= MAX_DEDUCTION_COUNT}
-        onPress={() => setIsAddingDeduction(true)}
+        onPress={onAddDeduction}
       />
       <Divider />
       {EXCLUSIONS.map((exclusion) => (
@@ -95,47 +89,6 @@ export function PenaltyEntry({
           onChange={(isOn) => updateSlip({ status: isOn ? exclusion.status : 'pending' })}
         />
       ))}
-      <Button label={nextLabel} onPress={onNext} />
-    </Column>
-  );
-}
-
-interface DeductionFormProps {
-  onSubmit: (deduction: Deduction) => Promise<void>;
-  onCancel: () => void;
-}
-
-function DeductionForm({ onSubmit, onCancel }: DeductionFormProps) {
-  const form = useForm({
-    resolver: zodResolver(deductionSchema),
-    defaultValues: { reason: '', weightLb: '' },
-  });
-  const submit = () => void form.handleSubmit(onSubmit)();
-
-  return (
-    <Column>
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        placeholder="Short fish, late to the ramp"
-        maxLength={60}
-        autoFocus
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('weightLb')}
-      />
-      <FormTextField
-        control={form.control}
-        name="weightLb"
-        label="Deduction"
-        suffix="lb"
-        inputMode="decimal"
-        onSubmitEditing={submit}
-      />
-      <Row>
-        <Button label="Cancel" variant="secondary" onPress={onCancel} />
-        <Button isFlexible label="Save deduction" isLoading={form.formState.isSubmitting} onPress={submit} />
-      </Row>
     </Column>
   );
 }

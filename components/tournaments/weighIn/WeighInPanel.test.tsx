@@ -79,6 +79,26 @@ test('Next team saves the typed weight first', async () => {
   });
 });
 
+test('opening a saved fish saves the typed weight first', async () => {
+  await openFirstTeam({}, [3]);
+  typeWeight('2.5');
+
+  pressButton('Fish 1, 3.00 lb');
+
+  await waitForFailedSend();
+  expect(screen.getByLabelText(/2.50 lb$/)).toBeOnTheScreen();
+});
+
+test('a big fish mark set after the last fish goes to the heaviest', async () => {
+  await openFirstTeam({}, [2, 5, 3]);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Big fish' }));
+
+  pressButton('Mark heaviest');
+
+  await waitForFailedSend();
+  expect(screen.getByLabelText(/5.00 lb, big fish/)).toBeOnTheScreen();
+});
+
 test('a weight that cannot be stored stays on the display', async () => {
   await openFirstTeam();
   typeWeight('2.5');

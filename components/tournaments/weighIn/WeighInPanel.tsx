@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner, OfflineBanner } from '@/components/ui/Banner';
+import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,10 +16,10 @@ import { QueryFallback } from '@/components/ui/QueryView';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { SearchField } from '@/components/ui/SearchField';
 import { joinDetails } from '@/domain/numbers';
-import { matchesTeamSearch } from '@/domain/tournament/entrantChanges';
-import { sortUnofficially, tallyEntrant } from '@/domain/tournament/unofficialOrder';
+import { findSearchedTeam, matchesTeamSearch } from '@/domain/tournament/teamSearch';
+import { sortUnofficially } from '@/domain/tournament/unofficialOrder';
 import { useSession } from '@/hooks/account/useSession';
-import { useEntrants, useEntrantSyncStatus } from '@/hooks/tournaments/useEntrants';
+import { useEntrantSyncStatus, useTallies } from '@/hooks/tournaments/useEntrants';
 import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
 import { useLiveScoreboard } from '@/hooks/tournaments/useTournaments';
 import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
@@ -27,20 +27,15 @@ import type { Tournament } from '@/services/api/schema';
 
 import { EntrantSheet } from './EntrantSheet';
 import { TeamRow } from './TeamRow';
+import { LockBanner } from './WeighNotices';
 import { WeighSheet } from './WeighSheet';
-
-const LOCK_MESSAGES = {
-  draft: 'Publish the event first. Weights open at its start time.',
-  upcoming: 'Weights open at the start time.',
-  final: 'Results are final. Weights are locked.',
-};
 
 /** The host's scoring panel. It needs only saved data, so all of it works without signal. */
 export function WeighInPanel({ tournament }: { tournament: Tournament }) {
   const { id, name, status, clubRules } = tournament;
   const router = useRouter();
   const scoreboardVersion = useLiveScoreboard(tournament).query.data?.version;
-  const query = useEntrants(id, scoreboardVersion);
+  const { query, tallies } = useTallies(tournament, scoreboardVersion);
   const getSyncStatus = useEntrantSyncStatus(id);
   const [unit, setUnit] = useState(useSession().weightUnit);
   const [searchText, setSearchText] = useState('');
@@ -50,10 +45,7 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
   const afterWalkUp = useActionAfterSheet(walkUpSheet.close);
 
   const entrants = query.data;
-  const tallies = useMemo(
-    () => (entrants ?? []).map((entrant) => tallyEntrant(entrant, tournament)),
-    [entrants, tournament],
-  );
+  const selectedTally = tallies.find(({ entrant }) => entrant.id === weighSheet.value);
   const matches = tallies.filter(({ entrant }) => matchesTeamSearch(entrant, searchText));
   const rows = isByWeight
     ? sortUnofficially(matches, clubRules.tieBreaks)
@@ -68,10 +60,8 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
   }
 
   function openSearchMatch() {
-    const match =
-      rows.find(({ entrant }) => String(entrant.boatNumber) === searchText.trim()) ??
-      (rows.length === 1 ? rows[0] : undefined);
-    if (match) openTeam(match.entrant.id);
+    const match = findSearchedTeam(entrants ?? [], searchText);
+    if (match) openTeam(match.id);
   }
 
   // A search that found nobody becomes the walk-up's name, unless it was a boat number.
@@ -83,7 +73,10 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
         <>
           <StackHeader
             title="Weigh-in"
-            subtitle={joinDetails(name, entrants && `${weighedCount} of ${tallies.length} weighed in`)}
+            subtitle={joinDetails(
+              tallies.length > 0 && `${weighedCount} of ${tallies.length} weighed in`,
+              name,
+            )}
             actions={
               canAddTeam && (
                 <IconButton icon="account-plus-outline" label="Add a walk-up team" onPress={addWalkUp} />
@@ -117,11 +110,8 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
         onRefresh={query.refetch}
         listHeader={
           <>
-            {status === 'live' ? (
-              entrants && <OfflineBanner message="Offline. You can keep weighing." />
-            ) : (
-              <Banner icon="lock-outline" color="info" message={LOCK_MESSAGES[status]} />
-            )}
+            {status === 'live' && entrants && <OfflineBanner message="Offline. You can keep weighing." />}
+            <LockBanner status={status} />
             <SyncBanner />
             <Row isWrapping>
               <Chip
@@ -146,6 +136,7 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
             <EmptyState
               icon="account-search-outline"
               title={searchText ? 'No team matches' : 'No teams yet'}
+              message={searchText ? 'Check the spelling or the boat number.' : 'Entered teams appear here.'}
               action={canAddTeam ? { label: 'Add a walk-up', onPress: addWalkUp } : undefined}
             />
           ) : (
@@ -163,15 +154,17 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
           </ListGroupItem>
         )}
       />
-      <WeighSheet
-        tournament={tournament}
-        tallies={tallies}
-        entrantId={weighSheet.value}
-        unit={unit}
-        isOpen={weighSheet.isOpen}
-        onSelect={weighSheet.open}
-        onClose={weighSheet.close}
-      />
+      {selectedTally && (
+        <WeighSheet
+          tournament={tournament}
+          tally={selectedTally}
+          tallies={tallies}
+          unit={unit}
+          isOpen={weighSheet.isOpen}
+          onOpen={weighSheet.open}
+          onClose={weighSheet.close}
+        />
+      )}
       <EntrantSheet
         tournament={tournament}
         entrants={entrants ?? []}

@@ -1,130 +1,177 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { joinDetails } from '@/domain/numbers';
-import type { LocalEntrant } from '@/domain/tournament/entrantChanges';
 import { describeCatch } from '@/domain/tournament/labels';
 import { findNextWaitingEntrant, type Tally } from '@/domain/tournament/unofficialOrder';
 import { formatWeight, type WeightUnit } from '@/domain/weight';
+import { useBagDraft } from '@/hooks/tournaments/useBagDraft';
+import { useFishDraft } from '@/hooks/tournaments/useFishDraft';
+import { useIsShortScreen } from '@/hooks/tournaments/useIsShortScreen';
 import { useScoring } from '@/hooks/tournaments/useScoring';
+import { useWeighMode } from '@/hooks/tournaments/useWeighMode';
+import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import type { Tournament } from '@/services/api/schema';
 
 import { BagEntry } from './BagEntry';
-import type { EntryHandle } from './entryProps';
+import { DeductionForm } from './DeductionForm';
 import { FishEntry } from './FishEntry';
 import { PenaltyEntry } from './PenaltyEntry';
-
-const ENTRY_COMPONENTS = { fish: FishEntry, bag: BagEntry, penalties: PenaltyEntry };
-
-type Mode = keyof typeof ENTRY_COMPONENTS;
+import { WeighNotices } from './WeighNotices';
 
 interface WeighSheetProps {
   tournament: Tournament;
+  /** The team at the scale, which is one of `tallies`. */
+  tally: Tally;
   tallies: readonly Tally[];
-  entrantId: string | undefined;
   unit: WeightUnit;
   isOpen: boolean;
-  onSelect: (entrantId: string) => void;
+  onOpen: (entrantId: string) => void;
   onClose: () => void;
 }
 
-export function WeighSheet({
-  tournament,
-  tallies,
-  entrantId,
-  unit,
-  isOpen,
-  onSelect,
-  onClose,
-}: WeighSheetProps) {
-  const { allowsBags, allowsPenalties } = tournament.clubRules;
+/** Typed keys live here: they survive a swipe that dismisses the sheet, and never re-render the team list. */
+export function WeighSheet({ tournament, tally, tallies, unit, isOpen, onOpen, onClose }: WeighSheetProps) {
+  const { entrant, totalLb, fishCount } = tally;
+  const { maxFish } = tournament;
   const scoring = useScoring(tournament.id);
-  const entryRef = useRef<EntryHandle>(null);
-  // The next team starts in the way that the host last chose to weigh.
-  const [weighingMode, setWeighingMode] = useState<Mode>(allowsBags ? 'bag' : 'fish');
-  const [modeChoice, setModeChoice] = useState<{ entrantId: string; mode: Mode }>();
+  const { mode, options, selectMode, resetMode } = useWeighMode(entrant, tournament.clubRules);
+  const context = { unit, heaviestFishLb: Math.max(...tallies.map(({ heaviestFishLb }) => heaviestFishLb)) };
+  const fishDraft = useFishDraft(entrant, scoring, context);
+  const bagDraft = useBagDraft(entrant, scoring, context, tournament);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const afterConfirmation = useActionAfterSheet(() => setIsConfirmingDiscard(false));
+  const size = useIsShortScreen() ? 'small' : 'regular';
 
-  const tally = tallies.find(({ entrant }) => entrant.id === entrantId);
-  if (!tally) return null;
-
-  const { entrant, totalLb } = tally;
+  const draft = mode === 'bag' ? bagDraft : fishDraft;
   const isDisabled = tournament.status !== 'live';
-  const mode =
-    modeChoice?.entrantId === entrant.id ? modeChoice.mode : (getUsedMode(entrant) ?? weighingMode);
-  const modes = [
-    { value: 'fish' as const, label: 'By fish' },
-    ...(allowsBags || entrant.slip?.bag ? [{ value: 'bag' as const, label: 'Bag' }] : []),
-    ...(allowsPenalties ? [{ value: 'penalties' as const, label: 'Penalties' }] : []),
-  ];
+  const hasInput = draft.hasInput && !isDisabled;
+  const hasKeypad = mode === 'fish' || mode === 'bag';
+  const isCatchComplete = fishCount >= maxFish || Boolean(entrant.slip?.bag);
   const nextEntrant = isDisabled ? undefined : findNextWaitingEntrant(tallies, entrant.boatNumber);
-  const Entry = ENTRY_COMPONENTS[mode];
 
-  // Leaving for another mode or team must not lose a typed weight.
-  async function saveInputThen(action: () => void) {
-    if (!entryRef.current || (await entryRef.current.saveInput())) action();
+  function resetDrafts() {
+    fishDraft.reset();
+    bagDraft.reset();
   }
 
-  const goToNextTeam = () => (nextEntrant ? onSelect(nextEntrant.id) : onClose());
-  const chooseMode = (chosenMode: Mode) => {
-    setModeChoice({ entrantId: entrant.id, mode: chosenMode });
-    if (chosenMode !== 'penalties') setWeighingMode(chosenMode);
-  };
+  function resetSheet() {
+    resetDrafts();
+    resetMode();
+  }
 
-  return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={entrant.teamName}
-      subtitle={joinDetails(
-        `Boat ${entrant.boatNumber}`,
-        describeCatch(tally, unit),
-        totalLb > 0 && formatWeight(totalLb, unit),
-      )}
-      accessory={
-        <Row gap="xs">
-          <IconButton
-            icon="undo-variant"
-            label="Undo"
-            isDisabled={isDisabled || !scoring.canUndo(entrant.id)}
-            onPress={() => void scoring.undoChange(entrant.id)}
-          />
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </Row>
-      }
-    >
-      {tournament.status === 'final' && (
-        <Banner icon="lock-outline" color="info" message="Results are final. Weights are locked." />
-      )}
-      {scoring.error && <Banner color="danger" message={scoring.error.message} />}
-      {modes.length > 1 && (
-        <SegmentedControl
-          label="What to enter"
-          options={modes}
-          value={mode}
-          onChange={(value) => void saveInputThen(() => chooseMode(value))}
+  async function saveInputThen(action: () => void) {
+    if (hasInput && !(await draft.submit())) return;
+    resetDrafts();
+    action();
+  }
+
+  function undoChange() {
+    resetDrafts();
+    void scoring.undoChange(entrant.id);
+  }
+
+  const footer = (
+    <Row align="stretch">
+      {fishDraft.editedWeigh && !isDisabled ? (
+        <Button label="Delete fish" variant="danger" size={size} onPress={fishDraft.deleteFish} />
+      ) : (
+        <Button
+          label={nextEntrant ? 'Next team' : 'Done'}
+          variant={!hasKeypad || (isCatchComplete && !hasInput) ? 'primary' : 'secondary'}
+          size={size}
+          isFlexible={!hasKeypad}
+          onPress={() => void saveInputThen(() => (nextEntrant ? onOpen(nextEntrant.id) : onClose()))}
         />
       )}
-      <Entry
-        key={entrant.id}
-        ref={entryRef}
-        tournament={tournament}
-        entrant={entrant}
-        scoring={scoring}
-        unit={unit}
-        heaviestFishLb={Math.max(...tallies.map(({ heaviestFishLb }) => heaviestFishLb))}
-        isDisabled={isDisabled}
-        nextLabel={nextEntrant ? 'Next team' : 'Done'}
-        onNext={() => void saveInputThen(goToNextTeam)}
-      />
-    </Sheet>
+      {hasKeypad && (
+        <Button
+          isFlexible
+          label={draft.saveLabel}
+          size={size}
+          isDisabled={!hasInput}
+          onPress={() => void draft.submit()}
+        />
+      )}
+    </Row>
   );
-}
+  const entryProps = { unit, isDisabled };
 
-function getUsedMode({ slip, weighs }: LocalEntrant): Mode | undefined {
-  if (slip?.bag) return 'bag';
-  return weighs.length > 0 ? 'fish' : undefined;
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        onClose={onClose}
+        onHidden={() => (hasInput ? setIsConfirmingDiscard(true) : resetSheet())}
+        title={entrant.teamName}
+        subtitle={joinDetails(
+          `Boat ${entrant.boatNumber}`,
+          describeCatch(tally, unit),
+          totalLb > 0 && formatWeight(totalLb, unit),
+        )}
+        accessory={
+          <Row gap="xs">
+            <IconButton
+              icon="undo-variant"
+              label="Undo"
+              isDisabled={isDisabled || !scoring.canUndo(entrant.id)}
+              onPress={undoChange}
+            />
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+        }
+        footer={mode !== 'deduction' && footer}
+      >
+        <WeighNotices tournament={tournament} tally={tally} isByFish={mode === 'fish'} />
+        {scoring.error && <Banner color="danger" message={scoring.error.message} />}
+        {options.length > 1 && mode !== 'deduction' && (
+          <SegmentedControl
+            label="What to enter"
+            options={options}
+            value={mode}
+            onChange={(value) => void saveInputThen(() => selectMode(value))}
+          />
+        )}
+        {mode === 'fish' && (
+          <FishEntry
+            {...entryProps}
+            draft={fishDraft}
+            entrant={entrant}
+            scoring={scoring}
+            maxFish={maxFish}
+          />
+        )}
+        {mode === 'bag' && <BagEntry {...entryProps} draft={bagDraft} maxFish={maxFish} />}
+        {mode === 'penalties' && (
+          <PenaltyEntry
+            {...entryProps}
+            entrant={entrant}
+            scoring={scoring}
+            rules={tournament}
+            onAddDeduction={() => selectMode('deduction')}
+          />
+        )}
+        {mode === 'deduction' && (
+          <DeductionForm entrant={entrant} scoring={scoring} onClose={() => selectMode('penalties')} />
+        )}
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirmingDiscard}
+        isDestructive
+        title="Discard this weight?"
+        message={`What you entered for ${entrant.teamName} isn’t saved yet.`}
+        confirmLabel="Discard"
+        cancelLabel="Keep weighing"
+        onConfirm={() => afterConfirmation.closeAndRun(resetSheet)}
+        onClose={() => afterConfirmation.closeAndRun(() => onOpen(entrant.id))}
+        onHidden={afterConfirmation.onHidden}
+      />
+    </>
+  );
 }
