@@ -2,15 +2,13 @@ import { useState } from 'react';
 
 import { TeamChoices } from '@/components/tournaments/TeamChoices';
 import { Avatar } from '@/components/ui/Avatar';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { InlineConfirmation } from '@/components/ui/InlineConfirmation';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { formatCount } from '@/domain/numbers';
 import type { useMergeRosterTeam } from '@/hooks/tournaments/useRoster';
-import { getErrorMessage } from '@/services/api/ApiError';
 import type { RosterTeam } from '@/services/api/schema';
 
 interface MergeTeamButtonProps {
@@ -47,21 +45,16 @@ export function MergeTeamButton({ team, otherTeams, merge }: MergeTeamButtonProp
         subtitle={targetTeam ? undefined : 'Which team is it the same as?'}
       >
         {targetTeam ? (
-          <>
-            <Text color="textSecondary">
-              Its results move to {targetTeam.name}, and {team.name} leaves the roster. This can’t be undone.
-            </Text>
-            {merge.error && <Banner color="danger" message={getErrorMessage(merge.error)} />}
-            <Button
-              label="Merge teams"
-              variant="danger"
-              isLoading={merge.isPending}
-              onPress={() =>
-                merge.mutate(targetTeam.id, { onSuccess: () => showToast(`Merged into ${targetTeam.name}`) })
-              }
-            />
-            <Button label="Choose another" variant="secondary" onPress={() => chooseTeam(undefined)} />
-          </>
+          <InlineConfirmation
+            message={`Its results move to ${targetTeam.name}, and ${team.name} leaves the roster. This can’t be undone.`}
+            confirmLabel="Merge teams"
+            isLoading={merge.isPending}
+            error={merge.error}
+            onConfirm={() =>
+              merge.mutate(targetTeam.id, { onSuccess: () => showToast(`Merged into ${targetTeam.name}`) })
+            }
+            onCancel={() => chooseTeam(undefined)}
+          />
         ) : (
           <TeamChoices
             teams={otherTeams}

@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Redirect } from 'expo-router';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { DiscardChangesSheet } from '@/components/forms/DiscardChangesSheet';
 import { DeleteButton } from '@/components/tournaments/form/DeleteButton';
 import { SaveFooter } from '@/components/tournaments/form/SaveFooter';
-import { QueryScreen } from '@/components/tournaments/QueryScreen';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackHeader } from '@/components/ui/Header';
+import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { rosterTeamFormSchema, toRosterTeamValues } from '@/domain/tournament/seriesForm';
@@ -20,32 +18,28 @@ import {
   useRoster,
   useUpdateRosterTeam,
 } from '@/hooks/tournaments/useRoster';
+import { useLastValue } from '@/hooks/useLastValue';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
 import type { RosterTeam, Series } from '@/services/api/schema';
 import { playHaptic } from '@/services/haptics';
 
 import { MergeTeamButton } from './MergeTeamButton';
 
+const NOT_FOUND = {
+  icon: 'account-off-outline',
+  title: 'Team not found',
+  message: 'It was merged or removed from the roster.',
+} as const;
+
 export function RosterTeamEditor({ series, teamId }: { series: Series; teamId: string }) {
   const query = useRoster(series.id);
   // Kept after a merge or removal takes the team off the roster, until the form has left the screen.
-  const [team, setTeam] = useState<RosterTeam>();
-  const listedTeam = query.data?.find(({ id }) => id === teamId);
-  if (listedTeam && listedTeam !== team) setTeam(listedTeam);
+  const team = useLastValue(query.data?.find(({ id }) => id === teamId) ?? null);
+  const otherTeams = query.data?.filter(({ id }) => id !== teamId) ?? [];
 
   return (
-    <QueryScreen title="Edit team" query={query}>
-      {(teams) => {
-        const editedTeam = listedTeam ?? team;
-        if (!editedTeam) return <Redirect href={`/series/${series.id}`} />;
-        return (
-          <RosterTeamForm
-            series={series}
-            team={editedTeam}
-            otherTeams={teams.filter(({ id }) => id !== teamId)}
-          />
-        );
-      }}
+    <QueryScreen title="Edit team" query={{ ...query, data: query.data && team }} notFound={NOT_FOUND}>
+      {(editedTeam) => <RosterTeamForm series={series} team={editedTeam} otherTeams={otherTeams} />}
     </QueryScreen>
   );
 }

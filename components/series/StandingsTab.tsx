@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { LiveBadge } from '@/components/tournaments/ranking/LiveBadge';
 import { RankList } from '@/components/tournaments/ranking/RankList';
 import { RankHeadings } from '@/components/tournaments/ranking/RankRow';
@@ -12,7 +14,7 @@ import { formatCount, joinDetails } from '@/domain/numbers';
 import { getWeightUnitLabel } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
 import { useLiveStandings, useRefreshSeries } from '@/hooks/tournaments/useSeries';
-import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
+import { useLastValue } from '@/hooks/useLastValue';
 import type { Series, Standings } from '@/services/api/schema';
 import type { ConnectionStatus } from '@/services/realtime/RealtimeClient';
 
@@ -22,9 +24,10 @@ import { StandingSheet } from './StandingSheet';
 export function StandingsTab({ series }: { series: Series }) {
   const { weightUnit } = useSession();
   const { query, connectionStatus } = useLiveStandings(series.id);
-  const sheet = useSheetSelection<string>();
+  const [openTeamId, setOpenTeamId] = useState<string | null>(null);
+  const shownTeamId = useLastValue(openTeamId);
   const { results = [], events = [] } = query.data ?? {};
-  const selectedStanding = results.find(({ teamId }) => teamId === sheet.value);
+  const selectedStanding = results.find(({ teamId }) => teamId === shownTeamId);
 
   return (
     <>
@@ -50,7 +53,7 @@ export function StandingsTab({ series }: { series: Series }) {
           <StandingRow
             standing={standing}
             isOwnTeam={standing.teamId === series.myTeamId}
-            onSelect={sheet.open}
+            onSelect={setOpenTeamId}
           />
         )}
       />
@@ -58,8 +61,8 @@ export function StandingsTab({ series }: { series: Series }) {
         <StandingSheet
           standing={selectedStanding}
           events={events}
-          isOpen={sheet.isOpen}
-          onClose={sheet.close}
+          isOpen={openTeamId !== null}
+          onClose={() => setOpenTeamId(null)}
         />
       )}
     </>

@@ -12,7 +12,7 @@ import { useLiveScoreboard, useTournamentList } from '@/hooks/tournaments/useTou
 import type { Tournament } from '@/services/api/schema';
 
 import { LiveBadge } from './ranking/LiveBadge';
-import { WeightFigure } from './ranking/WeightFigure';
+import { WeightFigure } from '@/components/account/WeightFigure';
 
 /** Home's "Live now" section: the viewer's own live event, or else any. Renders nothing when none is live. */
 export function LiveTournamentCard() {

@@ -7,6 +7,9 @@ import type { Tournament, TournamentInput } from '@/services/api/schema';
 import { expect, unwrapResponse, type Account } from './fixtures';
 
 export const GUNTERSVILLE_ID = 'gnis-1286448';
+/** As long as a name can be. */
+export const LONG_TEAM_NAME = 'Featherstonehaugh Brothers Marine & Tackle Professional Team';
+export const LONG_EVENT_NAME = 'Tennessee River Valley Volunteer Firefighters Benefit Open 2';
 const HOUR_MS = 3_600_000;
 
 /** Creates a draft that starts `startOffsetHours` from now. */

@@ -5,6 +5,8 @@ import {
   closeSheet,
   createTournament,
   getButton,
+  LONG_EVENT_NAME,
+  LONG_TEAM_NAME,
   openTeam,
   typeWeight,
 } from '@/test/browser/tournaments';
@@ -65,6 +67,40 @@ test('weighing fish by fish', async ({ page, signIn, captureScreen }) => {
   await getButton(page, 'Weigh-in record').click();
   await openTeam(page, 'Reel Deal');
   await captureScreen('weigh-in-locked');
+});
+
+test('long names in pounds and ounces', async ({ page, signIn, captureScreen }) => {
+  const host = await signIn();
+  const tournament = await createTournament(host, { name: LONG_EVENT_NAME });
+  await addTeams(host, tournament, {
+    [LONG_TEAM_NAME]: [12.75, 10.5],
+    'Montgomery-Wellington Angling Associates': [],
+  });
+  await page.goto(`/tournaments/${tournament.id}/weigh-in`);
+  await page.getByRole('checkbox', { name: 'lb-oz' }).click();
+  await captureScreen('weigh-in-long-names');
+
+  await openTeam(page, LONG_TEAM_NAME);
+  await captureScreen('weigh-in-long-name-keypad');
+  await closeSheet(page);
+
+  await getButton(page, 'Review and finalise').click();
+  await expect(page.getByText('1 team not weighed')).toBeVisible();
+  await captureScreen('finalise-long-names');
+});
+
+test('the panel while loading and after a failure', async ({ page, signIn, captureScreen }) => {
+  const { id } = await createTournament(await signIn());
+  const isEntrantsRequest = (url: URL) => url.pathname.endsWith('/entrants');
+  await page.route(isEntrantsRequest, () => undefined);
+  await page.goto(`/tournaments/${id}/weigh-in`);
+  await expect(page.getByRole('heading', { name: 'Weigh-in' })).toBeVisible();
+  await captureScreen('weigh-in-loading');
+
+  await page.route(isEntrantsRequest, (route) => route.abort());
+  await page.reload();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen('weigh-in-error');
 });
 
 test('weighing bags with penalties', async ({ page, signIn, captureScreen }) => {

@@ -9,7 +9,7 @@ import { CatchDetails } from './CatchDetails';
 interface CatchSheetProps {
   tournament: Tournament;
   scoreboard: Scoreboard | undefined;
-  entrantId: string | undefined;
+  entrantId: string | null;
   isOpen: boolean;
   onClose: () => void;
 }

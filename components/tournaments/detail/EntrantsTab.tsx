@@ -17,8 +17,8 @@ import { formatCount, joinDetails } from '@/domain/numbers';
 import type { LocalEntrant } from '@/domain/tournament/entrantChanges';
 import { hasStarted } from '@/domain/tournament/schedule';
 import { useEntrants, useEntrantSyncStatus } from '@/hooks/tournaments/useEntrants';
-import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
 import { useIsHost } from '@/hooks/tournaments/useTournaments';
+import { useLastValue } from '@/hooks/useLastValue';
 import type { Tournament } from '@/services/api/schema';
 
 import { RosterPickerSheet } from './RosterPickerSheet';
@@ -35,14 +35,15 @@ export function EntrantsTab({ tournament, scoreboardVersion, onShowCatch }: Entr
   const { id, status, seriesId, myEntrantId } = tournament;
   const query = useEntrants(id, scoreboardVersion);
   const getSyncStatus = useEntrantSyncStatus(id);
-  const editor = useSheetSelection<LocalEntrant | undefined>();
+  const [editedEntrant, setEditedEntrant] = useState<LocalEntrant | 'new' | null>(null);
+  const shownEntrant = useLastValue(editedEntrant);
   const [isRosterOpen, setIsRosterOpen] = useState(false);
 
   const entrants = query.data ?? [];
   const canEdit = useIsHost(tournament) && status !== 'final' && query.data !== undefined;
 
   function getPressHandler(entrant: LocalEntrant) {
-    if (canEdit) return () => editor.open(entrant);
+    if (canEdit) return () => setEditedEntrant(entrant);
     return hasStarted(tournament) ? () => onShowCatch(entrant.id) : undefined;
   }
 
@@ -64,7 +65,7 @@ export function EntrantsTab({ tournament, scoreboardVersion, onShowCatch }: Entr
                   label="Add team"
                   variant="tinted"
                   size="small"
-                  onPress={() => editor.open(undefined)}
+                  onPress={() => setEditedEntrant('new')}
                 />
                 {seriesId !== null && (
                   <Button
@@ -117,9 +118,9 @@ export function EntrantsTab({ tournament, scoreboardVersion, onShowCatch }: Entr
         <EntrantSheet
           tournament={tournament}
           entrants={entrants}
-          entrant={editor.value}
-          isOpen={editor.isOpen}
-          onClose={editor.close}
+          entrant={shownEntrant === 'new' ? null : shownEntrant}
+          isOpen={editedEntrant !== null}
+          onClose={() => setEditedEntrant(null)}
         />
       )}
       {canEdit && seriesId !== null && (

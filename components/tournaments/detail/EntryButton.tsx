@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/Banner';
@@ -10,7 +11,6 @@ import { showToast } from '@/components/ui/Toast';
 import { entrySchema } from '@/domain/tournament/entrantForm';
 import { useRequireSignIn } from '@/hooks/account/useRequireSignIn';
 import { useSession } from '@/hooks/account/useSession';
-import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
 import { useJoinTournament, useWithdrawFromTournament } from '@/hooks/tournaments/useTournamentMutations';
 import { getErrorMessage } from '@/services/api/ApiError';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
@@ -19,34 +19,35 @@ import type { Tournament } from '@/services/api/schema';
 /** Joins an upcoming tournament, or withdraws from it. */
 export function EntryButton({ tournament }: { tournament: Tournament }) {
   const requireSignIn = useRequireSignIn();
-  const sheet = useSheetSelection<'join' | 'withdraw'>();
+  const [openSheet, setOpenSheet] = useState<'join' | 'withdraw' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const withdraw = useWithdrawFromTournament(tournament.id);
 
   return (
     <>
       {tournament.myEntrantId === null ? (
-        <Button label="Join tournament" onPress={() => requireSignIn(() => sheet.open('join'))} />
+        <Button label="Join tournament" onPress={() => requireSignIn(() => setOpenSheet('join'))} />
       ) : (
-        <Button label="Withdraw" variant="secondary" onPress={() => sheet.open('withdraw')} />
+        <Button label="Withdraw" variant="secondary" onPress={() => setOpenSheet('withdraw')} />
       )}
       <Sheet
-        isOpen={sheet.isOpen && sheet.value === 'join'}
-        onClose={sheet.close}
+        isOpen={openSheet === 'join'}
+        onClose={closeSheet}
         title="Join tournament"
         subtitle={tournament.name}
       >
-        <JoinForm tournament={tournament} onJoined={sheet.close} />
+        <JoinForm tournament={tournament} onJoined={closeSheet} />
       </Sheet>
       <ConfirmSheet
-        isOpen={sheet.isOpen && sheet.value === 'withdraw'}
+        isOpen={openSheet === 'withdraw'}
         isDestructive
         title="Withdraw your team?"
         message="You can join again until the start."
         confirmLabel="Withdraw team"
         isLoading={withdraw.isPending}
         error={withdraw.error ? getErrorMessage(withdraw.error) : undefined}
-        onConfirm={() => withdraw.mutate(undefined, { onSuccess: sheet.close })}
-        onClose={sheet.close}
+        onConfirm={() => withdraw.mutate(undefined, { onSuccess: closeSheet })}
+        onClose={closeSheet}
         onHidden={withdraw.reset}
       />
     </>

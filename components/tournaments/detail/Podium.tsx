@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { WeightFigure } from '@/components/tournaments/ranking/WeightFigure';
+import { WeightFigure } from '@/components/account/WeightFigure';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { LiveBadge } from '@/components/tournaments/ranking/LiveBadge';
 import { RankList } from '@/components/tournaments/ranking/RankList';
 import { RankHeadings } from '@/components/tournaments/ranking/RankRow';
-import { WeightFigure } from '@/components/tournaments/ranking/WeightFigure';
+import { WeightFigure } from '@/components/account/WeightFigure';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';

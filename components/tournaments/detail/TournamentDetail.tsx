@@ -12,8 +12,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { joinDetails } from '@/domain/numbers';
 import { describeFormat } from '@/domain/tournament/labels';
 import { hasStarted } from '@/domain/tournament/schedule';
-import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
 import { useIsHost, useLiveScoreboard, useRefreshTournament } from '@/hooks/tournaments/useTournaments';
+import { useLastValue } from '@/hooks/useLastValue';
 import type { Tournament } from '@/services/api/schema';
 
 import { CatchSheet } from './CatchSheet';
@@ -36,7 +36,8 @@ export function TournamentDetail({
   const isHost = useIsHost(tournament);
   const refresh = useRefreshTournament(id);
   const { query, connectionStatus } = useLiveScoreboard(tournament);
-  const catchSheet = useSheetSelection<string>();
+  const [openEntrantId, setOpenEntrantId] = useState<string | null>(null);
+  const shownEntrantId = useLastValue(openEntrantId);
 
   const tabs = [
     { value: 'scoreboard', label: hasStarted(tournament) ? 'Scoreboard' : 'Overview' },
@@ -52,7 +53,7 @@ export function TournamentDetail({
         <EntrantsTab
           tournament={tournament}
           scoreboardVersion={query.data?.version}
-          onShowCatch={catchSheet.open}
+          onShowCatch={setOpenEntrantId}
         />
       );
     }
@@ -83,7 +84,7 @@ export function TournamentDetail({
             {isHost && <SyncBanner />}
           </>
         }
-        onSelect={catchSheet.open}
+        onSelect={setOpenEntrantId}
         onRefresh={refresh}
       />
     );
@@ -128,9 +129,9 @@ export function TournamentDetail({
       <CatchSheet
         tournament={tournament}
         scoreboard={query.data}
-        entrantId={catchSheet.value}
-        isOpen={catchSheet.isOpen}
-        onClose={catchSheet.close}
+        entrantId={shownEntrantId}
+        isOpen={openEntrantId !== null}
+        onClose={() => setOpenEntrantId(null)}
       />
     </ScreenFrame>
   );

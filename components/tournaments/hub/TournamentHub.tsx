@@ -71,7 +71,6 @@ export function TournamentHub({ params, onChangeParams }: TournamentHubProps) {
       {isSignedIn && (
         <Chip
           label="Mine"
-
           variant="tinted"
           isSelected={isMineSelected}
           onPress={() => setIsMineSelected(!isMineSelected)}

@@ -6,10 +6,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { InlineConfirmation } from '@/components/ui/InlineConfirmation';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
 import { getNextBoatNumber, type EntrantChange, type LocalEntrant } from '@/domain/tournament/entrantChanges';
 import { createEntrantSchema } from '@/domain/tournament/entrantForm';
 import { useEnqueueWrite } from '@/hooks/sync/useEnqueueWrite';
@@ -21,8 +21,8 @@ import { scoringWrite } from '@/services/tournaments/scoringWrite';
 interface EntrantFormProps {
   tournament: Tournament;
   entrants: readonly LocalEntrant[];
-  /** Omitted to add a team. */
-  entrant?: LocalEntrant;
+  /** Absent to add a team. */
+  entrant?: LocalEntrant | null;
   initialTeamName?: string;
   onSaved?: (entrantId: string) => void;
   onClose: () => void;
@@ -78,15 +78,13 @@ function EntrantForm({
   const submit = form.handleSubmit(({ isGuest, ...values }) => {
     const updatedAt = createVersion(entrant?.updatedAt);
     // Omitted for a new team, so that a guest on the roster stays a guest.
-    const guestField = entrant !== undefined || isGuest ? { isGuest } : {};
+    const guestField = Boolean(entrant) || isGuest ? { isGuest } : {};
     enqueueChange(values.teamName, {
       type: 'saveEntrant',
       entrantId,
       entrant: { ...values, ...guestField, id: entrantId, updatedAt },
     });
   });
-
-  const failure = write.error && <Banner color="danger" message={write.error.message} />;
 
   if (entrant && isConfirmingRemoval) {
     const removeEntrant = () =>
@@ -96,12 +94,13 @@ function EntrantForm({
         updatedAt: createVersion(entrant.updatedAt),
       });
     return (
-      <>
-        <Text color="textSecondary">Remove {entrant.teamName} and any weights it has from this event?</Text>
-        {failure}
-        <Button label="Remove team" variant="danger" onPress={removeEntrant} />
-        <Button label="Keep team" variant="secondary" onPress={() => setIsConfirmingRemoval(false)} />
-      </>
+      <InlineConfirmation
+        message={`Remove ${entrant.teamName} and any weights it has from this event?`}
+        confirmLabel="Remove team"
+        error={write.error}
+        onConfirm={removeEntrant}
+        onCancel={() => setIsConfirmingRemoval(false)}
+      />
     );
   }
 
@@ -138,7 +137,7 @@ function EntrantForm({
           )}
         />
       )}
-      {failure}
+      {write.error && <Banner color="danger" message={write.error.message} />}
       <Row>
         {entrant && <Button label="Remove" variant="danger" onPress={() => setIsConfirmingRemoval(true)} />}
         <Button isFlexible label="Save team" isLoading={write.isPending} onPress={() => void submit()} />

@@ -1,4 +1,4 @@
-import { WeightFigure } from '@/components/tournaments/ranking/WeightFigure';
+import { WeightFigure } from '@/components/account/WeightFigure';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';

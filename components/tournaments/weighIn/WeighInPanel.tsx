@@ -20,9 +20,9 @@ import { findSearchedTeam, matchesTeamSearch } from '@/domain/tournament/teamSea
 import { sortUnofficially } from '@/domain/tournament/unofficialOrder';
 import { useSession } from '@/hooks/account/useSession';
 import { useEntrantSyncStatus, useTallies } from '@/hooks/tournaments/useEntrants';
-import { useSheetSelection } from '@/hooks/tournaments/useSheetSelection';
 import { useLiveScoreboard } from '@/hooks/tournaments/useTournaments';
 import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
+import { useLastValue } from '@/hooks/useLastValue';
 import type { Tournament } from '@/services/api/schema';
 
 import { EntrantSheet } from './EntrantSheet';
@@ -40,12 +40,13 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
   const [unit, setUnit] = useState(useSession().weightUnit);
   const [searchText, setSearchText] = useState('');
   const [isByWeight, setIsByWeight] = useState(false);
-  const weighSheet = useSheetSelection<string>();
-  const walkUpSheet = useSheetSelection<string>();
-  const afterWalkUp = useActionAfterSheet(walkUpSheet.close);
+  const [openEntrantId, setOpenEntrantId] = useState<string | null>(null);
+  const shownEntrantId = useLastValue(openEntrantId);
+  const [walkUpName, setWalkUpName] = useState<string | null>(null);
+  const afterWalkUp = useActionAfterSheet(() => setWalkUpName(null));
 
   const entrants = query.data;
-  const selectedTally = tallies.find(({ entrant }) => entrant.id === weighSheet.value);
+  const selectedTally = tallies.find(({ entrant }) => entrant.id === shownEntrantId);
   const matches = tallies.filter(({ entrant }) => matchesTeamSearch(entrant, searchText));
   const rows = isByWeight
     ? sortUnofficially(matches, clubRules.tieBreaks)
@@ -56,7 +57,7 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
   function openTeam(entrantId: string) {
     Keyboard.dismiss();
     setSearchText('');
-    weighSheet.open(entrantId);
+    setOpenEntrantId(entrantId);
   }
 
   function openSearchMatch() {
@@ -65,7 +66,7 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
   }
 
   // A search that found nobody becomes the walk-up's name, unless it was a boat number.
-  const addWalkUp = () => walkUpSheet.open(rows.length === 0 && /\D/.test(searchText) ? searchText : '');
+  const addWalkUp = () => setWalkUpName(rows.length === 0 && /\D/.test(searchText) ? searchText : '');
 
   return (
     <ScreenFrame
@@ -160,18 +161,18 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
           tally={selectedTally}
           tallies={tallies}
           unit={unit}
-          isOpen={weighSheet.isOpen}
-          onOpen={weighSheet.open}
-          onClose={weighSheet.close}
+          isOpen={openEntrantId !== null}
+          onOpen={setOpenEntrantId}
+          onClose={() => setOpenEntrantId(null)}
         />
       )}
       <EntrantSheet
         tournament={tournament}
         entrants={entrants ?? []}
-        initialTeamName={walkUpSheet.value}
-        isOpen={walkUpSheet.isOpen}
+        initialTeamName={walkUpName ?? ''}
+        isOpen={walkUpName !== null}
         onSaved={(entrantId) => afterWalkUp.closeAndRun(() => openTeam(entrantId))}
-        onClose={walkUpSheet.close}
+        onClose={() => setWalkUpName(null)}
         onHidden={afterWalkUp.onHidden}
       />
     </ScreenFrame>
