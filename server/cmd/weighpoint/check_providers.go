@@ -11,7 +11,6 @@ import (
 	"github.com/jonboulle/clockwork"
 	"github.com/spf13/cobra"
 
-	"weighpoint/server/internal/app"
 	"weighpoint/server/internal/conditions"
 )
 
@@ -29,11 +28,11 @@ func newCheckProvidersCommand() *cobra.Command {
 		Short: "Send one request each to USGS, NWS and NOAA CO-OPS, and report the results",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			config, err := env.ParseAs[app.ConditionsConfig]()
+			config, err := env.ParseAs[conditions.ProvidersConfig]()
 			if err != nil {
 				return fmt.Errorf("read configuration: %w", err)
 			}
-			return checkProviders(command.Context(), config.NewProviders(clockwork.NewRealClock()), command.OutOrStdout())
+			return checkProviders(command.Context(), conditions.NewProviders(config, clockwork.NewRealClock()), command.OutOrStdout())
 		},
 	}
 }

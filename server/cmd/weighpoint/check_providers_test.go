@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"weighpoint/server/dev/fake/fault"
+	"weighpoint/server/internal/conditions"
 	"weighpoint/server/test/apitest"
 	"weighpoint/server/test/expect"
 )
@@ -16,7 +17,7 @@ func TestCheckProvidersSendsOneRequestToEach(t *testing.T) {
 		injector.StartRecording()
 	}
 
-	err := checkProviders(t.Context(), server.Config.Conditions.NewProviders(server.Clock), &strings.Builder{})
+	err := checkProviders(t.Context(), conditions.NewProviders(server.Config.Providers, server.Clock), &strings.Builder{})
 
 	expect.NoError(t, err)
 	for _, injector := range injectors {
@@ -29,7 +30,7 @@ func TestCheckProvidersNamesTheFailingOne(t *testing.T) {
 	server.NWS.SetMode(fault.Failing)
 	var output strings.Builder
 
-	err := checkProviders(t.Context(), server.Config.Conditions.NewProviders(server.Clock), &output)
+	err := checkProviders(t.Context(), conditions.NewProviders(server.Config.Providers, server.Clock), &output)
 
 	expect.Equal(t, true, err != nil)
 	expect.Equal(t, "USGS    ok\nNWS     failed: get NWS grid: status 500\nCO-OPS  ok\n", output.String())

@@ -9,12 +9,13 @@ import (
 	"github.com/spf13/cobra"
 
 	"weighpoint/server/internal/app"
+	"weighpoint/server/internal/conditions"
 	"weighpoint/server/internal/importer"
 )
 
 type importConfig struct {
-	Waters     app.WatersConfig
-	Conditions app.ConditionsConfig
+	Sources   importer.Sources
+	Providers conditions.ProvidersConfig
 }
 
 func newImportCommand() *cobra.Command {
@@ -43,5 +44,6 @@ func runImport(command *cobra.Command, datasetNames []string) error {
 	}
 	logger := slog.New(slog.NewTextHandler(command.OutOrStdout(), nil))
 	dependencies := app.Dependencies{Pool: pool, Clock: clockwork.NewRealClock(), Logger: logger}
-	return app.NewImporter(config.Waters, config.Conditions, dependencies).Import(command.Context(), datasetNames...)
+	providers := conditions.NewProviders(config.Providers, dependencies.Clock)
+	return app.NewImporter(config.Sources, providers, dependencies).Import(command.Context(), datasetNames...)
 }

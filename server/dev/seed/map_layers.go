@@ -11,8 +11,8 @@ func (s seeder) seedMapLayers(ctx context.Context) error {
 	if s.Config.RunScheduledJobs {
 		return nil
 	}
-	if err := s.NewImporter().Import(ctx, importer.Waterways); err != nil {
+	if err := s.Importer.Import(ctx, importer.Waterways); err != nil {
 		return err
 	}
-	return s.forgetDemoImports(ctx)
+	return s.deleteDemoImportRecords(ctx)
 }

@@ -9,15 +9,15 @@ import (
 )
 
 func (s seeder) seedWaters(ctx context.Context) error {
-	if err := s.NewImporter().Import(ctx, importer.Gauges, importer.Stations, importer.Ramps, importer.Waters); err != nil {
+	if err := s.Importer.Import(ctx, importer.Gauges, importer.Stations, importer.Ramps, importer.Waters); err != nil {
 		return err
 	}
-	return s.forgetDemoImports(ctx)
+	return s.deleteDemoImportRecords(ctx)
 }
 
-// forgetDemoImports lets a later start with the national sources replace the demo's data.
-func (s seeder) forgetDemoImports(ctx context.Context) error {
-	if s.Config.Waters.Sources.Directory != "" || s.Config.RunScheduledJobs {
+// deleteDemoImportRecords lets a later start with the national sources replace the demo's data.
+func (s seeder) deleteDemoImportRecords(ctx context.Context) error {
+	if s.Config.Sources.Directory != "" || s.Config.RunScheduledJobs {
 		return nil
 	}
 	_, err := s.Pool.Exec(ctx, "DELETE FROM reference_imports")
@@ -26,7 +26,7 @@ func (s seeder) forgetDemoImports(ctx context.Context) error {
 
 // ImportNationalData replaces the demo's waters if REFERENCE_DATA_DIRECTORY is set on a database that was seeded without it.
 func ImportNationalData(ctx context.Context, application *app.App) error {
-	if application.Config.Waters.Sources.Directory == "" {
+	if application.Config.Sources.Directory == "" {
 		return nil
 	}
 	var isImported bool
@@ -35,5 +35,5 @@ func ImportNationalData(ctx context.Context, application *app.App) error {
 		return err
 	}
 	fmt.Println("Importing the national data; this takes under a minute")
-	return application.NewImporter().Import(ctx, importer.DatasetNames...)
+	return application.Importer.Import(ctx, importer.DatasetNames...)
 }

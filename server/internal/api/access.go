@@ -39,7 +39,7 @@ func (s *Server) authenticate(next http.Handler) http.Handler {
 			next.ServeHTTP(w, r)
 			return
 		}
-		caller, err := s.Authenticate(r.Context(), token)
+		caller, err := s.Accounts.Authenticate(r.Context(), token)
 		if err != nil && !isUnauthenticated(err) {
 			s.writeError(w, r, err)
 			return

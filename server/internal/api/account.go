@@ -3,16 +3,12 @@ package api
 import (
 	"context"
 
-	"github.com/go-chi/chi/v5/middleware"
-	"github.com/go-chi/httprate"
-
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/internal/identity"
 )
 
 func (s *Server) RequestSignInLink(ctx context.Context, request contract.RequestSignInLinkRequestObject) (contract.RequestSignInLinkResponseObject, error) {
-	clientIP := httprate.CanonicalizeIP(middleware.GetClientIP(ctx))
-	return contract.RequestSignInLink204Response{}, s.Accounts.RequestSignInLink(ctx, request.Body.Email, clientIP)
+	return contract.RequestSignInLink204Response{}, s.Accounts.RequestSignInLink(ctx, request.Body.Email, getClientIP(ctx))
 }
 
 func (s *Server) VerifySignInToken(ctx context.Context, request contract.VerifySignInTokenRequestObject) (contract.VerifySignInTokenResponseObject, error) {

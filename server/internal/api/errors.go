@@ -65,5 +65,8 @@ func classifyError(err error) *problem.Error {
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && strings.HasPrefix(pgError.Code, dataExceptionClass) {
 		return &problem.Error{Code: contract.ProblemCodeInvalid, Message: "A value holds a character or a number that can't be saved."}
 	}
+	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
+		return &problem.Error{Code: contract.ProblemCodeUnavailable, Message: "Weighpoint is unavailable. Try again."}
+	}
 	return &problem.Error{Code: contract.ProblemCodeInternal, Message: "Something went wrong on our side. Try again."}
 }

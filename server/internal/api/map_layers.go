@@ -9,24 +9,15 @@ import (
 
 func (s *Server) GetRampLayer(ctx context.Context, request contract.GetRampLayerRequestObject) (contract.GetRampLayerResponseObject, error) {
 	layer, err := s.MapLayers.GetRampLayer(ctx, maplayer.Region(request.Params))
-	if err != nil {
-		return nil, err
-	}
-	return contract.GetRampLayer200JSONResponse(layer), nil
+	return contract.GetRampLayer200JSONResponse(layer), err
 }
 
 func (s *Server) GetWaterwayLayer(ctx context.Context, request contract.GetWaterwayLayerRequestObject) (contract.GetWaterwayLayerResponseObject, error) {
 	layer, err := s.MapLayers.GetWaterwayLayer(ctx, maplayer.Region(request.Params))
-	if err != nil {
-		return nil, err
-	}
-	return contract.GetWaterwayLayer200JSONResponse(layer), nil
+	return contract.GetWaterwayLayer200JSONResponse(layer), err
 }
 
 func (s *Server) GetTemperatureLayer(ctx context.Context, request contract.GetTemperatureLayerRequestObject) (contract.GetTemperatureLayerResponseObject, error) {
 	layer, err := s.MapLayers.GetTemperatureLayer(ctx, maplayer.Region(request.Params))
-	if err != nil {
-		return nil, err
-	}
-	return contract.GetTemperatureLayer200JSONResponse(layer), nil
+	return contract.GetTemperatureLayer200JSONResponse(layer), err
 }

@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"net/netip"
@@ -16,6 +17,9 @@ import (
 
 	"weighpoint/server/internal/problem"
 )
+
+// A request that fails because its client has left is recorded under nginx's status, and not as a server error.
+const statusClientClosedRequest = 499
 
 // Config holds the settings that apply to every request.
 type Config struct {
@@ -49,6 +53,11 @@ func resolveClientIP(trustedProxies []netip.Prefix) func(http.Handler) http.Hand
 	return middleware.ClientIPFromXFF(prefixes...)
 }
 
+// getClientIP returns the address that limits apply to, which for IPv6 is the /64 network.
+func getClientIP(ctx context.Context) string {
+	return httprate.CanonicalizeIP(middleware.GetClientIP(ctx))
+}
+
 // observeRequests records the route pattern only, because paths and queries hold ids and coordinates.
 func (s *Server) observeRequests(metrics prometheus.Registerer) func(http.Handler) http.Handler {
 	durations := promauto.With(metrics).NewHistogramVec(prometheus.HistogramOpts{
@@ -68,8 +77,12 @@ func (s *Server) observeRequests(metrics prometheus.Registerer) func(http.Handle
 				// An arbitrary method would create a metric series per request.
 				method, route = "", "unmatched"
 			}
-			durations.WithLabelValues(method, route, strconv.Itoa(recorder.Status())).Observe(duration.Seconds())
-			s.Logger.InfoContext(r.Context(), "request", "method", method, "route", route, "status", recorder.Status(), "duration", duration)
+			status := recorder.Status()
+			if status >= http.StatusInternalServerError && r.Context().Err() != nil {
+				status = statusClientClosedRequest
+			}
+			durations.WithLabelValues(method, route, strconv.Itoa(status)).Observe(duration.Seconds())
+			s.Logger.InfoContext(r.Context(), "request", "method", method, "route", route, "status", status, "duration", duration)
 		})
 	}
 }
@@ -87,7 +100,7 @@ func (s *Server) recoverPanics(next http.Handler) http.Handler {
 
 func (s *Server) limitRequestRate(requestsPerMinute int) func(http.Handler) http.Handler {
 	getClientKey := func(r *http.Request) (string, error) {
-		return httprate.CanonicalizeIP(middleware.GetClientIP(r.Context())), nil
+		return getClientIP(r.Context()), nil
 	}
 	message := fmt.Sprintf("This network has sent more than %d requests in a minute. Try again shortly.", requestsPerMinute)
 	return httprate.LimitBy(requestsPerMinute, time.Minute, getClientKey, httprate.WithLimitHandler(func(w http.ResponseWriter, r *http.Request) {

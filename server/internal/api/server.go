@@ -2,7 +2,6 @@
 package api
 
 import (
-	"context"
 	"errors"
 	"log/slog"
 	"net/http"
@@ -17,7 +16,6 @@ import (
 	"weighpoint/server/internal/conditions"
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/internal/idempotency"
-	"weighpoint/server/internal/identity"
 	"weighpoint/server/internal/logbook"
 	"weighpoint/server/internal/maplayer"
 	"weighpoint/server/internal/media"
@@ -41,8 +39,6 @@ type Services struct {
 	Social      *social.Service
 	Tournaments *tournament.Service
 	Waters      *water.Service
-	// Authenticate resolves a session token; an unknown or expired one is problem.Unauthenticated.
-	Authenticate func(ctx context.Context, token string) (identity.Caller, error)
 }
 
 // Server implements contract.StrictServerInterface.

@@ -23,32 +23,41 @@ const (
 // validateRequest checks the body size, the parameters and a JSON body against the contract.
 func (s *Server) validateRequest(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		matched := getOperation(r)
-		if r.ContentLength > matched.maxBodyBytes {
-			s.writeError(w, r, &http.MaxBytesError{Limit: matched.maxBodyBytes})
-			return
-		}
-		r.Body = http.MaxBytesReader(w, r.Body, matched.maxBodyBytes)
-
-		body := matched.route.Operation.RequestBody
-		err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
-			Request:    r,
-			PathParams: getPathParameters(r),
-			Route:      matched.route,
-			Options: &openapi3filter.Options{
-				MultiError:          true,
-				SkipSettingDefaults: true,
-				AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
-				// The media service streams an upload and checks it itself.
-				ExcludeRequestBody: body == nil || body.Value.Content["multipart/form-data"] != nil,
-			},
-		})
-		if err != nil {
-			s.writeError(w, r, convertValidationError(err))
+		r.Body = http.MaxBytesReader(w, r.Body, getOperation(r).maxBodyBytes)
+		if err := checkRequest(r); err != nil {
+			s.writeError(w, r, err)
 			return
 		}
 		next.ServeHTTP(w, r)
 	})
+}
+
+func checkRequest(r *http.Request) error {
+	matched := getOperation(r)
+	if r.ContentLength > matched.maxBodyBytes {
+		return &http.MaxBytesError{Limit: matched.maxBodyBytes}
+	}
+	input := &openapi3filter.RequestValidationInput{
+		Request:    r,
+		PathParams: getPathParameters(r),
+		Route:      matched.route,
+		Options:    &openapi3filter.Options{SkipSettingDefaults: true},
+	}
+	// openapi3filter.ValidateRequest would read a whole upload into memory for its security check.
+	var parameterErrors openapi3.MultiError
+	for _, parameter := range matched.route.Operation.Parameters {
+		if err := openapi3filter.ValidateParameter(r.Context(), input, parameter.Value); err != nil {
+			parameterErrors = append(parameterErrors, err)
+		}
+	}
+	if len(parameterErrors) > 0 {
+		return convertValidationError(parameterErrors)
+	}
+	// The media service streams an upload and checks it itself.
+	if body := matched.route.Operation.RequestBody; body != nil && body.Value.Content["application/json"] != nil {
+		return validateJSONBody(r, body.Value.Content["application/json"].Schema.Value)
+	}
+	return nil
 }
 
 func getPathParameters(r *http.Request) map[string]string {
@@ -61,12 +70,9 @@ func getPathParameters(r *http.Request) map[string]string {
 }
 
 func convertValidationError(err error) error {
-	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return sizeError
-	}
 	fields := collectFieldErrors(err, "")
 	if len(fields) == 0 {
-		return problem.Malformed("The request body must be JSON, sent as application/json.")
+		return problem.Malformed("The request could not be read.")
 	}
 	return problem.InvalidFields(fields[:min(len(fields), maxFieldErrorCount)])
 }

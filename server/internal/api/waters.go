@@ -8,32 +8,20 @@ import (
 
 func (s *Server) SearchWaters(ctx context.Context, request contract.SearchWatersRequestObject) (contract.SearchWatersResponseObject, error) {
 	waters, err := s.Waters.Search(ctx, request.Params)
-	if err != nil {
-		return nil, err
-	}
-	return contract.SearchWaters200JSONResponse{Waters: waters}, nil
+	return contract.SearchWaters200JSONResponse{Waters: waters}, err
 }
 
 func (s *Server) ListPopularWaters(ctx context.Context, request contract.ListPopularWatersRequestObject) (contract.ListPopularWatersResponseObject, error) {
 	waters, err := s.Waters.ListPopular(ctx, request.Params.Limit)
-	if err != nil {
-		return nil, err
-	}
-	return contract.ListPopularWaters200JSONResponse{Waters: waters}, nil
+	return contract.ListPopularWaters200JSONResponse{Waters: waters}, err
 }
 
 func (s *Server) GetWater(ctx context.Context, request contract.GetWaterRequestObject) (contract.GetWaterResponseObject, error) {
 	water, err := s.Waters.Get(ctx, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return contract.GetWater200JSONResponse(water), nil
+	return contract.GetWater200JSONResponse(water), err
 }
 
 func (s *Server) ListWaterReaches(ctx context.Context, request contract.ListWaterReachesRequestObject) (contract.ListWaterReachesResponseObject, error) {
 	waters, err := s.Waters.ListReaches(ctx, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return contract.ListWaterReaches200JSONResponse{Waters: waters}, nil
+	return contract.ListWaterReaches200JSONResponse{Waters: waters}, err
 }

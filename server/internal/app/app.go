@@ -10,11 +10,13 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jonboulle/clockwork"
 	"github.com/prometheus/client_golang/prometheus"
-	"github.com/prometheus/client_golang/prometheus/collectors"
 
 	"weighpoint/server/internal/api"
-	"weighpoint/server/internal/idempotency"
+	"weighpoint/server/internal/importer"
 	"weighpoint/server/internal/jobs"
+	"weighpoint/server/internal/realtime"
+	"weighpoint/server/internal/tournament/resultpage"
+	"weighpoint/server/internal/web"
 )
 
 // Dependencies are supplied by the entry point.
@@ -27,14 +29,14 @@ type Dependencies struct {
 // App is one server process.
 type App struct {
 	Dependencies
-	*api.Services
-	Config Config
-	Jobs   *jobs.Queue
+	api.Services
+	Config   Config
+	Importer *importer.Importer
+	Jobs     *jobs.Queue
 
 	router  chi.Router
+	hub     *realtime.Hub
 	metrics *prometheus.Registry
-	// backgroundTasks run beside the HTTP server and return nil when their context ends.
-	backgroundTasks []func(context.Context) error
 }
 
 // New builds every service on a migrated database. Nothing runs until Run.
@@ -43,35 +45,26 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 	if err != nil {
 		return nil, err
 	}
-	metrics := prometheus.NewRegistry()
-	metrics.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
-	server := &api.Server{Pool: dependencies.Pool, Clock: dependencies.Clock, Logger: dependencies.Logger}
-
-	a := &App{
-		Dependencies:    dependencies,
-		Services:        &server.Services,
-		Config:          config,
-		Jobs:            queue,
-		router:          server.NewRouter(config.HTTP, metrics),
-		metrics:         metrics,
-		backgroundTasks: []func(context.Context) error{queue.Run},
+	a := &App{Dependencies: dependencies, Config: config, Jobs: queue, metrics: newMetricsRegistry(dependencies.Pool)}
+	if err := a.buildServices(ctx); err != nil {
+		return nil, err
 	}
-	a.Idempotency = idempotency.NewStore(a.Pool, a.Clock)
-	jobs.AddScheduledWorker(queue, "20 8 * * *", a.Idempotency.PurgeKeys)
-
-	// A feature may use the services of those before it.
-	for _, wireFeature := range []func(context.Context) error{
-		a.wireWaters, a.wireConditions, a.wireTournaments, a.wireAccounts,
-		a.wireBilling, a.wireLogbook, a.wireMapLayers, a.wireSocial,
-	} {
-		if err := wireFeature(ctx); err != nil {
-			return nil, err
-		}
-	}
-	if err := server.MountRoutes(a.router); err != nil {
+	if err := a.buildRouter(); err != nil {
 		return nil, err
 	}
 	return a, nil
+}
+
+func (a *App) buildRouter() error {
+	server := &api.Server{Services: a.Services, Pool: a.Pool, Clock: a.Clock, Logger: a.Logger}
+	pages := resultpage.New(a.Tournaments, a.Config.PublicURL, a.Logger)
+	a.hub = realtime.NewHub(pages.LoadTopic, a.Clock, a.Logger)
+
+	a.router = server.NewRouter(a.Config.HTTP, a.metrics)
+	a.router.Get("/realtime", a.hub.ServeHTTP)
+	pages.AddRoutes(a.router)
+	web.AddRoutes(a.router, a.Config.Web)
+	return server.MountRoutes(a.router)
 }
 
 // Handler serves the API, the web pages and the WebSocket.

@@ -8,6 +8,12 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"weighpoint/server/internal/api"
+	"weighpoint/server/internal/conditions"
+	"weighpoint/server/internal/importer"
+	"weighpoint/server/internal/mail"
+	"weighpoint/server/internal/provider/appstore"
+	"weighpoint/server/internal/provider/googleplay"
+	"weighpoint/server/internal/web"
 )
 
 // Config is every setting of the server.
@@ -20,12 +26,16 @@ type Config struct {
 	MetricsAddress   string     `env:"METRICS_ADDRESS"`
 	LogLevel         slog.Level `env:"LOG_LEVEL" envDefault:"INFO"`
 	RunScheduledJobs bool       `env:"RUN_SCHEDULED_JOBS" envDefault:"true"`
+	MediaBucketURL   string     `env:"MEDIA_BUCKET_URL" envDefault:"file://./media?create_dir=true&no_tmp_dir=true"`
 
+	AppStore   appstore.Config
+	Conditions conditions.Config
+	GooglePlay googleplay.Config
 	HTTP       api.Config
-	Accounts   AccountsConfig
-	Billing    BillingConfig
-	Conditions ConditionsConfig
-	Waters     WatersConfig
+	Mail       mail.Config
+	Providers  conditions.ProvidersConfig
+	Sources    importer.Sources
+	Web        web.Config
 }
 
 // ParseConfig reads environment and reports every missing or invalid variable at once.

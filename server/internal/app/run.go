@@ -15,12 +15,14 @@ import (
 const (
 	readHeaderTimeout = 10 * time.Second
 	// A 10 MB photo on a weak connection is the slowest request.
-	readTimeout     = 3 * time.Minute
+	readTimeout = 3 * time.Minute
+	// Counted from the start of the request. It ends a client that never reads its response.
+	writeTimeout    = readTimeout + time.Minute
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 15 * time.Second
 )
 
-// Run serves handler on listener and runs the background tasks until ctx ends or one of them fails.
+// Run serves handler on listener and runs the jobs and live updates until ctx ends or one of them fails.
 // Requests in progress complete before it returns.
 func (a *App) Run(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	group, ctx := errgroup.WithContext(ctx)
@@ -28,9 +30,12 @@ func (a *App) Run(ctx context.Context, listener net.Listener, handler http.Handl
 	if a.Config.MetricsAddress != "" {
 		group.Go(func() error { return a.serveMetrics(ctx) })
 	}
-	for _, runTask := range a.backgroundTasks {
-		group.Go(func() error { return runTask(ctx) })
-	}
+	group.Go(func() error { return a.Jobs.Run(ctx) })
+	group.Go(func() error {
+		defer a.hub.Close()
+		a.hub.Listen(ctx, a.Pool.Config().ConnConfig)
+		return nil
+	})
 	return group.Wait()
 }
 
@@ -43,7 +48,7 @@ func (a *App) serveMetrics(ctx context.Context) error {
 }
 
 func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
-	server := &http.Server{Handler: handler, ReadHeaderTimeout: readHeaderTimeout, ReadTimeout: readTimeout, IdleTimeout: idleTimeout}
+	server := &http.Server{Handler: handler, ReadHeaderTimeout: readHeaderTimeout, ReadTimeout: readTimeout, WriteTimeout: writeTimeout, IdleTimeout: idleTimeout}
 	shutdownResult := make(chan error, 1)
 	context.AfterFunc(ctx, func() {
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)

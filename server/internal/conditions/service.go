@@ -17,9 +17,6 @@ import (
 	"weighpoint/server/internal/db"
 	"weighpoint/server/internal/geo"
 	"weighpoint/server/internal/problem"
-	"weighpoint/server/internal/provider/coops"
-	"weighpoint/server/internal/provider/nws"
-	"weighpoint/server/internal/provider/usgs"
 )
 
 const (
@@ -45,13 +42,9 @@ type Config struct {
 	Timeout time.Duration `env:"CONDITIONS_TIMEOUT" envDefault:"8s"`
 	// RefreshLimit is the most waters that one run of the refresh job covers.
 	RefreshLimit int32 `env:"CONDITIONS_REFRESH_LIMIT" envDefault:"60"`
-}
-
-// Providers are the clients of the federal services.
-type Providers struct {
-	USGS  *usgs.Client
-	NWS   *nws.Client
-	COOPS *coops.Client
+	// LookupsPerHour limits one client's uncached lookups of each block. One water lookup makes up to two USGS
+	// calls, so the default admits 300 phones behind one address and stays inside a quota of 1,000.
+	LookupsPerHour int `env:"CONDITIONS_LOOKUPS_PER_HOUR" envDefault:"400"`
 }
 
 // Service answers conditions requests.
@@ -60,6 +53,7 @@ type Service struct {
 	providers Providers
 	queries   *db.Queries
 	cache     *cache
+	lookups   *lookupLimiter
 	clock     clockwork.Clock
 	logger    *slog.Logger
 }
@@ -72,13 +66,15 @@ func NewService(config Config, providers Providers, pool *pgxpool.Pool, clock cl
 		providers: providers,
 		queries:   queries,
 		cache:     &cache{queries: queries, clock: clock, logger: logger, fetchTimeout: 2 * config.Timeout},
+		lookups:   newLookupLimiter(config.LookupsPerHour, clock),
 		clock:     clock,
 		logger:    logger,
 	}
 }
 
 // GetWaterConditions returns the current conditions of a water: one block, or all when block is nil.
-func (s *Service) GetWaterConditions(ctx context.Context, waterID string, block *contract.ConditionsBlock) (contract.Conditions, error) {
+// Uncached lookups count against clientKey.
+func (s *Service) GetWaterConditions(ctx context.Context, clientKey, waterID string, block *contract.ConditionsBlock) (contract.Conditions, error) {
 	water, err := s.getWater(ctx, waterID)
 	if err != nil {
 		return contract.Conditions{}, err
@@ -88,11 +84,13 @@ func (s *Service) GetWaterConditions(ctx context.Context, waterID string, block 
 			return contract.Conditions{}, fmt.Errorf("record water view: %w", err)
 		}
 	}
-	return s.loadBlocks(ctx, newWaterSubject(water), block)
+	subject := newWaterSubject(water)
+	subject.clientKey = clientKey
+	return s.loadBlocks(ctx, subject, block)
 }
 
 // GetPointConditions returns the conditions at a point, now or at params.ObservedAt.
-func (s *Service) GetPointConditions(ctx context.Context, params contract.GetPointConditionsParams) (contract.Conditions, error) {
+func (s *Service) GetPointConditions(ctx context.Context, clientKey string, params contract.GetPointConditionsParams) (contract.Conditions, error) {
 	// The rules for a river assume least about a point on no known water.
 	subject := subject{waterType: contract.WaterTypeRiver}
 	if params.WaterID != nil {
@@ -102,6 +100,7 @@ func (s *Service) GetPointConditions(ctx context.Context, params contract.GetPoi
 		}
 		subject = newWaterSubject(water)
 	}
+	subject.clientKey = clientKey
 	subject.point = geo.Point{Lat: params.Lat, Lon: params.Lon}.Round()
 
 	if params.ObservedAt != nil {
@@ -118,7 +117,7 @@ func (s *Service) GetPointConditions(ctx context.Context, params contract.GetPoi
 func (s *Service) getWater(ctx context.Context, waterID string) (db.GetConditionsSubjectRow, error) {
 	water, err := s.queries.GetConditionsSubject(ctx, waterID)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return water, problem.NotFound("We don't have that water.")
+		return water, problem.NotFound("We don't know this water.")
 	}
 	if err != nil {
 		return water, fmt.Errorf("get water %q: %w", waterID, err)
@@ -157,8 +156,13 @@ func (s *Service) loadBlocks(ctx context.Context, subject subject, onlyBlock *co
 			conditions.UnavailableBlocks = append(conditions.UnavailableBlocks, blocks[index])
 		}
 	}
-	if len(conditions.UnavailableBlocks) == len(blocks) {
-		return contract.Conditions{}, errors.Join(problem.Unavailable(unavailableMessage), errors.Join(blockErrors...))
+	switch err := errors.Join(blockErrors...); {
+	case len(conditions.UnavailableBlocks) == len(blocks) && errors.Is(err, s.lookups.errLimit):
+		return contract.Conditions{}, s.lookups.errLimit
+	case len(conditions.UnavailableBlocks) == len(blocks):
+		return contract.Conditions{}, errors.Join(problem.Unavailable(unavailableMessage), err)
+	case err != nil:
+		s.logger.WarnContext(ctx, "conditions block unavailable", "error", err)
 	}
 	return conditions, nil
 }

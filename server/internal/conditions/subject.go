@@ -18,6 +18,8 @@ type subject struct {
 	tideStationID string
 	// observedAt is nil for the current conditions.
 	observedAt *time.Time
+	// clientKey is who asks; empty for the refresh job.
+	clientKey string
 	// refreshMargin makes a snapshot count as expired this much earlier.
 	refreshMargin time.Duration
 }

@@ -28,7 +28,7 @@ func (s *Service) loadTides(ctx context.Context, subject subject) (*contract.Tid
 		kind:   "tides",
 		key:    subject.formatStationKey(),
 		maxAge: tidesMaxAge - subject.refreshMargin,
-		fetch:  func(ctx context.Context) (contract.TideConditions, error) { return s.fetchTides(ctx, subject) },
+		fetch:  limitFetch(s.lookups, subject, contract.ConditionsBlockTides, s.fetchTides),
 	}.load(ctx, s.cache)
 	if err != nil {
 		return nil, err

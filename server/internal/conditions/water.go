@@ -24,7 +24,7 @@ func (s *Service) loadWater(ctx context.Context, subject subject) (*contract.Wat
 		kind:   "water",
 		key:    subject.formatStationKey(),
 		maxAge: waterMaxAge - subject.refreshMargin,
-		fetch:  func(ctx context.Context) (contract.WaterConditions, error) { return s.fetchWater(ctx, subject) },
+		fetch:  limitFetch(s.lookups, subject, contract.ConditionsBlockWater, s.fetchWater),
 	}.load(ctx, s.cache)
 	if err != nil {
 		return nil, err

@@ -25,7 +25,7 @@ func (s *Service) loadWeather(ctx context.Context, subject subject) (*contract.W
 		kind:   "weather",
 		key:    subject.formatWeatherKey(),
 		maxAge: weatherMaxAge - subject.refreshMargin,
-		fetch:  func(ctx context.Context) (contract.WeatherConditions, error) { return fetch(ctx, subject) },
+		fetch:  limitFetch(s.lookups, subject, contract.ConditionsBlockWeather, fetch),
 	}.load(ctx, s.cache)
 	if err != nil {
 		return nil, err

@@ -4,6 +4,7 @@ package database
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -13,13 +14,20 @@ import (
 	"weighpoint/server/internal/db"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// pgx's default can be 4, which an import, a photo purge and two uploads would hold between them.
+	defaultPoolSize = 20
+)
 
 // Open connects to url and checks that the server answers.
 func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(url)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(url, "pool_max_conns") {
+		config.MaxConns = defaultPoolSize
 	}
 	config.ConnConfig.ConnectTimeout = connectTimeout
 	config.AfterConnect = scanTimesAsUTC

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"mime/multipart"
+	"os"
 	"time"
 
 	"github.com/google/uuid"
@@ -63,10 +64,11 @@ func FormatURL(id uuid.UUID) string {
 
 // UploadPhoto stores the form's "file" part under id. Repeating the call replaces the owner's photo.
 func (s *Service) UploadPhoto(ctx context.Context, ownerID, id uuid.UUID, form *multipart.Reader) (contract.Media, error) {
-	upload, err := readFilePart(form)
+	uploadPath, err := saveFilePart(form)
 	if err != nil {
 		return contract.Media{}, err
 	}
+	defer os.Remove(uploadPath)
 	if err := s.checkUploadLimit(ctx, ownerID); err != nil {
 		return contract.Media{}, err
 	}
@@ -75,6 +77,10 @@ func (s *Service) UploadPhoto(ctx context.Context, ownerID, id uuid.UUID, form *
 	}
 	defer s.decoders.Release(1)
 
+	upload, err := os.ReadFile(uploadPath)
+	if err != nil {
+		return contract.Media{}, fmt.Errorf("read upload: %w", err)
+	}
 	files, err := createRenditions(upload)
 	if err != nil {
 		return contract.Media{}, err

@@ -60,7 +60,7 @@ func buildAppleAssociation(config Config) jsonObject {
 		"applinks": jsonObject{
 			"details": []jsonObject{{
 				"appIDs":     []string{config.AppleAppID},
-				"components": []jsonObject{{"/": SignInPath}, {"/": "/tournaments/*"}, {"/": "/series/*"}},
+				"components": []jsonObject{{"/": SignInPath}, {"/": "/scoreboards/*"}, {"/": "/standings/*"}},
 			}},
 		},
 	}

@@ -7,10 +7,8 @@ import (
 	"slices"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 
-	"weighpoint/server"
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/test/apitest"
 	"weighpoint/server/test/expect"
@@ -19,26 +17,7 @@ import (
 // ownerCase arranges a record as owner and returns the response to stranger's attempt on it.
 type ownerCase func(t *testing.T, server *apitest.Server, owner, stranger *apitest.Client) apitest.Response
 
-type operation struct {
-	*openapi3.Operation
-	method string
-	path   string
-}
-
 var pathParameter = regexp.MustCompile(`\{\w+\}`)
-
-func listOperations(t *testing.T) []operation {
-	t.Helper()
-	document, err := server.LoadOpenAPI()
-	expect.NoError(t, err)
-	var operations []operation
-	for pattern, pathItem := range document.Paths.Map() {
-		for method, declaration := range pathItem.Operations() {
-			operations = append(operations, operation{declaration, method, pathParameter.ReplaceAllString(pattern, uuid.NewString())})
-		}
-	}
-	return operations
-}
 
 func getAccessRefusal(response apitest.Response) contract.ProblemCode {
 	if response.Status != http.StatusUnauthorized && response.Status != http.StatusForbidden {
@@ -57,21 +36,22 @@ func TestEveryOperationEnforcesItsDeclaredAccess(t *testing.T) {
 		"proOrLapsed": {signIn, signIn, upgrade, admitted, admitted},
 		"pro":         {signIn, signIn, upgrade, upgrade, admitted},
 	}
-	testServer := apitest.Start(t)
+	server := apitest.Start(t)
 
-	for _, tested := range listOperations(t) {
+	for _, tested := range apitest.ListOperations(t) {
 		// Each operation gets new users, because some end the session or the account.
 		callers := []*apitest.Client{
-			testServer.Guest(),
-			testServer.Guest().WithToken("expired"),
-			testServer.CreateFreeUser().Client,
-			testServer.CreateLapsedUser().Client,
-			testServer.CreateProUser().Client,
+			server.Guest(),
+			server.Guest().WithToken("expired"),
+			server.CreateFreeUser().Client,
+			server.CreateLapsedUser().Client,
+			server.CreateProUser().Client,
 		}
 		t.Run(tested.OperationID, func(t *testing.T) {
+			path := pathParameter.ReplaceAllString(tested.Path, uuid.NewString())
 			var actual []contract.ProblemCode
 			for _, caller := range callers {
-				actual = append(actual, getAccessRefusal(caller.InTest(t).Send(tested.method, tested.path, nil)))
+				actual = append(actual, getAccessRefusal(caller.InTest(t).Send(tested.Method, path, nil)))
 			}
 			expect.Equal(t, refusalsByAccess[tested.Extensions["x-access"]], actual)
 		})
@@ -86,7 +66,7 @@ func TestEveryOwnerOperationRefusesStranger(t *testing.T) {
 	}
 	refusalStatuses := []int{http.StatusForbidden, http.StatusNotFound, http.StatusConflict, http.StatusUnprocessableEntity}
 
-	for _, tested := range listOperations(t) {
+	for _, tested := range apitest.ListOperations(t) {
 		if tested.Extensions["x-owner"] != true {
 			continue
 		}
@@ -96,9 +76,9 @@ func TestEveryOwnerOperationRefusesStranger(t *testing.T) {
 			if !hasCase {
 				t.Fatal("the operation declares x-owner but has no ownerCase")
 			}
-			testServer := apitest.Start(t)
+			server := apitest.Start(t)
 
-			response := attemptAsStranger(t, testServer, testServer.CreateProUser().Client, testServer.CreateProUser().Client)
+			response := attemptAsStranger(t, server, server.CreateProUser().Client, server.CreateProUser().Client)
 
 			if !slices.Contains(refusalStatuses, response.Status) {
 				t.Errorf("status: expected one of %v, actual %d: %s", refusalStatuses, response.Status, response.Body)

@@ -32,7 +32,7 @@ func TestDeletionRemovesTheLogbookAndTheAddress(t *testing.T) {
 	user.Delete("/me").ExpectStatus(http.StatusNoContent)
 
 	for _, table := range []string{"users", "sign_in_tokens", "trips", "catches"} {
-		expect.Equal(t, 0, countRows(t, server, table))
+		expect.Equal(t, 0, server.CountRows(table))
 	}
 }
 
@@ -46,7 +46,7 @@ func TestDeletionRemovesOnlyThatUsersPhotoFiles(t *testing.T) {
 
 	user.Delete("/me").ExpectStatus(http.StatusNoContent)
 
-	expect.WaitUntil(t, "one photo remains", func() bool { return countRows(t, server, "media") == 1 })
+	expect.WaitUntil(t, "one photo remains", func() bool { return server.CountRows("media") == 1 })
 	expect.Equal(t, 2, server.CountPhotoFiles())
 }
 
@@ -66,7 +66,7 @@ func TestNoForeignKeyBlocksDeletingAUser(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t)
 
-	actual := countRows(t, server, "pg_constraint WHERE confrelid = 'users'::regclass AND confdeltype NOT IN ('c', 'n')")
+	actual := server.CountRows("pg_constraint WHERE confrelid = 'users'::regclass AND confdeltype NOT IN ('c', 'n')")
 
 	expect.Equal(t, 0, actual)
 }

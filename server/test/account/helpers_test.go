@@ -62,10 +62,3 @@ func createWrongCode(code string) string {
 	}
 	return "0" + code[1:]
 }
-
-func countRows(t *testing.T, server *apitest.Server, fromClause string, arguments ...any) int {
-	t.Helper()
-	var rowCount int
-	expect.NoError(t, server.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+fromClause, arguments...).Scan(&rowCount))
-	return rowCount
-}

@@ -74,7 +74,7 @@ func TestSimultaneousUsesOfOneLinkOpenOneSession(t *testing.T) {
 
 	slices.Sort(statuses)
 	expect.Equal(t, append([]int{http.StatusOK}, slices.Repeat([]int{http.StatusGone}, 7)...), statuses)
-	expect.Equal(t, 1, countRows(t, server, "sessions"))
+	expect.Equal(t, 1, server.CountRows("sessions"))
 }
 
 func TestLinkExpiresAfter15Minutes(t *testing.T) {
@@ -95,7 +95,7 @@ func TestRequestingALinkCreatesNoAccount(t *testing.T) {
 
 	receiveSignInMail(t, server, email)
 
-	expect.Equal(t, 0, countRows(t, server, "users"))
+	expect.Equal(t, 0, server.CountRows("users"))
 }
 
 func TestDatabaseHoldsNoUsableSecret(t *testing.T) {
@@ -107,7 +107,7 @@ func TestDatabaseHoldsNoUsableSecret(t *testing.T) {
 	for _, table := range []string{"sign_in_tokens", "sessions", "river_job"} {
 		for _, secret := range []string{message.token, session.Token} {
 			fromClause := table + " AS record WHERE strpos(record::text, $1) > 0 OR strpos(record::text, encode($1::bytea, 'hex')) > 0"
-			expect.Equal(t, 0, countRows(t, server, fromClause, secret))
+			expect.Equal(t, 0, server.CountRows(fromClause, secret))
 		}
 	}
 }

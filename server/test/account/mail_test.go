@@ -33,7 +33,7 @@ func TestSimultaneousRequestsCannotExceedTheAddressLimit(t *testing.T) {
 	}
 	requests.Wait()
 
-	expect.Equal(t, 5, countRows(t, server, "sign_in_tokens"))
+	expect.Equal(t, 5, server.CountRows("sign_in_tokens"))
 }
 
 func TestNetworkGets1500MailsAnHour(t *testing.T) {
@@ -54,7 +54,7 @@ func requestLinkDuringOutage(t *testing.T, server *apitest.Server) {
 	server.SMTP.SetFailing(true)
 	requestLink(server, email).ExpectStatus(http.StatusNoContent)
 	expect.WaitUntil(t, "the delivery fails", func() bool {
-		return countRows(t, server, "river_job WHERE errors IS NOT NULL") > 0
+		return server.CountRows("river_job WHERE errors IS NOT NULL") > 0
 	})
 }
 
@@ -76,7 +76,7 @@ func TestMailThatExpiresDuringAnOutageIsDropped(t *testing.T) {
 	server.Clock.Advance(15 * time.Minute)
 
 	expect.WaitUntil(t, "the job completes", func() bool {
-		return countRows(t, server, "river_job WHERE kind = 'send_sign_in_mail' AND state = 'completed'") > 0
+		return server.CountRows("river_job WHERE kind = 'send_sign_in_mail' AND state = 'completed'") > 0
 	})
 	expect.Equal(t, 0, len(server.SMTP.ListMessages()))
 }
@@ -87,5 +87,5 @@ func TestDeliveryErrorOmitsTheAddress(t *testing.T) {
 
 	requestLinkDuringOutage(t, server)
 
-	expect.Equal(t, 0, countRows(t, server, "river_job WHERE strpos(errors::text, $1) > 0", email))
+	expect.Equal(t, 0, server.CountRows("river_job WHERE strpos(errors::text, $1) > 0", email))
 }

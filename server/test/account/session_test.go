@@ -55,7 +55,7 @@ func TestPurgeRemovesOnlyIdleSessions(t *testing.T) {
 
 	expect.NoError(t, server.Accounts.PurgeCredentials(t.Context(), account.PurgeArgs{}))
 
-	expect.Equal(t, 1, countRows(t, server, "sessions"))
+	expect.Equal(t, 1, server.CountRows("sessions"))
 	activeUser.Get("/me").ExpectStatus(http.StatusOK)
 }
 
@@ -69,7 +69,7 @@ func TestPurgeKeepsASignInTokenWhileItCountsTowardTheMailLimit(t *testing.T) {
 
 	expect.NoError(t, server.Accounts.PurgeCredentials(t.Context(), account.PurgeArgs{}))
 
-	expect.Equal(t, 1, countRows(t, server, "sign_in_tokens"))
+	expect.Equal(t, 1, server.CountRows("sign_in_tokens"))
 }
 
 func BenchmarkAuthenticate(b *testing.B) {

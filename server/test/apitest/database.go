@@ -19,6 +19,9 @@ import (
 	"weighpoint/server/migrations"
 )
 
+// Small, so that the tests that run at once fit in PostgreSQL's default of 100 connections.
+const poolSize = "4"
+
 // CreateDatabase returns the URL of a new, migrated database on the server of DATABASE_URL.
 // It is dropped when the test passes.
 func CreateDatabase(t testing.TB) string {
@@ -35,7 +38,7 @@ func CreateEmptyDatabase(t testing.TB) string {
 // OpenPool connects to databaseURL until the test ends.
 func OpenPool(t testing.TB, databaseURL string) *pgxpool.Pool {
 	t.Helper()
-	pool, err := database.Open(context.Background(), databaseURL)
+	pool, err := database.Open(context.Background(), databaseURL+"&pool_max_conns="+poolSize)
 	if err != nil {
 		t.Fatal(err)
 	}

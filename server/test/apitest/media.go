@@ -12,15 +12,29 @@ import (
 	"github.com/google/uuid"
 )
 
+// EncodeSmallJPEG returns a photo of 8 by 8 pixels.
+func EncodeSmallJPEG() []byte {
+	var file bytes.Buffer
+	_ = jpeg.Encode(&file, image.NewGray(image.Rect(0, 0, 8, 8)), nil) // Writes to a bytes.Buffer cannot fail.
+	return file.Bytes()
+}
+
+// EncodePhotoForm returns the body of an upload of content.
+func EncodePhotoForm(content []byte) (contentType string, body []byte) {
+	var buffer bytes.Buffer
+	form := multipart.NewWriter(&buffer)
+	// Writes to a bytes.Buffer cannot fail.
+	part, _ := form.CreateFormFile("file", "photo.jpg")
+	_, _ = part.Write(content)
+	_ = form.Close()
+	return form.FormDataContentType(), buffer.Bytes()
+}
+
 // UploadPhoto uploads a small JPEG and returns its media ID.
 func (c *Client) UploadPhoto() uuid.UUID {
 	c.t.Helper()
-	var file bytes.Buffer
-	if err := jpeg.Encode(&file, image.NewGray(image.Rect(0, 0, 8, 8)), nil); err != nil {
-		c.t.Fatal(err)
-	}
 	id := uuid.New()
-	c.UploadFile(id, file.Bytes()).ExpectStatus(http.StatusOK)
+	c.UploadFile(id, EncodeSmallJPEG()).ExpectStatus(http.StatusOK)
 	return id
 }
 
@@ -28,14 +42,8 @@ func (c *Client) UploadPhoto() uuid.UUID {
 func (c *Client) UploadFile(id uuid.UUID, content []byte) Response {
 	c.t.Helper()
 	c.server.t.Cleanup(func() { _ = os.RemoveAll(c.server.MediaDirectory) })
-
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	// Writes to a bytes.Buffer cannot fail.
-	part, _ := form.CreateFormFile("file", "photo.jpg")
-	_, _ = part.Write(content)
-	_ = form.Close()
-	return c.SendBytes(http.MethodPost, "/media?id="+id.String(), form.FormDataContentType(), body.Bytes())
+	contentType, body := EncodePhotoForm(content)
+	return c.SendBytes(http.MethodPost, "/media?id="+id.String(), contentType, body)
 }
 
 // CountPhotoFiles returns the number of stored files: two for each photo.

@@ -3,11 +3,12 @@ package apitest
 
 import (
 	"context"
-	"io"
 	"log/slog"
 	"net"
 	"net/http"
 	"os"
+	"strconv"
+	"sync"
 	"testing"
 	"time"
 
@@ -27,6 +28,7 @@ type Server struct {
 
 	t          testing.TB
 	httpClient *http.Client
+	stop       func()
 }
 
 // Options depart from the defaults of Start.
@@ -36,8 +38,8 @@ type Options struct {
 	StartTime              time.Time
 	Environment            map[string]string
 	ReferenceDataDirectory string
-	// LogOutput receives every log record; by default warnings and errors go to the test's output.
-	LogOutput io.Writer
+	// Log receives every log record; by default warnings and errors go to the test's output.
+	Log *Log
 }
 
 // Start runs a server until the test ends.
@@ -67,7 +69,7 @@ func StartWithOptions(t testing.TB, options Options) *Server {
 		httpClient:  &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 64}},
 	}
 	server.Sandbox, err = sandbox.New(t.Context(), sandbox.Options{
-		Dependencies:           app.Dependencies{Pool: OpenPool(t, options.DatabaseURL), Clock: server.Clock, Logger: createLogger(t, options.LogOutput)},
+		Dependencies:           app.Dependencies{Pool: OpenPool(t, options.DatabaseURL), Clock: server.Clock, Logger: createLogger(t, options.Log)},
 		PublicURL:              server.URL,
 		ReferenceDataDirectory: options.ReferenceDataDirectory,
 		Environment:            options.Environment,
@@ -76,23 +78,27 @@ func StartWithOptions(t testing.TB, options Options) *Server {
 		t.Fatal(err)
 	}
 
-	ctx, stop := context.WithCancel(context.Background())
+	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
 	go func() { result <- server.Run(ctx, listener, server.Handler()) }()
-	t.Cleanup(func() {
+	server.stop = sync.OnceFunc(func() {
 		server.httpClient.CloseIdleConnections()
-		stop()
+		cancel()
 		if err := <-result; err != nil {
 			t.Errorf("run server: %v", err)
 		}
 		server.Close()
 	})
+	t.Cleanup(server.Stop)
 	return server
 }
 
-func createLogger(t testing.TB, output io.Writer) *slog.Logger {
-	if output != nil {
-		return slog.New(slog.NewTextHandler(output, &slog.HandlerOptions{Level: slog.LevelDebug}))
+// Stop shuts the server down as SIGTERM does, and returns once it has stopped.
+func (s *Server) Stop() { s.stop() }
+
+func createLogger(t testing.TB, log *Log) *slog.Logger {
+	if log != nil {
+		return slog.New(slog.NewTextHandler(log, &slog.HandlerOptions{Level: slog.LevelDebug}))
 	}
 	return slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 }
@@ -105,6 +111,16 @@ func (s *Server) Exec(statement string, arguments ...any) {
 	}
 }
 
+// CountRows counts the rows of fromClause, such as "users WHERE email = $1".
+func (s *Server) CountRows(fromClause string, arguments ...any) int {
+	s.t.Helper()
+	var rowCount int
+	if err := s.Pool.QueryRow(s.t.Context(), "SELECT count(*) FROM "+fromClause, arguments...).Scan(&rowCount); err != nil {
+		s.t.Fatalf("count rows of %q: %v", fromClause, err)
+	}
+	return rowCount
+}
+
 // RequireReferenceData returns REFERENCE_DATA_DIRECTORY, and skips the test when it is not set.
 func RequireReferenceData(t testing.TB) string {
 	t.Helper()
@@ -113,4 +129,15 @@ func RequireReferenceData(t testing.TB) string {
 		t.Skip("REFERENCE_DATA_DIRECTORY is not set")
 	}
 	return directory
+}
+
+// FindFreePort returns a loopback port that was free a moment ago.
+func FindFreePort(t testing.TB) string {
+	t.Helper()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	if err != nil {
+		t.Fatal(err)
+	}
+	defer listener.Close()
+	return strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
 }

@@ -12,7 +12,7 @@ func (s *Server) ImportWaters() {
 // ImportDatasets imports the named datasets, and ends the test if one fails.
 func (s *Server) ImportDatasets(names ...string) {
 	s.t.Helper()
-	if err := s.NewImporter().Import(s.t.Context(), names...); err != nil {
+	if err := s.Importer.Import(s.t.Context(), names...); err != nil {
 		s.t.Fatal(err)
 	}
 }

@@ -124,7 +124,7 @@ func BenchmarkCachedConditions(b *testing.B) {
 	server := startWithDemoWaters(b)
 	getConditions(server, coastalWaterID)
 	for b.Loop() {
-		_, err := server.Conditions.GetWaterConditions(b.Context(), coastalWaterID, nil)
+		_, err := server.Conditions.GetWaterConditions(b.Context(), "benchmark", coastalWaterID, nil)
 		expect.NoError(b, err)
 	}
 }

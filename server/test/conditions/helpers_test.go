@@ -79,12 +79,3 @@ func getWeather(server *apitest.Server, waterID string) *contract.WeatherConditi
 func getTides(server *apitest.Server, waterID string) *contract.TideConditions {
 	return apitest.Decode[contract.Conditions](requestBlock(server, waterID, contract.ConditionsBlockTides)).Tides
 }
-
-func countRows(t *testing.T, server *apitest.Server, tableAndFilter string) int {
-	t.Helper()
-	var count int
-	if err := server.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+tableAndFilter).Scan(&count); err != nil {
-		t.Fatal(err)
-	}
-	return count
-}

@@ -66,5 +66,5 @@ func TestPurgeKeepsOnlyRecentSnapshots(t *testing.T) {
 
 	expect.NoError(t, server.Conditions.PurgeSnapshots(t.Context(), conditions.PurgeArgs{}))
 
-	expect.Equal(t, 1, countRows(t, server, "conditions_snapshots"))
+	expect.Equal(t, 1, server.CountRows("conditions_snapshots"))
 }

@@ -1,17 +1,13 @@
 package conditions_test
 
 import (
-	"bytes"
 	"fmt"
-	"strings"
-	"sync"
 	"testing"
 	"time"
 
 	"github.com/google/go-cmp/cmp/cmpopts"
 
 	"weighpoint/server/dev/demodata"
-	"weighpoint/server/dev/fake/fault"
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/test/apitest"
 	"weighpoint/server/test/expect"
@@ -72,34 +68,5 @@ func TestExactCoordinatesReachNeitherProviderNorCache(t *testing.T) {
 	server.Guest().Get(potomacPath)
 
 	expect.Equal(t, 1, server.NWS.CountRequests("/points/38.95,-77.13"))
-	expect.Equal(t, 0, server.NWS.CountRequests("38.949")+countRows(t, server, "conditions_snapshots WHERE key LIKE '%38.949%'"))
-}
-
-type lockedBuffer struct {
-	mutex  sync.Mutex
-	buffer bytes.Buffer
-}
-
-func (b *lockedBuffer) Write(data []byte) (int, error) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.buffer.Write(data)
-}
-
-func (b *lockedBuffer) contains(text string) bool {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return strings.Contains(b.buffer.String(), text)
-}
-
-func TestProviderFailureLogsNoCoordinates(t *testing.T) {
-	t.Parallel()
-	var log lockedBuffer
-	server := apitest.StartWithOptions(t, apitest.Options{LogOutput: &log})
-	server.NWS.SetMode(fault.Failing)
-
-	server.Guest().Get("/conditions?block=weather&lat=38.95&lon=-77.13")
-
-	expect.Equal(t, true, log.contains("get NWS grid"))
-	expect.Equal(t, false, log.contains("-77.1"))
+	expect.Equal(t, 0, server.NWS.CountRequests("38.949")+server.CountRows("conditions_snapshots WHERE key LIKE '%38.949%'"))
 }

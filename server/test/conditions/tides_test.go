@@ -53,7 +53,7 @@ func TestErrorWithStatus200IsUnavailableAndNotCached(t *testing.T) {
 
 	requestBlock(server, testWaterID, contract.ConditionsBlockTides).ExpectStatus(http.StatusServiceUnavailable)
 
-	expect.Equal(t, 0, countRows(t, server, "conditions_snapshots"))
+	expect.Equal(t, 0, server.CountRows("conditions_snapshots"))
 }
 
 func TestTidesCoverAWeekAheadAfterALongOutage(t *testing.T) {

@@ -3,10 +3,12 @@ package operations_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 
 	"weighpoint/server/internal/contract"
+	"weighpoint/server/internal/idempotency"
 	"weighpoint/server/test/apitest"
 	"weighpoint/server/test/expect"
 )
@@ -67,4 +69,18 @@ func TestForwardedAddressCountsBehindTrustedProxy(t *testing.T) {
 	guest.WithHeader("X-Forwarded-For", "192.0.2.1").Get("/healthz").ExpectStatus(http.StatusNoContent)
 
 	guest.WithHeader("X-Forwarded-For", "192.0.2.2").Get("/healthz").ExpectStatus(http.StatusNoContent)
+}
+
+func TestPurgeRemovesOnlyIdempotencyKeysOlderThan30Days(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	user := server.CreateFreeUser()
+	renameUser(user.WithHeader("Idempotency-Key", uuid.NewString()), "First name")
+	server.Clock.Advance(time.Second)
+	renameUser(user.WithHeader("Idempotency-Key", uuid.NewString()), "Second name")
+	server.Clock.Advance(30 * 24 * time.Hour)
+
+	expect.NoError(t, server.Idempotency.PurgeKeys(t.Context(), idempotency.PurgeArgs{}))
+
+	expect.Equal(t, 1, server.CountRows("idempotency_keys"))
 }

@@ -76,7 +76,7 @@ func TestReportIsMailedToOperator(t *testing.T) {
 
 	expect.WaitUntil(t, "the mail arrives", func() bool { return len(c.SMTP.ListMessages()) == 1 })
 	message := c.SMTP.ListMessages()[0]
-	expect.Equal(t, c.Config.Accounts.Web.SupportEmail, message.To)
+	expect.Equal(t, c.Config.Web.SupportEmail, message.To)
 	for _, expected := range []string{c.author.ID.String(), "Buy cheap lures", "<b>Advert</b>"} {
 		if !strings.Contains(message.Text, expected) {
 			t.Errorf("expected the mail to hold %q, actual:\n%s", expected, message.Text)

@@ -6,7 +6,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"io"
 	"net/http"
 	"testing"
 	"time"
@@ -98,7 +97,7 @@ func expectCompleteStream(t *testing.T, event tournamenttest.Event, viewer tourn
 // startNamedServer starts a second server whose database sessions have the given application_name.
 func startNamedServer(t *testing.T, first *apitest.Server, name string) *apitest.Server {
 	t.Helper()
-	return apitest.StartWithOptions(t, apitest.Options{DatabaseURL: first.DatabaseURL + "&application_name=" + name, LogOutput: io.Discard})
+	return apitest.StartWithOptions(t, apitest.Options{DatabaseURL: first.DatabaseURL + "&application_name=" + name, Log: &apitest.Log{}})
 }
 
 func TestKilledServerLosesNoAcknowledgedWeigh(t *testing.T) {

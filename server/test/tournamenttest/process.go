@@ -1,7 +1,6 @@
 package tournamenttest
 
 import (
-	"net"
 	"net/http"
 	"os"
 	"os/exec"
@@ -26,7 +25,7 @@ type Process struct {
 // StartProcess builds the binary and runs it until the test ends.
 func StartProcess(t testing.TB, server *apitest.Server) *Process {
 	t.Helper()
-	port, metricsAddress := findFreePort(t), "127.0.0.1:"+findFreePort(t)
+	port, metricsAddress := apitest.FindFreePort(t), "127.0.0.1:"+apitest.FindFreePort(t)
 	process := &Process{
 		URL: "http://127.0.0.1:" + port, MetricsURL: "http://" + metricsAddress,
 		t: t, binaryPath: filepath.Join(t.TempDir(), "weighpoint"), environment: os.Environ(),
@@ -63,14 +62,4 @@ func (p *Process) Start() {
 func (p *Process) Kill() {
 	_ = p.command.Process.Kill()
 	_ = p.command.Wait() // Reports the signal.
-}
-
-func findFreePort(t testing.TB) string {
-	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	expect.NoError(t, err)
-	defer listener.Close()
-	_, port, err := net.SplitHostPort(listener.Addr().String())
-	expect.NoError(t, err)
-	return port
 }

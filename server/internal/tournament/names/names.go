@@ -1,4 +1,4 @@
-// Package names normalises the names of teams, tournaments and series.
+// Package names normalizes the names of teams, tournaments and series.
 package names
 
 import (
@@ -16,7 +16,7 @@ func Clean(name string) string {
 	isSeparator := func(character rune) bool {
 		return unicode.IsSpace(character) || unicode.IsControl(character) || character == '\u200B' || character == '\uFEFF'
 	}
-	return strings.Join(strings.FieldsFunc(norm.NFC.String(name), isSeparator), " ")
+	return strings.Join(strings.FieldsFunc(name, isSeparator), " ")
 }
 
 // Require returns the clean name, or an error on field when it is blank.
@@ -29,5 +29,5 @@ func Require(field, name string) (string, error) {
 
 // GetKey is equal for two spellings of one team. Phone keyboards type curly apostrophes; spreadsheets do not.
 func GetKey(name string) string {
-	return cases.Fold().String(strings.ReplaceAll(Clean(name), "’", "'"))
+	return cases.Fold().String(strings.ReplaceAll(norm.NFC.String(Clean(name)), "’", "'"))
 }
