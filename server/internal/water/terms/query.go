@@ -32,6 +32,9 @@ type Query struct {
 type Phrase struct {
 	words      []string
 	stateCodes []string // The states that the trailing words can mean; empty if the phrase names none.
+	// Unless corrections is empty, any one of them replaces the word at correctedIndex.
+	correctedIndex int
+	corrections    []string
 }
 
 // ParsePhrases returns every reading of text: as a name, and as a name followed by a state.
@@ -90,14 +93,33 @@ func (p Phrase) buildLookupClause() string {
 	return p.restrictToStates(strings.Join(operands, " & "))
 }
 
+// listSpellings returns the words that can stand at index.
+func (p Phrase) listSpellings(index int) []string {
+	if index == p.correctedIndex && len(p.corrections) > 0 {
+		return p.corrections
+	}
+	return []string{p.words[index]}
+}
+
+// buildOperand joins the spellings of one word. A clause for each would make GIN read the other words once per spelling.
 func (p Phrase) buildOperand(index int) string {
-	word := p.words[index]
+	var terms []string
+	for _, word := range p.listSpellings(index) {
+		terms = append(terms, formatWord(word, p.isPrefix(index)))
+	}
+	if len(terms) == 1 {
+		return terms[0]
+	}
+	return "(" + strings.Join(terms, " | ") + ")"
+}
+
+func formatWord(word string, isPrefix bool) string {
 	canonicalWord := expandAbbreviation(word)
 	if word == reservoir {
 		canonicalWord = Lake
 	}
 	switch {
-	case !p.isPrefix(index):
+	case !isPrefix:
 		return quoteTerm(canonicalWord)
 	case canonicalWord == word:
 		return quoteTerm(word) + ":*"
@@ -107,15 +129,24 @@ func (p Phrase) buildOperand(index int) string {
 }
 
 func (p Phrase) buildExactClause() string {
-	words := SplitWords(strings.Join(p.words, " "))
-	operands := []string{quoteTerm(nameKeyPrefix + BuildNameKey(words))}
+	var operands []string
+	words := slices.Clone(p.words)
+	for _, spelling := range p.listSpellings(p.correctedIndex) {
+		words[p.correctedIndex] = spelling
+		operands = append(operands, listNameKeyTerms(SplitWords(strings.Join(words, " ")))...)
+	}
+	return p.restrictToStates("(" + strings.Join(operands, " | ") + ")")
+}
+
+func listNameKeyTerms(words []string) []string {
+	terms := []string{quoteTerm(nameKeyPrefix + BuildNameKey(words))}
 	if !slices.ContainsFunc(words, isGeneric) {
 		// Anglers say "the Potomac" and "the Chesapeake".
 		for _, typeWord := range []string{"river", "bay"} {
-			operands = append(operands, quoteTerm(nameKeyPrefix+BuildNameKey(append(words, typeWord))))
+			terms = append(terms, quoteTerm(nameKeyPrefix+BuildNameKey(append(words, typeWord))))
 		}
 	}
-	return p.restrictToStates("(" + strings.Join(operands, " | ") + ")")
+	return terms
 }
 
 // isPrefix reports whether the user may still be typing the word at index.

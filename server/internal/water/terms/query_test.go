@@ -46,3 +46,9 @@ func FuzzBuildQuery(f *testing.F) {
 		}
 	})
 }
+
+func TestCorrectionsOfOneWordShareAClause(t *testing.T) {
+	corrected := CorrectPhrases(ParsePhrases("rice pond"), []string{"dice", "price", "bond"})
+
+	expect.Equal(t, "('dice' | 'price') & 'pond':* | 'rice' & 'bond':*", BuildQuery(corrected).Lookup)
+}

@@ -23,19 +23,17 @@ func ListSpellingVariants(phrases []Phrase) []string {
 
 // CorrectPhrases returns the phrases that result from replacing one word by one of knownVariants.
 func CorrectPhrases(phrases []Phrase, knownVariants []string) []Phrase {
-	var corrections []Phrase
+	var correctedPhrases []Phrase
 	for _, phrase := range phrases {
 		for index, word := range phrase.words {
-			for _, edit := range listEdits(word) {
-				if slices.Contains(knownVariants, edit) {
-					words := slices.Clone(phrase.words)
-					words[index] = edit
-					corrections = append(corrections, Phrase{words: words, stateCodes: phrase.stateCodes})
-				}
+			phrase.correctedIndex = index
+			phrase.corrections = slices.DeleteFunc(listEdits(word), func(edit string) bool { return !slices.Contains(knownVariants, edit) })
+			if len(phrase.corrections) > 0 {
+				correctedPhrases = append(correctedPhrases, phrase)
 			}
 		}
 	}
-	return corrections
+	return correctedPhrases
 }
 
 // listEdits returns word with one letter inserted, deleted or replaced, or with two adjacent letters transposed.
