@@ -30,7 +30,7 @@ func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 		config.MaxConns = defaultPoolSize
 	}
 	config.ConnConfig.ConnectTimeout = connectTimeout
-	config.AfterConnect = scanTimesAsUTC
+	config.AfterConnect = registerTypes
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -42,8 +42,9 @@ func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 	return pool, nil
 }
 
-// scanTimesAsUTC keeps responses independent of the host's time zone.
-func scanTimesAsUTC(_ context.Context, connection *pgx.Conn) error {
+// registerTypes scans times as UTC, which keeps responses independent of the host's time zone.
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	registerUUIDCodec(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

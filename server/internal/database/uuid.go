@@ -1,0 +1,49 @@
+package database
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
+)
+
+// uuidCodec copies the 16 bytes of a uuid.UUID. By default pgx formats and parses each one through database/sql.
+type uuidCodec struct{ pgtype.UUIDCodec }
+
+func registerUUIDCodec(types *pgtype.Map) {
+	element := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}}
+	types.RegisterType(element)
+	types.RegisterType(&pgtype.Type{Name: "_uuid", OID: pgtype.UUIDArrayOID, Codec: &pgtype.ArrayCodec{ElementType: element}})
+}
+
+func (c uuidCodec) PlanEncode(types *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
+	if _, isUUID := value.(uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
+		return binaryUUIDPlan{}
+	}
+	return c.UUIDCodec.PlanEncode(types, oid, format, value)
+}
+
+func (c uuidCodec) PlanScan(types *pgtype.Map, oid uint32, format int16, target any) pgtype.ScanPlan {
+	if _, isUUID := target.(*uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
+		return binaryUUIDPlan{}
+	}
+	return c.UUIDCodec.PlanScan(types, oid, format, target)
+}
+
+type binaryUUIDPlan struct{}
+
+func (binaryUUIDPlan) Encode(value any, buffer []byte) ([]byte, error) {
+	id := value.(uuid.UUID)
+	return append(buffer, id[:]...), nil
+}
+
+// Scan leaves target unchanged for NULL, as uuid.UUID.Scan does.
+func (binaryUUIDPlan) Scan(source []byte, target any) error {
+	if source == nil {
+		return nil
+	}
+	if err := target.(*uuid.UUID).UnmarshalBinary(source); err != nil {
+		return fmt.Errorf("scan uuid: %w", err)
+	}
+	return nil
+}
