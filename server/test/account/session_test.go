@@ -71,13 +71,3 @@ func TestPurgeKeepsASignInTokenWhileItCountsTowardTheMailLimit(t *testing.T) {
 
 	expect.Equal(t, 1, server.CountRows("sign_in_tokens"))
 }
-
-func BenchmarkAuthenticate(b *testing.B) {
-	server := apitest.Start(b)
-	token := server.CreateFreeUser().Token
-
-	for b.Loop() {
-		_, err := server.Accounts.Authenticate(b.Context(), token)
-		expect.NoError(b, err)
-	}
-}

@@ -119,12 +119,3 @@ func TestLateAnswerServesTheNextRequest(t *testing.T) {
 
 	expect.Equal(t, 1, server.COOPS.CountRequests("predictions"))
 }
-
-func BenchmarkCachedConditions(b *testing.B) {
-	server := startWithDemoWaters(b)
-	getConditions(server, coastalWaterID)
-	for b.Loop() {
-		_, err := server.Conditions.GetWaterConditions(b.Context(), "benchmark", coastalWaterID, nil)
-		expect.NoError(b, err)
-	}
-}
