@@ -77,7 +77,11 @@ const plugins: ExpoConfig['plugins'] = [
   // Firebase's Swift packages need dynamic frameworks, so it is installed through CocoaPods.
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+  // Built as frameworks, these two pods cannot include the headers of the precompiled React Native.
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
 ];
 
 export default function createConfig(): ExpoConfig {
