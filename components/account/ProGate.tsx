@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { colors, spacing } from '@/constants/theme';
 import { useRefreshUser } from '@/hooks/account/useCurrentUser';
 import { useSession } from '@/hooks/account/useSession';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface ProGateProps {
   /** A whole screen, header included. */
@@ -19,6 +20,7 @@ interface ProGateProps {
 /** Shows a Pro screen, the same screen under a renew banner, or Upgrade. */
 export function ProGate({ children, requiresActive = false }: ProGateProps) {
   const { proStatus } = useSession();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const refreshUser = useRefreshUser();
   useFocusEffect(useCallback(() => void refreshUser(), [refreshUser]));
@@ -32,7 +34,11 @@ export function ProGate({ children, requiresActive = false }: ProGateProps) {
         <View style={[styles.banner, { paddingTop: insets.top + spacing.sm }]}>
           <Banner
             icon="lock-outline"
-            message="Your Pro has ended. Your logbook is safe, and read-only until you renew."
+            message={
+              isLargeText
+                ? 'Your Pro has ended.'
+                : 'Your Pro has ended. Your logbook is safe, and read-only until you renew.'
+            }
             action={{ label: 'Renew', onPress: () => router.push('/upgrade') }}
           />
         </View>

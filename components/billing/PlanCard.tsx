@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -10,8 +12,8 @@ export function PlanCard() {
 
   return (
     <Card outlineColor="primary" aria-label="Plan">
-      <Row>
-        <Column gap="none" isFlexible>
+      <Row justify="space-between" isWrapping>
+        <Column gap="none" style={styles.description}>
           <Text weight="semibold">Yearly</Text>
           <Text variant="secondary">Renews until you cancel</Text>
         </Column>
@@ -24,3 +26,7 @@ export function PlanCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { flexShrink: 1 },
+});

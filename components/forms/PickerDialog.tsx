@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { colors, getTint, radius, spacing } from '@/constants/theme';
+import { colors, getTint, MAX_PINNED_FONT_SCALE, radius, spacing } from '@/constants/theme';
 
 interface PickerDialogProps {
   title: string;
@@ -25,7 +25,7 @@ export function PickerDialog({ title, onClose, children }: PickerDialogProps) {
           aria-label={title}
           style={[styles.panel, { paddingBottom: bottom + spacing.lg }]}
         >
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {title}
           </Text>
           <Column align="center">{children}</Column>

@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatInTimeZone, getDeviceTimeZone } from '@/domain/time';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { User } from '@/services/api/schema';
 
 import { AvatarButton } from './AvatarButton';
@@ -12,13 +14,14 @@ import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function IdentityCard({ user }: { user: User }) {
   const [isEditingName, setIsEditingName] = useState(false);
+  const isLargeText = useIsLargeText();
 
   return (
     <>
       <HeroCard>
-        <Row gap="lg">
+        <Row gap="lg" isWrapping={isLargeText}>
           <AvatarButton user={user} />
-          <Column gap="xs" isFlexible>
+          <Column gap="xs" isFlexible style={isLargeText && styles.fullWidth}>
             <Text role="heading" variant="figure">
               {user.displayName}
             </Text>
@@ -46,3 +49,7 @@ export function IdentityCard({ user }: { user: User }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { minWidth: '100%' },
+});

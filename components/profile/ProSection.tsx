@@ -4,7 +4,6 @@ import { ActivityIndicator, Platform } from 'react-native';
 
 import { useRestoreAction } from '@/components/billing/useRestoreAction';
 import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -33,7 +32,7 @@ export function ProSection() {
           <ListRow
             title="Manage subscription"
             leading={<IconTile icon="credit-card-outline" color="info" />}
-            trailing={<Icon name="open-in-new" color="textMuted" />}
+            subtitle="Opens the store"
             onPress={() => void openURL(STORE_SUBSCRIPTIONS_URL)}
           />
         )}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { getTint, radius, sizes, spacing, type ColorName } from '@/constants/theme';
+import { getTint, MAX_PINNED_FONT_SCALE, radius, sizes, spacing, type ColorName } from '@/constants/theme';
 import { formatAge, type Instant } from '@/domain/time';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
@@ -24,12 +24,18 @@ export function Banner({ message, color = 'warning', icon = 'alert-circle-outlin
       style={[styles.banner, { backgroundColor: getTint(color) }]}
     >
       <Icon name={icon} color={color} />
-      <Text variant="secondary" weight="medium" color={color} style={styles.message}>
+      <Text
+        variant="secondary"
+        weight="medium"
+        color={color}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" weight="bold" align="right">
+          <Text variant="label" weight="bold" align="right" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {action.label}
           </Text>
         </Touchable>

@@ -1,7 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, getTint, primaryGradient, radius, sizes, spacing, type ColorName } from '@/constants/theme';
+import {
+  colors,
+  getTint,
+  MAX_PINNED_FONT_SCALE,
+  primaryGradient,
+  radius,
+  sizes,
+  spacing,
+  type ColorName,
+} from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { Icon, type IconName } from './Icon';
@@ -76,6 +85,7 @@ export function Button({
           weight={variant === 'text' || variant === 'dangerText' ? 'semibold' : 'bold'}
           color={color}
           align="center"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           style={styles.label}
         >
           {label}

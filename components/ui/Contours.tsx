@@ -21,9 +21,17 @@ function buildRingPath(ringIndex: number): string {
 const ringPaths = Array.from({ length: RING_COUNT }, (_, ringIndex) => buildRingPath(ringIndex));
 
 const origins = {
-  corner: { transform: 'translate(305 45) scale(1.3 0.9)', aspectRatio: 'xMaxYMin slice' },
-  center: { transform: 'translate(180 180) scale(1.3 0.9)', aspectRatio: 'xMidYMid slice' },
-};
+  corner: {
+    transform: 'translate(305 45) scale(1.3 0.9)',
+    aspectRatio: 'xMaxYMin slice',
+    gradientX: [0.15, 0.6],
+  },
+  center: {
+    transform: 'translate(180 180) scale(1.3 0.9)',
+    aspectRatio: 'xMidYMid slice',
+    gradientX: [0.5, 0.5],
+  },
+} as const;
 
 interface ContoursProps {
   color?: ColorName;
@@ -33,14 +41,14 @@ interface ContoursProps {
 
 /** Depth contours that fill the parent, behind its other children. */
 export function Contours({ color = 'primary', origin = 'corner', hasGradient = true }: ContoursProps) {
-  const { transform, aspectRatio } = origins[origin];
+  const { transform, aspectRatio, gradientX } = origins[origin];
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
       {hasGradient && (
         <LinearGradient
           colors={[getTint(color, 0.16), getTint(color, 0)]}
-          start={{ x: 0.15, y: 0 }}
-          end={{ x: 0.6, y: 0.8 }}
+          start={{ x: gradientX[0], y: 0 }}
+          end={{ x: gradientX[1], y: 0.8 }}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { MAX_PINNED_FONT_SCALE } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { PinnedTitle } from './PinnedTitle';
 import { Text } from './Text';
 
 interface TabHeaderProps {
@@ -21,7 +23,11 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
         <Text role="heading" variant={isCompact ? 'figure' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       {actions}
     </Row>
@@ -45,18 +51,7 @@ export function StackHeader({ title, subtitle, actions, variant = 'back', onBack
         label={isClose ? 'Close' : 'Back'}
         onPress={onBack ?? goBack}
       />
-      <Column gap="none" isFlexible>
-        {title ? (
-          <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-        ) : null}
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <PinnedTitle title={title} subtitle={subtitle} numberOfLines={2} />
       {actions ? <Row>{actions}</Row> : null}
     </Row>
   );

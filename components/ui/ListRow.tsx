@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTint, spacing, type ColorName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Icon } from './Icon';
 import { Column } from './Layout';
@@ -38,20 +39,35 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const Body = onPress ? Touchable : View;
-  const chevron = onPress && !action && <Icon name="chevron-right" color="textMuted" />;
+  // Large text needs the whole width, or words break: the chevron goes, and the rest moves under the text.
+  const isLargeText = useIsLargeText();
+  const hasChevron = onPress !== undefined && trailing === undefined && !action && !isLargeText;
   return (
-    <View style={[styles.row, !isFlush && styles.inset, isHighlighted && styles.highlighted]}>
-      <Body {...props} {...(onPress && { onPress })} style={[styles.body, !isFlush && styles.paddedBody]}>
+    <View
+      style={[
+        styles.row,
+        !isFlush && styles.inset,
+        isHighlighted && styles.highlighted,
+        isLargeText && styles.wrappingRow,
+      ]}
+    >
+      <Body
+        {...props}
+        {...(onPress && { onPress })}
+        style={[styles.body, !isFlush && styles.paddedBody, isLargeText && styles.wideBody]}
+      >
         {leading}
         <Column gap="none" isFlexible>
           <Text weight="semibold" color={titleColor}>
             {title}
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {isLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
         </Column>
-        {trailing === undefined ? chevron : trailing}
+        {!isLargeText && trailing}
+        {hasChevron && <Icon name="chevron-right" color="textMuted" />}
       </Body>
-      {action}
+      {isLargeText && action ? <View style={styles.stackedAction}>{action}</View> : action}
     </View>
   );
 }
@@ -61,5 +77,9 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: spacing.lg },
   highlighted: { backgroundColor: getTint('primary', 0.08) },
   body: { flex: 1, minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  wideBody: { minWidth: '100%' },
+  stackedTrailing: { alignItems: 'flex-start', paddingTop: spacing.xs },
+  stackedAction: { paddingBottom: spacing.sm },
   paddedBody: { minHeight: 56, paddingVertical: spacing.md },
 });

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   },
   // Segments grow from their label's width, so that a long label fits on a narrow phone.
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
-  pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm, borderRadius: radius.pill },
+  pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.pill },
   selected: { backgroundColor: colors.primary },
 });

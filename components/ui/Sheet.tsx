@@ -8,7 +8,7 @@ import { colors, radius, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { PinnedTitle } from './PinnedTitle';
 import { ToastHost } from './Toast';
 
 interface SheetProps {
@@ -93,12 +93,7 @@ export function Sheet({
       >
         <Column style={styles.inset}>
           <Row>
-            <Column gap="none" isFlexible>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-            </Column>
+            <PinnedTitle title={title} subtitle={subtitle} />
             {accessory ?? <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />}
           </Row>
           {header}

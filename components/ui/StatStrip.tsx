@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing, type ColorName } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Card } from './Card';
 import { Figure } from './Figure';
@@ -22,13 +23,10 @@ interface StatStripProps {
   'aria-label'?: string;
 }
 
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
-
 /** Two to four figures side by side; two per row at large text sizes. */
 export function StatStrip({ stats, variant = 'card', ...props }: StatStripProps) {
-  const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompact();
-  const columnCount = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? 2 : stats.length;
+  const columnCount = useIsLargeText() ? 2 : stats.length;
   const cells = (
     <View style={styles.strip}>
       {stats.map(({ label, icon, ...figure }, index) => (

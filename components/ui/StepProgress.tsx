@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius } from '@/constants/theme';
+import { colors, radius, MAX_PINNED_FONT_SCALE } from '@/constants/theme';
 
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ export function StepProgress({ steps, currentIndex }: StepProgressProps) {
           <View style={[styles.bar, index <= currentIndex && styles.reached]} />
           <Text
             variant="caption"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             {...(index === currentIndex && { color: 'textPrimary', weight: 'semibold' })}
           >
             {step}

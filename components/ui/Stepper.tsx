@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { playHaptic } from '@/services/haptics';
 
 import { IconButton } from './IconButton';
@@ -18,13 +19,14 @@ interface StepperProps {
 
 /** An integer with "Decrease {label}" and "Increase {label}" buttons. */
 export function Stepper({ label, description, value, min, max, onChange, isDisabled = false }: StepperProps) {
+  const isLargeText = useIsLargeText();
   const changeBy = (step: number) => {
     playHaptic('selection');
     onChange(value + step);
   };
   return (
-    <Row>
-      <Column gap="none" isFlexible>
+    <Row isWrapping={isLargeText}>
+      <Column gap="none" isFlexible style={isLargeText && styles.fullWidth}>
         <Text weight="semibold">{label}</Text>
         {description !== undefined && <Text variant="secondary">{description}</Text>}
       </Column>
@@ -48,5 +50,6 @@ export function Stepper({ label, description, value, min, max, onChange, isDisab
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { minWidth: '100%' },
   value: { minWidth: 32 },
 });

@@ -96,6 +96,8 @@ test('profile of a Pro user', async ({ page, signIn, captureScreen }) => {
   await page.goto('/profile');
   await waitForText(page, 'Membership');
   await captureScreen('profile-pro');
+  await page.getByText('Restore purchase').evaluate((row) => row.scrollIntoView({ block: 'end' }));
+  await captureScreen('profile-pro-membership');
 
   const sheetButtons = {
     photo: 'Change photo',

@@ -17,6 +17,8 @@ test('upgrade, offline and active', async ({ page, signIn, captureScreen }) => {
   await page.goto('/upgrade');
   await expect(getStartButton(page)).toBeVisible();
   await captureScreen('upgrade');
+  await page.getByRole('button', { name: 'Privacy' }).scrollIntoViewIfNeeded();
+  await captureScreen('upgrade-plan');
 
   await setOffline(page, true);
   await expect(getStartButton(page)).toBeDisabled();

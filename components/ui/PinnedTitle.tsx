@@ -1,0 +1,29 @@
+import { MAX_PINNED_FONT_SCALE } from '@/constants/theme';
+
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface PinnedTitleProps {
+  title?: string;
+  subtitle?: string;
+  numberOfLines?: number;
+}
+
+/** The title and subtitle in the header row of a stack screen or a sheet. */
+export function PinnedTitle({ title, subtitle, numberOfLines }: PinnedTitleProps) {
+  const textProps = { numberOfLines, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
+  return (
+    <Column gap="none" isFlexible>
+      {title ? (
+        <Text role="heading" variant="heading" {...textProps}>
+          {title}
+        </Text>
+      ) : null}
+      {subtitle ? (
+        <Text variant="secondary" {...textProps}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
