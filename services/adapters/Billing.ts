@@ -1,7 +1,6 @@
 import type { Receipt } from '@/services/api/schema';
 
-export type PurchaseResult =
-  { outcome: 'purchased'; receipt: Receipt } | { outcome: 'cancelled' | 'pending' };
+type PurchaseResult = { outcome: 'purchased'; receipt: Receipt } | { outcome: 'cancelled' | 'pending' };
 
 /** What the store holds. Only the server, given the receipt, decides who has Pro. */
 export type StoreStatus = { isSubscribed: true; receipt: Receipt } | { isSubscribed: false };
