@@ -1,7 +1,7 @@
 import { createSpot } from '@/test/logbookRecords';
 
 import { getPositionAt, MAX_ZOOM } from './mapCamera';
-import { listPins, MAX_PIN_COUNT, placePins } from './mapPins';
+import { listPins, MAX_PIN_COUNT, layOutPins } from './mapPins';
 import { DAY_MS } from './time';
 
 const now = Date.parse('2027-05-01T12:00:00Z');
@@ -30,7 +30,7 @@ test('a pin that would cover an earlier one is dropped', () => {
     [10, 0],
   ]);
 
-  expect(placePins(pins, camera, phoneSize)).toEqual([{ pin: pins[0], anchor: 'center' }]);
+  expect(layOutPins(pins, camera, phoneSize)).toEqual([{ pin: pins[0], anchor: 'center' }]);
 });
 
 test('the closest zoom shows pins that share a position', () => {
@@ -39,17 +39,17 @@ test('the closest zoom shows pins that share a position', () => {
     [0, 0],
   ]);
 
-  expect(placePins(pins, { ...position, zoom: MAX_ZOOM }, phoneSize)).toHaveLength(2);
+  expect(layOutPins(pins, { ...position, zoom: MAX_ZOOM }, phoneSize)).toHaveLength(2);
 });
 
 test('a temperature at a spot moves below it', () => {
   const pins = listPins({ spots: [createSpot(position)], temperatureCells: [cell] }, now);
 
-  expect(placePins(pins, camera, phoneSize).map(({ anchor }) => anchor)).toEqual(['bottom', 'top']);
+  expect(layOutPins(pins, camera, phoneSize).map(({ anchor }) => anchor)).toEqual(['bottom', 'top']);
 });
 
 test('a pin far off screen is dropped', () => {
-  expect(placePins(listRampPins([[400, 0]]), camera, phoneSize)).toEqual([]);
+  expect(layOutPins(listRampPins([[400, 0]]), camera, phoneSize)).toEqual([]);
 });
 
 test('a crowded view is limited to the pin count that the map can hold', () => {
@@ -57,5 +57,5 @@ test('a crowded view is limited to the pin count that the map can hold', () => {
     Array.from({ length: 144 }, (_, index) => [(index % 8) * 45 - 160, Math.floor(index / 8) * 45 - 400]),
   );
 
-  expect(placePins(pins, camera, phoneSize)).toHaveLength(MAX_PIN_COUNT);
+  expect(layOutPins(pins, camera, phoneSize)).toHaveLength(MAX_PIN_COUNT);
 });

@@ -20,7 +20,7 @@ interface PinSources {
 /** The part of a marker that sits on its position. */
 export type Anchor = 'top' | 'center' | 'bottom';
 
-export interface PlacedPin {
+export interface PositionedPin {
   pin: Pin;
   anchor: Anchor;
 }
@@ -69,9 +69,9 @@ export function listPins({ spots = [], temperatureCells = [], rampLayer }: PinSo
 }
 
 /** Drops the pins that are off screen or that would cover a more important one; zooming in reveals those. */
-export function placePins(pins: readonly Pin[], camera: Camera, size: Size): PlacedPin[] {
+export function layOutPins(pins: readonly Pin[], camera: Camera, size: Size): PositionedPin[] {
   const isClosestZoom = camera.zoom > MAX_ZOOM - 1;
-  const placedPins: PlacedPin[] = [];
+  const positionedPins: PositionedPin[] = [];
   const occupiedPoints: ScreenPoint[] = [];
   const isFree = (x: number, y: number) =>
     isClosestZoom ||
@@ -80,15 +80,15 @@ export function placePins(pins: readonly Pin[], camera: Camera, size: Size): Pla
     );
 
   for (const pin of pins) {
-    if (placedPins.length === MAX_PIN_COUNT) break;
+    if (positionedPins.length === MAX_PIN_COUNT) break;
     const { x, y } = getOffset(camera, pin.position);
     if (Math.abs(x) > size.width / 2 + OFFSCREEN_MARGIN || Math.abs(y) > size.height / 2 + OFFSCREEN_MARGIN)
       continue;
     const anchor = anchorChoices[pin.kind].find((choice) => isFree(x, y + anchorShifts[choice]));
     if (anchor) {
-      placedPins.push({ pin, anchor });
+      positionedPins.push({ pin, anchor });
       occupiedPoints.push({ x, y: y + anchorShifts[anchor] });
     }
   }
-  return placedPins;
+  return positionedPins;
 }

@@ -1,5 +1,6 @@
 import { HeaderButtons } from '@/components/account/HeaderButtons';
 import { FeedPreview } from '@/components/social/FeedPreview';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { LiveTournamentCard } from '@/components/tournaments/LiveTournamentCard';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { TabHeader } from '@/components/ui/Header';
@@ -36,6 +37,7 @@ export function HomeScreen() {
       }
     >
       <OfflineBanner message="Offline. Waters you've opened still show their last conditions." />
+      <SyncBanner />
       <HomeWaters now={now} />
       <LiveTournamentCard />
       <FeedPreview />

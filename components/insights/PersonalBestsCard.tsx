@@ -1,20 +1,17 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { WeightFigure } from '@/components/account/WeightFigure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatInTimeZone } from '@/domain/time';
-import { formatWeightFigure, getWeightUnitLabel } from '@/domain/weight';
-import { useSession } from '@/hooks/account/useSession';
 import type { PersonalBest } from '@/services/api/schema';
 
 const COLLAPSED_COUNT = 5;
 
 export function PersonalBestsCard({ personalBests }: { personalBests: readonly PersonalBest[] }) {
-  const { weightUnit } = useSession();
   const [isExpanded, setIsExpanded] = useState(false);
   if (personalBests.length === 0) return null;
 
@@ -30,9 +27,7 @@ export function PersonalBestsCard({ personalBests }: { personalBests: readonly P
           }
           title={species}
           subtitle={formatInTimeZone(caughtAt, timeZone, 'MMM d, yyyy')}
-          trailing={
-            <Figure value={formatWeightFigure(weightLb, weightUnit)} unit={getWeightUnitLabel(weightUnit)} />
-          }
+          trailing={<WeightFigure weightLb={weightLb} />}
           onPress={() => router.push(`/trips/${tripId}`)}
         />
       ))}

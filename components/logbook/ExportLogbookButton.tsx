@@ -1,9 +1,6 @@
 import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/Toast';
+import { showErrorToast } from '@/components/ui/Toast';
 import { useExportLogbook } from '@/hooks/logbook/useExportLogbook';
-import { getErrorMessage } from '@/services/api/ApiError';
-
-const showError = (error: Error) => showToast(getErrorMessage(error), 'error');
 
 export function ExportLogbookButton() {
   const exportLogbook = useExportLogbook();
@@ -13,7 +10,7 @@ export function ExportLogbookButton() {
       icon="tray-arrow-up"
       variant="secondary"
       isLoading={exportLogbook.isPending}
-      onPress={() => exportLogbook.mutate(undefined, { onError: showError })}
+      onPress={() => exportLogbook.mutate(undefined, { onError: showErrorToast })}
     />
   );
 }

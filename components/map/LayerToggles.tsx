@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { colors, radius, spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { toggleLayer, useMapSettingsStore, type LayerName } from '@/store/map';
 
 const toggles: { name: LayerName; label: string; icon: IconName }[] = [
@@ -13,6 +14,9 @@ const toggles: { name: LayerName; label: string; icon: IconName }[] = [
 
 export function LayerToggles() {
   const isLayerShown = useMapSettingsStore((settings) => settings.isLayerShown);
+  // Three chips with icons do not fit a narrow phone. There a solid fill marks those that are on.
+  const isCompact = useIsCompact();
+  const getIcon = (name: LayerName, icon: IconName) => (isLayerShown[name] ? icon : 'eye-off-outline');
   return (
     <ScrollView
       horizontal
@@ -21,12 +25,12 @@ export function LayerToggles() {
       contentContainerStyle={styles.row}
     >
       {toggles.map(({ name, label, icon }) => (
-        // The chip's tint needs an opaque ground over the imagery.
-        <View key={name} style={styles.ground}>
+        // The chip's tint needs an opaque background over the imagery.
+        <View key={name} style={styles.background}>
           <Chip
             label={label}
-            icon={isLayerShown[name] ? icon : 'eye-off-outline'}
-            variant="tinted"
+            icon={isCompact ? undefined : getIcon(name, icon)}
+            variant={isCompact ? 'solid' : 'tinted'}
             isSelected={isLayerShown[name]}
             onPress={() => toggleLayer(name)}
           />
@@ -39,5 +43,5 @@ export function LayerToggles() {
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  ground: { borderRadius: radius.pill, backgroundColor: colors.background },
+  background: { borderRadius: radius.pill, backgroundColor: colors.background },
 });

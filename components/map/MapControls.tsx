@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { openSettings } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -96,7 +97,7 @@ export function MapControls({ camera, onLocate, children }: MapControlsProps) {
         confirmLabel="Open Settings"
         onConfirm={() => {
           closeSheet();
-          void Linking.openSettings();
+          void openSettings();
         }}
       />
     </>

@@ -9,7 +9,7 @@ import { Column } from '@/components/ui/Layout';
 import { colors, getTint, spacing } from '@/constants/theme';
 import type { Position } from '@/domain/astronomy';
 import { getLayerRegion, type Camera } from '@/domain/mapCamera';
-import { listPins, placePins, type Pin } from '@/domain/mapPins';
+import { listPins, layOutPins, type Pin } from '@/domain/mapPins';
 import { useSession } from '@/hooks/account/useSession';
 import { useSpots } from '@/hooks/logbook/useSpots';
 import { useInitialCamera } from '@/hooks/map/useInitialCamera';
@@ -77,7 +77,7 @@ function LayeredMap({ initialCamera }: { initialCamera: Camera }) {
     { spots, temperatureCells: layers.temperatures?.cells, rampLayer: layers.ramps },
     now,
   );
-  const markers = placePins(pins, settledCamera, windowSize)
+  const markers = layOutPins(pins, settledCamera, windowSize)
     .reverse()
     .map(({ pin, anchor }): MapMarker => ({
       id: pin.id,

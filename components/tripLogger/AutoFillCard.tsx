@@ -13,15 +13,16 @@ import {
 } from '@/hooks/tripLogger/useConditionsFill';
 import { useNow } from '@/hooks/useNow';
 import { playHaptic } from '@/services/haptics';
+import { keepTypedValues } from '@/services/tripLogger/conditionsForm';
 import type { TripForm, TripLocation } from '@/services/tripLogger/tripFormSchema';
 
 export function AutoFillCard({ location }: { location: TripLocation }) {
-  const { control, setValue } = useFormContext<TripForm>();
+  const { control, getValues, setValue } = useFormContext<TripForm>();
   const [start, end, observedAt] = useWatch({ control, name: ['start', 'end', 'conditions.observedAt'] });
   const filledFor = useWatch({ control, name: 'filledFor' });
   const origin = { lat: location.lat, lon: location.lon, start };
   const applyFill = ({ conditions }: ConditionsFill) => {
-    setValue('conditions', conditions);
+    setValue('conditions', keepTypedValues(conditions, getValues('conditions')));
     setValue('filledFor', origin);
     playHaptic('success');
   };
@@ -60,7 +61,9 @@ export function AutoFillCard({ location }: { location: TripLocation }) {
       {lastFill.isError && (
         <Banner message="Conditions aren't available right now. Type what you know, or edit the trip later to fill them in." />
       )}
-      {lastFill.data?.isPartial && <Banner message="Some readings were unavailable and are left blank." />}
+      {lastFill.data?.isPartial && (
+        <Banner message="Some readings were unavailable. Type any that you know." />
+      )}
     </HeroCard>
   );
 }

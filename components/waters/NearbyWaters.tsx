@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { openSettings } from 'expo-linking';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
@@ -46,7 +46,7 @@ export function NearbyWaters({ onSelect }: SelectProps) {
         color="warning"
         title="Location is off"
         message="Search by name, or allow location in Settings."
-        action={{ label: 'Open Settings', variant: 'secondary', onPress: () => void Linking.openSettings() }}
+        action={{ label: 'Open Settings', variant: 'secondary', onPress: () => void openSettings() }}
       />
     );
   }

@@ -113,6 +113,18 @@ test('a queued edit does not hide a catch that another phone added', async () =>
   expect(result.current.trip).toMatchObject({ notes: 'Windy', catches: storedTrip.catches });
 });
 
+test('a queued edit shows the uploaded photo of a catch that it did not touch', async () => {
+  const { result } = await renderLoadedLogbook();
+  const original = {
+    ...storedTrip,
+    catches: storedTrip.catches.map((fish) => ({ ...fish, photoUrl: photoUri })),
+  };
+
+  await act(() => result.current.saveTrip({ values: { ...original, notes: 'Windy' }, original }));
+
+  expect(result.current.trip).toMatchObject({ notes: 'Windy', catches: storedTrip.catches });
+});
+
 test('a trip is readable offline after a restart', async () => {
   const firstLaunch = await renderLoadedLogbook();
   await waitUntilPersisted(storedTrip);

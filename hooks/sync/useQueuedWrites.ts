@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { useSession } from '@/hooks/account/useSession';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { useWriteQueue } from './useWriteQueue';
@@ -16,6 +17,7 @@ export function useUnsentWriteCount() {
 /** Whether pending writes are held up, as opposed to being on their way. */
 export function useIsSyncDelayed() {
   const isOnline = useIsOnline();
+  const { isSignedIn } = useSession();
   const hasFailed = useStore(useWriteQueue().store, (state) => state.failureCount > 0);
-  return !isOnline || hasFailed;
+  return !isOnline || !isSignedIn || hasFailed;
 }

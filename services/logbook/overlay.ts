@@ -1,4 +1,4 @@
-import type { Spot, Trip } from '@/services/api/schema';
+import type { Catch, Spot, Trip } from '@/services/api/schema';
 import type { QueuedWrite } from '@/services/sync/queuedWrite';
 import { isWriteOf } from '@/services/sync/writeDefinition';
 
@@ -17,12 +17,16 @@ function pickLater<Versioned extends { updatedAt: string }>(
 }
 
 /** Predicts the server's merge, so that a queued edit does not hide what another phone has added. */
-function applyTripChange(stored: Trip | undefined, { trip, deletedCatches }: TripChange): Trip {
+function applyTripChange(stored: Trip | undefined, { trip, editedIds, deletedCatches }: TripChange): Trip {
+  // An untouched catch may still name a photo file that was deleted after its upload.
+  const mergeRecord = <Merged extends Trip | Catch>(storedRecord: Merged | undefined, record: Merged) =>
+    editedIds.includes(record.id) ? pickLater(storedRecord, record) : (storedRecord ?? record);
+
   const catches = new Map(stored?.catches.map((fish) => [fish.id, fish]));
-  for (const fish of trip.catches) catches.set(fish.id, pickLater(catches.get(fish.id), fish));
+  for (const fish of trip.catches) catches.set(fish.id, mergeRecord(catches.get(fish.id), fish));
   for (const { id } of deletedCatches) catches.delete(id);
   return {
-    ...pickLater(stored, trip),
+    ...mergeRecord(stored, trip),
     catches: [...catches.values()].sort(
       (first, second) => Date.parse(first.caughtAt) - Date.parse(second.caughtAt),
     ),

@@ -141,7 +141,9 @@ describe('sending', () => {
 
   test('pauses after a 401 until the next session', async () => {
     await enqueueNotes({ text: 'a' });
-    sendWrite.mockRejectedValueOnce(createError(401));
+    sendWrite.mockRejectedValueOnce(
+      new ApiError({ status: 401, code: 'unauthenticated', detail: 'Sign in again.' }),
+    );
     await startQueue();
     await enqueueNotes({ text: 'b' });
     await jest.advanceTimersByTimeAsync(600_000);

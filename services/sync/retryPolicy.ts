@@ -6,7 +6,9 @@ const MAX_DELAY_MS = 60_000;
 /** `pause` waits for a new session; `refuse` waits for the user. */
 export function getFailureAction(error: unknown): 'retry' | 'pause' | 'refuse' {
   if (!(error instanceof ApiError)) return 'refuse';
-  if (error.status === 401) return 'pause';
+  if (error.code === 'unauthenticated') return 'pause';
+  // A proxy's answer says nothing about the write, unless it rejects its size.
+  if (error.code === 'unavailable' && error.status !== 413) return 'retry';
   return [0, 408, 429].includes(error.status) || error.status >= 500 ? 'retry' : 'refuse';
 }
 

@@ -1,7 +1,7 @@
 import { createConditions, createTides, createWaterConditions } from '@/test/fixtures/conditionsFixtures';
 import { createTrip } from '@/test/logbookRecords';
 
-import { fillConditionsForm, toTripConditions } from './conditionsForm';
+import { fillConditionsForm, keepTypedValues, toConditionsForm, toTripConditions } from './conditionsForm';
 
 const trip = createTrip();
 const times = { observedAt: trip.start, scoredAt: trip.start };
@@ -31,4 +31,20 @@ test('only the tides around the trip are stored', () => {
   const form = fillConditionsForm({ tides: createTides({ events: [nearEvent, distantEvent] }) }, times);
 
   expect(toTripConditions(form, trip).tides).toEqual([nearEvent]);
+});
+
+describe('a fill without a water temperature', () => {
+  const filled = fillConditionsForm({ water: createWaterConditions({ waterTempF: null }) }, times);
+
+  test('keeps a typed one', () => {
+    const typed = { ...toConditionsForm(null), waterTempF: '58.7' };
+
+    expect(keepTypedValues(filled, typed).waterTempF).toBe('58.7');
+  });
+
+  test('clears that of an earlier fill', () => {
+    const earlierFill = fillConditionsForm(createConditions(), times);
+
+    expect(keepTypedValues(filled, earlierFill).waterTempF).toBe('');
+  });
 });

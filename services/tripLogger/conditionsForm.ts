@@ -45,6 +45,18 @@ export function fillConditionsForm(
   };
 }
 
+/** Fills the blanks of `filled` with what the angler typed, such as the boat's own water temperature. */
+export function keepTypedValues(filled: ConditionsForm, previous: ConditionsForm): ConditionsForm {
+  // The values of an earlier fill may be those of another place or time.
+  if (previous.observedAt !== null) return filled;
+  return {
+    ...filled,
+    ...mapMeasurements((name) => filled[name] || previous[name]),
+    pressureTrend: filled.pressureTrend ?? previous.pressureTrend,
+    sky: filled.sky || previous.sky,
+  };
+}
+
 /** Adds what follows from the date and position, so that even a trip logged offline has its moon and windows. */
 export function toTripConditions(
   form: ConditionsForm,

@@ -3,27 +3,17 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { testLogins } from '@/dev/testLogins';
+import { causeRefusedTripEdit } from '@/test/browser/causeRefusedTripEdit';
 import { apiUrl } from '@/test/browser/environment';
 import { type Account, expect, setOffline, test } from '@/test/browser/fixtures';
-import {
-  causeRefusedTripEdit,
-  listTrips,
-  openCatchesStep,
-  postSpot,
-  saveLogger,
-} from '@/test/browser/offlineTrips';
+import { listTrips, saveSpot } from '@/test/browser/logbookRecords';
+import { addCatch, attachPhoto, openCatchesStep, saveLogger } from '@/test/browser/tripLogger';
 
 async function openLoggerAtNewSpot(page: Page, account: Account) {
-  await postSpot(account, 'North ledge');
+  await saveSpot(account);
   await page.goto('/logbook');
   await page.getByRole('button', { name: 'Log your first trip' }).click();
   await page.getByRole('button', { name: /North ledge/ }).click();
-}
-
-async function addCatch(page: Page) {
-  await page.getByRole('button', { name: 'Add a catch' }).click();
-  await page.getByRole('checkbox', { name: 'Largemouth bass' }).click();
-  await page.getByRole('textbox', { name: 'Weight' }).fill('4.25');
 }
 
 test('11. Offline trip', async ({ page, signIn, openDevice }) => {
@@ -32,7 +22,7 @@ test('11. Offline trip', async ({ page, signIn, openDevice }) => {
 
   await setOffline(page, true);
   await openCatchesStep(page);
-  await addCatch(page);
+  await addCatch(page, 'Largemouth bass', '4.25');
   await saveLogger(page);
   await expect(page.getByText('Waiting to sync')).toBeVisible();
   expect(await listTrips(account)).toEqual([]);
@@ -55,12 +45,8 @@ test('a trip whose response is lost is stored once after a restart, with its pho
   const account = await signIn({ isPro: true });
   await openLoggerAtNewSpot(page, account);
   await openCatchesStep(page);
-  await addCatch(page);
-  await page.getByRole('button', { name: 'Add photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /library/i }).click();
-  await (await fileChooser).setFiles('assets/icon.png');
-  await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
+  await addCatch(page, 'Largemouth bass', '4.25');
+  await attachPhoto(page);
 
   // The first launch cannot upload; the second uploads and saves, but never hears back.
   await page.route('**/media?*', (route) => route.abort());

@@ -9,6 +9,7 @@ import {
   chooseWater,
   getButton,
   getTextField,
+  openCatchesStep,
   openNextStep,
   pickDateTime,
 } from '@/test/browser/tripLogger';
@@ -50,8 +51,7 @@ test('5. Empty trips: the first trip replaces the empty state', async ({ page, s
 
   await getButton(page, 'Log your first trip').click();
   await chooseWater(page, 'Guntersville Lake');
-  await openNextStep(page, 'Conditions');
-  await openNextStep(page, 'Catches');
+  await openCatchesStep(page);
   await addCatch(page, 'Largemouth bass', '4.25');
   await getButton(page, 'Save').click();
 
@@ -81,8 +81,7 @@ test('6. Delete trip: its catches go and the analytics counts drop', async ({ pa
 test('a draft with a photo survives a restart and is saved whole', async ({ page, signIn }) => {
   const account = await signIn({ isPro: true });
   await page.goto(`/trips/new?waterId=${waterIds.lake}`);
-  await openNextStep(page, 'Conditions');
-  await openNextStep(page, 'Catches');
+  await openCatchesStep(page);
   await addCatch(page, 'Largemouth bass', '3 lb 8 oz');
   await attachPhoto(page);
 

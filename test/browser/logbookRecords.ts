@@ -1,51 +1,28 @@
-import { randomUUID } from 'node:crypto';
-
 import { HOUR_MS } from '@/domain/time';
-import type { SpotInput, TripInput } from '@/services/api/schema';
+import type { Catch, Spot, Trip } from '@/services/api/schema';
+import { createTripChange, toTripInput } from '@/services/logbook/tripChanges';
+import { createCatch, createSpot, createTrip } from '@/test/logbookRecords';
 
 import { unwrapResponse, type Account } from './fixtures';
-import { GUNTERSVILLE } from './social';
+import { GUNTERSVILLE } from './waters';
 
-export function saveSpot({ api }: Account, overrides?: Partial<SpotInput>) {
-  const body = {
-    ...GUNTERSVILLE,
-    id: randomUUID(),
-    name: 'North ledge',
-    updatedAt: new Date().toISOString(),
-  };
-  return unwrapResponse(api.POST('/spots', { body: { ...body, ...overrides } }));
+export function saveSpot({ api }: Account, overrides?: Partial<Spot>) {
+  return unwrapResponse(api.POST('/spots', { body: createSpot({ ...GUNTERSVILLE, ...overrides }) }));
 }
 
-/** Saves yesterday's trip at Guntersville, with one bass for each of `weightsLb`. */
-export function saveTrip({ api }: Account, weightsLb: number[], overrides?: Partial<TripInput>) {
+/** Saves yesterday's trip at Guntersville. Each of `catches` is the weight of a bass, or a catch's fields. */
+export function saveTrip({ api }: Account, catches: (number | Partial<Catch>)[], overrides?: Partial<Trip>) {
   const start = overrides?.start ?? new Date(Date.now() - 27 * HOUR_MS).toISOString();
-  const end = new Date(Date.now() - 24 * HOUR_MS).toISOString();
-  const catches = weightsLb.map((weightLb) => ({
-    id: randomUUID(),
-    species: 'Largemouth bass',
-    weightLb,
-    lengthIn: null,
-    caughtAt: start,
-    bait: 'Jig',
-    photoId: null,
-    isPublic: false,
-    updatedAt: end,
-  }));
-  const body: TripInput = {
+  const trip = createTrip({
     ...GUNTERSVILLE,
-    id: randomUUID(),
-    spotId: null,
     start,
-    end,
-    timeZone: 'America/Chicago',
-    conditions: null,
-    notes: '',
-    updatedAt: end,
-    catches,
-    deletedCatches: [],
+    end: new Date(Date.parse(start) + 3 * HOUR_MS).toISOString(),
+    catches: catches.map((fish) =>
+      createCatch({ caughtAt: start, ...(typeof fish === 'number' ? { weightLb: fish } : fish) }),
+    ),
     ...overrides,
-  };
-  return unwrapResponse(api.POST('/trips', { body }));
+  });
+  return unwrapResponse(api.POST('/trips', { body: toTripInput(createTripChange(trip)) }));
 }
 
 export async function listTrips({ api }: Account) {

@@ -25,6 +25,16 @@ export async function openNextStep(page: Page, title: 'Conditions' | 'Catches'):
   await page.getByRole('progressbar', { name: title }).waitFor();
 }
 
+export async function openCatchesStep(page: Page): Promise<void> {
+  await openNextStep(page, 'Conditions');
+  await openNextStep(page, 'Catches');
+}
+
+export async function saveLogger(page: Page): Promise<void> {
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Save').waitFor({ state: 'hidden' });
+}
+
 /** Adds a catch of a species that is offered as a chip. */
 export async function addCatch(page: Page, species: string, weight: string): Promise<void> {
   await getButton(page, /^Add (a|another) catch$/).click();

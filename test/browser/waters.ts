@@ -9,6 +9,8 @@ export const waterIds = {
   bay: 'gnis-294169',
 };
 
+export const GUNTERSVILLE = { waterId: waterIds.lake, lat: 34.54, lon: -86.12 };
+
 export async function searchWaters(page: Page, text: string): Promise<void> {
   await page.goto('/');
   await page.getByRole('button', { name: 'Search any water' }).click();

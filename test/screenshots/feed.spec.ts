@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import { testLogins } from '@/dev/testLogins';
-import { expect, setOffline, test } from '@/test/browser/fixtures';
-import { createSharingAngler, followAngler, GUNTERSVILLE } from '@/test/browser/social';
+import { uploadPhoto } from '@/services/media/uploadPhoto';
+import { createAccount, expect, setOffline, test } from '@/test/browser/fixtures';
+import { saveSpot, saveTrip } from '@/test/browser/logbookRecords';
+import { createSharingAngler, followAngler } from '@/test/browser/social';
 
 test('feed and moderation', async ({ page, signIn, captureScreen }) => {
   await signIn({ email: testLogins.pro });
@@ -37,17 +40,21 @@ test('feed while loading and failing', async ({ page, signIn, captureScreen }) =
 });
 
 test('empty feed with suggestions', async ({ page, signIn, captureScreen }) => {
-  const { api } = await signIn({ isPro: true });
-  const spot = {
-    ...GUNTERSVILLE,
-    id: randomUUID(),
-    name: 'North ledge',
-    updatedAt: new Date().toISOString(),
-  };
-  await api.POST('/spots', { body: spot });
+  await saveSpot(await signIn({ isPro: true }));
   await page.goto('/feed');
   await expect(page.getByText('On your waters')).toBeVisible();
   await captureScreen('feed-empty');
+});
+
+test('a post with a photo', async ({ page, signIn, captureScreen }) => {
+  const angler = await createAccount({ isPro: true });
+  const file = new Blob([await readFile('assets/icon.png')]);
+  const photo = await uploadPhoto(angler.api, { id: randomUUID(), file });
+  await saveTrip(angler, [{ photoId: photo.id, lengthIn: 20.5, isPublic: true }]);
+  await followAngler(await signIn({ isPro: true }), angler);
+  await page.goto('/feed');
+  await expect(page.getByRole('img', { name: /^Photo of/ })).toBeVisible();
+  await captureScreen('feed-photo');
 });
 
 test('angler lists', async ({ page, signIn, captureScreen }) => {
@@ -66,7 +73,7 @@ test('angler page and block', async ({ page, signIn, captureScreen }) => {
   const angler = await createSharingAngler('Bartholomew Featherstonehaugh', 'Largemouth bass');
   await followAngler(await signIn({ isPro: true }), angler);
   await page.goto(`/anglers/${angler.user.id}`);
-  await expect(page.getByText('Largemouth bass')).toBeVisible();
+  await expect(page.getByRole('region', { name: /^Catch by/ })).toBeVisible();
   await captureScreen('angler');
 
   await page.getByRole('button', { name: 'Report or block' }).click();

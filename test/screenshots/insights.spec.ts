@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { testLogins } from '@/dev/testLogins';
 import { expect, setOffline, test } from '@/test/browser/fixtures';
-import { postTrip } from '@/test/browser/offlineTrips';
-import { createCatch, createTrip } from '@/test/logbookRecords';
+import { saveTrip } from '@/test/browser/logbookRecords';
 
 const INSIGHTS_PATH = '/logbook?view=insights';
 
@@ -37,13 +36,13 @@ test('insights', async ({ page, signIn, captureScreen }) => {
 test('insights with few trips', async ({ page, signIn, captureScreen }) => {
   const account = await signIn({ isPro: true });
   const species = 'Northern largemouth bass, stocked by the state hatchery 2019';
-  const logTrip = () => postTrip(account, createTrip());
+  const logTrip = () => saveTrip(account, []);
   await Promise.all([logTrip(), logTrip(), logTrip()]);
   await page.goto(INSIGHTS_PATH);
   await expect(page.getByText('Log 5 trips to unlock insights')).toBeVisible();
   await captureScreen('insights-locked');
 
-  await Promise.all([logTrip(), postTrip(account, createTrip({ catches: [createCatch({ species })] }))]);
+  await Promise.all([logTrip(), saveTrip(account, [{ species }])]);
   await page.reload();
   await expect(page.getByText('Too early to say')).toBeVisible();
   await captureScreen('insights-sparse');

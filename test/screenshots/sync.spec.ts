@@ -1,5 +1,6 @@
+import { causeRefusedTripEdit } from '@/test/browser/causeRefusedTripEdit';
 import { expect, setOffline, test } from '@/test/browser/fixtures';
-import { causeRefusedTripEdit, openCatchesStep, saveLogger } from '@/test/browser/offlineTrips';
+import { openCatchesStep, saveLogger } from '@/test/browser/tripLogger';
 
 test('sync screen', async ({ page, signIn, captureScreen }) => {
   const account = await signIn({ isPro: true });
