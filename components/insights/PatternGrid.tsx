@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -8,13 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { formatWeight, type WeightUnit } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { InsightGroup, InsightReport } from '@/services/api/schema';
 
 import { formatRate, formatSample } from './labels';
 import { type Pattern, patterns } from './patterns';
 import { PatternSheet } from './PatternSheet';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 /** Returns the lines under the best group's name: its result, then its sample. */
 function describeBest(best: InsightGroup, pattern: Pattern, weightUnit: WeightUnit) {
@@ -28,7 +27,7 @@ function describeBest(best: InsightGroup, pattern: Pattern, weightUnit: WeightUn
 /** Shows the best group of a pattern, and opens all of its groups. */
 function PatternTile({ report, pattern }: { report: InsightReport; pattern: Pattern }) {
   const { weightUnit } = useSession();
-  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isSingleColumn = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const { best } = report[pattern.breakdown];
   const value = best ? pattern.formatKey(best.key) : 'No pattern';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -49,7 +50,7 @@ export function CatchEditor({ index, photos, onRemove }: CatchEditorProps) {
       accessory={<RemoveCatchButton onRemove={onRemove} />}
     >
       <SpeciesField index={index} recentSpecies={recent.species} />
-      <Row align="flex-start">
+      <FieldRow>
         <FormTextField
           control={control}
           name={`catches.${index}.weight`}
@@ -69,9 +70,9 @@ export function CatchEditor({ index, photos, onRemove }: CatchEditorProps) {
           returnKeyType="done"
           isFlexible
         />
-      </Row>
+      </FieldRow>
       {needsCatchDate(getValues()) && <CatchTimeField index={index} mode="date" />}
-      <Row align="flex-start">
+      <FieldRow>
         <CatchTimeField index={index} mode="time" />
         <FormTextField
           control={control}
@@ -83,7 +84,7 @@ export function CatchEditor({ index, photos, onRemove }: CatchEditorProps) {
           selectTextOnFocus
           isFlexible
         />
-      </Row>
+      </FieldRow>
       <CatchTimeShortcut index={index} />
       {bait === '' && recent.baits.length > 0 && (
         <Row role="group" aria-label="Recent baits" isWrapping>

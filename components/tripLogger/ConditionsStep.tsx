@@ -1,6 +1,7 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { Platform } from 'react-native';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -91,10 +92,10 @@ export function ConditionsStep({ location }: { location: TripLocation }) {
 
 function MeasurementRow({ names }: { names: MeasurementName[] }) {
   return (
-    <Row align="flex-start">
+    <FieldRow>
       {names.map((name) => (
         <MeasurementField key={name} name={name} />
       ))}
-    </Row>
+    </FieldRow>
   );
 }

@@ -1,9 +1,9 @@
 import { useController, useFormContext } from 'react-hook-form';
 
 import { DateTimeField } from '@/components/forms/DateTimeField';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Layout';
 import { joinDetails } from '@/domain/numbers';
 import { formatDuration, formatZoneName } from '@/domain/time';
 import { getTripDuration, shiftByDays } from '@/domain/tripTimes';
@@ -46,7 +46,7 @@ export function TripTimeFields() {
         formatZoneName(start.value, timeZone),
       )}
     >
-      <Row>
+      <FieldRow>
         <DateTimeField
           {...startProps}
           label="Start date"
@@ -60,12 +60,12 @@ export function TripTimeFields() {
           mode="time"
           onChange={(date) => start.onChange(date.toISOString())}
         />
-      </Row>
+      </FieldRow>
       <Field error={endState.error?.message}>
-        <Row>
+        <FieldRow>
           <DateTimeField {...endProps} label="End date" mode="date" />
           <DateTimeField {...endProps} label="End time" mode="time" />
-        </Row>
+        </FieldRow>
       </Field>
     </Card>
   );

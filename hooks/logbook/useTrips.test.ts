@@ -18,6 +18,7 @@ const photoId = '0b0f6c2e-6a53-4a0c-9d52-3f1f3c1a7e11';
 const photoUri = `file:///documents/${photoId}.jpg`;
 const missingPhotoProblem = {
   status: 422,
+  code: 'invalid' as const,
   detail: 'The photo of catch 1 is missing.',
   errors: [{ field: 'catches.0.photoId', message: 'The photo of catch 1 is missing.' }],
 };
