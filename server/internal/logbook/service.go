@@ -49,7 +49,7 @@ func (w writer) checkWater(ctx context.Context, waterID *string) error {
 	if waterID == nil {
 		return nil
 	}
-	isKnown, err := w.queries.IsLogbookWaterKnown(ctx, *waterID)
+	isKnown, err := w.queries.IsWaterKnown(ctx, *waterID)
 	if err != nil {
 		return fmt.Errorf("look up water: %w", err)
 	}

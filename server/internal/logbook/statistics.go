@@ -97,7 +97,7 @@ func (s *Service) loadInsightCatches(ctx context.Context, ownerID uuid.UUID) (ma
 
 // ListCommunitySpecies returns the 10 species shared most at a water in the past 12 months.
 func (s *Service) ListCommunitySpecies(ctx context.Context, waterID string) ([]contract.CommunitySpecies, error) {
-	isKnown, err := s.queries.IsLogbookWaterKnown(ctx, waterID)
+	isKnown, err := s.queries.IsWaterKnown(ctx, waterID)
 	if err != nil {
 		return nil, fmt.Errorf("look up water: %w", err)
 	}

@@ -196,7 +196,7 @@ func checkSchedule(input contract.TournamentInput) error {
 }
 
 func (tx transaction) checkWater(ctx context.Context, waterID string) error {
-	exists, err := tx.queries.CheckTournamentWater(ctx, waterID)
+	exists, err := tx.queries.IsWaterKnown(ctx, waterID)
 	if err == nil && !exists {
 		return problem.Invalid("waterId", "Choose a water from the list.")
 	}

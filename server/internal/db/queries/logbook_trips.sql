@@ -2,9 +2,6 @@
 -- Serialises one owner's writes, so that a version is compared and replaced atomically.
 SELECT pg_advisory_xact_lock(hashtextextended('logbook:' || sqlc.arg(owner_id)::uuid::text, 0));
 
--- name: IsLogbookWaterKnown :one
-SELECT EXISTS (SELECT FROM waters WHERE id = $1);
-
 -- name: GetTrip :one
 SELECT sqlc.embed(trips), spots.name AS spot_name, waters.name AS water_name
 FROM trips

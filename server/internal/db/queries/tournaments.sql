@@ -64,9 +64,6 @@ SELECT id FROM tournaments WHERE series_id = @series_id::uuid;
 -- name: ListOpenHostedTournamentIDs :many
 SELECT id FROM tournaments WHERE host_id = @host_id::uuid AND state <> 'final';
 
--- name: CheckTournamentWater :one
-SELECT EXISTS (SELECT FROM waters WHERE id = @id);
-
 -- name: SaveTournament :exec
 INSERT INTO tournaments (
     id, host_id, series_id, water_id, name, date, start_at, end_at, format, max_fish, big_fish_bonus, rules_text,

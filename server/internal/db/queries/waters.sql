@@ -58,3 +58,6 @@ JOIN waters AS parent ON parent.id = reaches.parent_id
 WHERE parent.id = $1 AND reaches.is_listed
 ORDER BY CASE WHEN parent.type = 'river' THEN point(reaches.lon, reaches.lat) <-> point(parent.lon, parent.lat) ELSE reaches.lat END DESC,
          reaches.id;
+
+-- name: IsWaterKnown :one
+SELECT EXISTS (SELECT FROM waters WHERE id = $1);
