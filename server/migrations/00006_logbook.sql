@@ -25,10 +25,14 @@ CREATE TABLE trips (
     conditions jsonb,
     notes      text NOT NULL,
     created_at timestamptz NOT NULL,
-    updated_at timestamptz NOT NULL
+    updated_at timestamptz NOT NULL,
+    -- The solunar windows of conditions as parallel arrays, in Unix time. Decoding their JSON is too slow for insights.
+    solunar_kinds  text[],
+    solunar_starts bigint[],
+    solunar_ends   bigint[]
 );
 CREATE INDEX trips_by_owner ON trips (owner_id, start_at DESC, id DESC);
-CREATE INDEX trips_by_spot ON trips (spot_id) WHERE spot_id IS NOT NULL;
+CREATE INDEX trips_by_spot ON trips (spot_id) INCLUDE (id) WHERE spot_id IS NOT NULL;
 CREATE INDEX trips_by_water ON trips (water_id);
 
 -- What other anglers may learn about a trip through its shared catches.
@@ -59,12 +63,13 @@ CREATE TABLE catches (
     water_temp_f double precision
 );
 CREATE INDEX catches_by_trip ON catches (trip_id);
-CREATE INDEX catches_by_owner ON catches (owner_id) INCLUDE (trip_id, weight);
+-- Insights read a whole logbook from this index alone, already grouped by trip.
+CREATE INDEX catches_by_owner ON catches (owner_id, trip_id) INCLUDE (species, weight, caught_at, bait);
 CREATE INDEX catches_by_photo ON catches (photo_id) WHERE photo_id IS NOT NULL;
 CREATE INDEX public_catches_by_owner ON catches (owner_id, caught_at DESC, id DESC) WHERE is_public;
 CREATE INDEX public_catches_by_water ON catches (water_id, caught_at) INCLUDE (species, owner_id) WHERE is_public;
-CREATE INDEX public_catches_with_temperature ON catches (caught_at)
-    INCLUDE (rounded_lat, rounded_lon, water_temp_f, trip_id, owner_id) WHERE is_public AND water_temp_f IS NOT NULL;
+CREATE INDEX public_catches_with_temperature ON catches (caught_at, rounded_lat, rounded_lon)
+    INCLUDE (water_temp_f, trip_id, owner_id) WHERE is_public AND water_temp_f IS NOT NULL;
 
 -- A deleted spot, trip or catch. A write that is older than deleted_at cannot restore the record.
 CREATE TABLE logbook_tombstones (

@@ -2,7 +2,6 @@ package logbook
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -65,13 +64,35 @@ func (s *Service) loadInsightTrips(ctx context.Context, ownerID uuid.UUID) ([]in
 				return nil, fmt.Errorf("load time zone of trip %s: %w", row.ID, err)
 			}
 		}
-		conditions := insight.Conditions{PressureTrend: row.PressureTrend, MoonPhase: row.MoonPhase, WaterTempF: row.WaterTempF}
-		if err := json.Unmarshal(row.Solunar, &conditions.Solunar); err != nil {
-			return nil, fmt.Errorf("decode solunar windows of trip %s: %w", row.ID, err)
-		}
+		conditions := insight.Conditions{PressureTrend: row.PressureTrend, MoonPhase: row.MoonPhase, WaterTempF: row.WaterTempF, Solunar: joinSolunarWindows(row)}
 		trips[index] = insight.Trip{ID: row.ID, Start: row.StartAt, End: row.EndAt, Location: locations[row.TimeZone], Conditions: conditions}
 	}
 	return trips, nil
+}
+
+// splitSolunarWindows returns the values of the solunar columns of trips. conditions may be nil.
+func splitSolunarWindows(conditions *contract.TripConditions) (kinds []string, starts, ends []int64) {
+	if conditions == nil {
+		return nil, nil, nil
+	}
+	for _, window := range conditions.Solunar {
+		kinds = append(kinds, string(window.Kind))
+		starts = append(starts, window.Start.Unix())
+		ends = append(ends, window.End.Unix())
+	}
+	return kinds, starts, ends
+}
+
+func joinSolunarWindows(row db.ListInsightTripsRow) []contract.TripSolunarWindow {
+	windows := make([]contract.TripSolunarWindow, len(row.SolunarKinds))
+	for index, kind := range row.SolunarKinds {
+		windows[index] = contract.TripSolunarWindow{
+			Kind:  contract.SolunarKind(kind),
+			Start: time.Unix(row.SolunarStarts[index], 0),
+			End:   time.Unix(row.SolunarEnds[index], 0),
+		}
+	}
+	return windows
 }
 
 func (s *Service) loadInsightCatches(ctx context.Context, ownerID uuid.UUID) (map[uuid.UUID][]insight.Catch, error) {

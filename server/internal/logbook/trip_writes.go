@@ -86,20 +86,24 @@ func (w writer) upsertTrip(ctx context.Context, input contract.TripInput) (err e
 			return fmt.Errorf("encode conditions: %w", err)
 		}
 	}
+	solunarKinds, solunarStarts, solunarEnds := splitSolunarWindows(input.Conditions)
 	err = w.queries.UpsertTrip(ctx, db.UpsertTripParams{
-		ID:         input.ID,
-		OwnerID:    w.ownerID,
-		SpotID:     input.SpotID,
-		WaterID:    input.WaterID,
-		Lat:        input.Lat,
-		Lon:        input.Lon,
-		StartAt:    input.Start,
-		EndAt:      input.End,
-		TimeZone:   input.TimeZone,
-		Conditions: conditions,
-		Notes:      input.Notes,
-		CreatedAt:  w.now,
-		UpdatedAt:  w.clampVersion(input.UpdatedAt),
+		ID:            input.ID,
+		OwnerID:       w.ownerID,
+		SpotID:        input.SpotID,
+		WaterID:       input.WaterID,
+		Lat:           input.Lat,
+		Lon:           input.Lon,
+		StartAt:       input.Start,
+		EndAt:         input.End,
+		TimeZone:      input.TimeZone,
+		Conditions:    conditions,
+		SolunarKinds:  solunarKinds,
+		SolunarStarts: solunarStarts,
+		SolunarEnds:   solunarEnds,
+		Notes:         input.Notes,
+		CreatedAt:     w.now,
+		UpdatedAt:     w.clampVersion(input.UpdatedAt),
 	})
 	if err != nil {
 		return fmt.Errorf("upsert trip: %w", err)

@@ -24,6 +24,22 @@ func TestInsightsUseTheStoredConditions(t *testing.T) {
 	expect.Equal(t, []string{"55", "falling", "Full moon", "minor"}, actual)
 }
 
+func TestInsightsUseTheEditedSolunarWindows(t *testing.T) {
+	server, user := startWithProUser(t)
+	for range 5 {
+		trip := server.NewTrip(2)
+		trip.Conditions = newConditions(60)
+		for _, kind := range []contract.SolunarKind{contract.SolunarKindMinor, contract.SolunarKindMajor} {
+			trip.Conditions.Solunar = []contract.TripSolunarWindow{{Kind: kind, Start: trip.Start, End: trip.End}}
+			user.SaveTrip(trip)
+		}
+	}
+
+	report := apitest.Decode[contract.Insights](user.Get("/insights")).Report
+
+	expect.Equal(t, "major", report.SolunarPeriods.Best.Key)
+}
+
 func TestInsightsApplyTheQueryFilters(t *testing.T) {
 	server, user := startWithProUser(t)
 	for range 5 {

@@ -11,7 +11,7 @@ SELECT id, start_at, end_at, time_zone,
        coalesce(conditions ->> 'pressureTrend', '')::text AS pressure_trend,
        coalesce(conditions ->> 'moonPhase', '')::text AS moon_phase,
        coalesce(conditions ->> 'waterTempF', '0')::double precision AS water_temp_f,
-       coalesce(conditions -> 'solunar', '[]')::jsonb AS solunar
+       solunar_kinds, solunar_starts, solunar_ends
 FROM trips
 WHERE owner_id = $1
 ORDER BY start_at, id;

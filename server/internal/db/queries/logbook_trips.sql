@@ -27,16 +27,21 @@ FROM trips
 WHERE trips.id = $1;
 
 -- name: UpsertTrip :exec
-INSERT INTO trips (id, owner_id, spot_id, water_id, lat, lon, start_at, end_at, time_zone, conditions, notes, created_at, updated_at)
+INSERT INTO trips (
+    id, owner_id, spot_id, water_id, lat, lon, start_at, end_at, time_zone, conditions, notes, created_at, updated_at,
+    solunar_kinds, solunar_starts, solunar_ends
+)
 VALUES (
     @id, @owner_id,
     (SELECT spots.id FROM spots WHERE spots.id = sqlc.narg(spot_id) AND spots.owner_id = @owner_id),
-    @water_id, @lat, @lon, @start_at, @end_at, @time_zone, @conditions, @notes, @created_at, @updated_at
+    @water_id, @lat, @lon, @start_at, @end_at, @time_zone, @conditions, @notes, @created_at, @updated_at,
+    @solunar_kinds, @solunar_starts, @solunar_ends
 )
 ON CONFLICT (id) DO UPDATE
 SET spot_id = excluded.spot_id, water_id = excluded.water_id, lat = excluded.lat, lon = excluded.lon,
     start_at = excluded.start_at, end_at = excluded.end_at, time_zone = excluded.time_zone,
-    conditions = excluded.conditions, notes = excluded.notes, updated_at = excluded.updated_at
+    conditions = excluded.conditions, notes = excluded.notes, updated_at = excluded.updated_at,
+    solunar_kinds = excluded.solunar_kinds, solunar_starts = excluded.solunar_starts, solunar_ends = excluded.solunar_ends
 WHERE trips.owner_id = excluded.owner_id AND trips.updated_at <= excluded.updated_at;
 
 -- name: DeleteTrip :exec
