@@ -11,7 +11,6 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
-	_ "time/tzdata"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/go-chi/cors"

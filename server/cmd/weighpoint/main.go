@@ -6,7 +6,6 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
-	_ "time/tzdata" // Trips and tournaments name time zones that a minimal image lacks.
 
 	"github.com/spf13/cobra"
 )

@@ -32,13 +32,5 @@ func openMigratedDatabase(ctx context.Context) (*pgxpool.Pool, error) {
 	if url == "" {
 		return nil, errors.New("DATABASE_URL is not set")
 	}
-	pool, err := database.Open(ctx, url)
-	if err != nil {
-		return nil, err
-	}
-	if err := database.Migrate(ctx, pool); err != nil {
-		pool.Close()
-		return nil, err
-	}
-	return pool, nil
+	return database.OpenMigrated(ctx, url)
 }

@@ -12,6 +12,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"weighpoint/server/internal/app"
+	"weighpoint/server/internal/database"
 )
 
 func newServeCommand() *cobra.Command {
@@ -28,7 +29,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	pool, err := openMigratedDatabase(ctx)
+	pool, err := database.OpenMigrated(ctx, config.DatabaseURL)
 	if err != nil {
 		return err
 	}

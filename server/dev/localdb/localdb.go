@@ -25,15 +25,7 @@ func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 	if err != nil {
 		return nil, err
 	}
-	pool, err := database.Open(ctx, url)
-	if err != nil {
-		return nil, err
-	}
-	if err := database.Migrate(ctx, pool); err != nil {
-		pool.Close()
-		return nil, err
-	}
-	return pool, nil
+	return database.OpenMigrated(ctx, url)
 }
 
 // Drop deletes the database that url names, if it exists.

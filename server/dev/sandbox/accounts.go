@@ -11,6 +11,7 @@ import (
 	"strconv"
 	"time"
 
+	"weighpoint/server/dev/fake/respond"
 	"weighpoint/server/dev/fake/smtp"
 	"weighpoint/server/internal/account"
 	"weighpoint/server/internal/contract"
@@ -68,8 +69,7 @@ func (s *Sandbox) createTestSession(w http.ResponseWriter, r *http.Request) {
 		http.Error(w, err.Error(), http.StatusBadRequest)
 		return
 	}
-	w.Header().Set("Content-Type", "application/json")
-	_ = json.NewEncoder(w).Encode(session)
+	respond.WithJSON(w, http.StatusOK, session)
 }
 
 // OpenTestSession signs in without mail, creating the user if necessary.
@@ -109,6 +109,5 @@ func (s *Sandbox) serveLastMail(w http.ResponseWriter, r *http.Request) {
 			lastMessage = &message
 		}
 	}
-	w.Header().Set("Content-Type", "application/json")
-	_ = json.NewEncoder(w).Encode(lastMessage)
+	respond.WithJSON(w, http.StatusOK, lastMessage)
 }

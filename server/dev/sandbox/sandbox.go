@@ -7,6 +7,7 @@ import (
 	"maps"
 	"net/http"
 	"slices"
+	"strconv"
 
 	"github.com/go-chi/chi/v5"
 
@@ -49,7 +50,7 @@ func New(ctx context.Context, options Options) (*Sandbox, error) {
 		environment: map[string]string{
 			"DATABASE_URL":       options.Pool.Config().ConnString(),
 			"PUBLIC_URL":         options.PublicURL,
-			"RUN_SCHEDULED_JOBS": "false",
+			"RUN_SCHEDULED_JOBS": strconv.FormatBool(options.UseLiveProviders),
 		},
 	}
 	if err := s.buildApp(ctx); err != nil {
@@ -64,9 +65,6 @@ func (s *Sandbox) buildApp(ctx context.Context) error {
 		if err := startFakes(); err != nil {
 			return err
 		}
-	}
-	if s.options.UseLiveProviders {
-		s.environment["RUN_SCHEDULED_JOBS"] = "true"
 	}
 	maps.Copy(s.environment, s.options.Environment)
 	config, err := app.ParseConfig(s.environment)

@@ -11,6 +11,7 @@ import (
 
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/internal/db"
+	"weighpoint/server/internal/identity"
 	"weighpoint/server/internal/problem"
 )
 
@@ -60,7 +61,7 @@ func convertUser(user db.User, now time.Time) contract.User {
 		DisplayName: user.DisplayName,
 		AvatarURL:   user.AvatarURL,
 		WeightUnit:  contract.WeightUnit(user.WeightUnit),
-		IsPro:       user.ProUntil != nil && user.ProUntil.After(now),
+		IsPro:       identity.Caller{ProUntil: user.ProUntil}.IsPro(now),
 		ProUntil:    user.ProUntil,
 		CreatedAt:   user.CreatedAt,
 	}

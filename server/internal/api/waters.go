@@ -7,7 +7,7 @@ import (
 )
 
 func (s *Server) SearchWaters(ctx context.Context, request contract.SearchWatersRequestObject) (contract.SearchWatersResponseObject, error) {
-	waters, err := s.Waters.Search(ctx, request.Params)
+	waters, err := s.Waters.SearchWaters(ctx, request.Params)
 	return contract.SearchWaters200JSONResponse{Waters: waters}, err
 }
 
@@ -17,7 +17,7 @@ func (s *Server) ListPopularWaters(ctx context.Context, request contract.ListPop
 }
 
 func (s *Server) GetWater(ctx context.Context, request contract.GetWaterRequestObject) (contract.GetWaterResponseObject, error) {
-	water, err := s.Waters.Get(ctx, request.ID)
+	water, err := s.Waters.GetWater(ctx, request.ID)
 	return contract.GetWater200JSONResponse(water), err
 }
 

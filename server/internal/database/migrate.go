@@ -55,3 +55,16 @@ func migrateRiver(ctx context.Context, pool *pgxpool.Pool) error {
 	_, err = migrator.Migrate(ctx, rivermigrate.DirectionUp, nil)
 	return err
 }
+
+// OpenMigrated is Open followed by Migrate.
+func OpenMigrated(ctx context.Context, url string) (*pgxpool.Pool, error) {
+	pool, err := Open(ctx, url)
+	if err != nil {
+		return nil, err
+	}
+	if err := Migrate(ctx, pool); err != nil {
+		pool.Close()
+		return nil, err
+	}
+	return pool, nil
+}

@@ -10,6 +10,7 @@ import (
 
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/internal/db"
+	"weighpoint/server/internal/devicetime"
 	"weighpoint/server/internal/problem"
 	"weighpoint/server/internal/weight"
 )
@@ -25,7 +26,7 @@ func (w writer) mergeCatches(ctx context.Context, tripID uuid.UUID, catches []co
 	}
 	var rows []db.UpsertCatchesParams
 	for _, index := range indexes {
-		rows = append(rows, w.toCatchRow(tripID, catches[index]))
+		rows = append(rows, w.buildCatchRow(tripID, catches[index]))
 	}
 	if err := w.queries.UpsertCatches(ctx, rows).Close(); err != nil {
 		return fmt.Errorf("upsert catches: %w", err)
@@ -58,7 +59,7 @@ func (w writer) selectWinningCatches(ctx context.Context, tripID uuid.UUID, catc
 	var indexes []int
 	for index, catch := range catches {
 		// An equal version wins over the stored one, because clamping can give two edits the same time.
-		version := w.clampVersion(catch.UpdatedAt)
+		version := devicetime.Clamp(catch.UpdatedAt, w.now)
 		if !version.Before(storedVersions[catch.ID]) && version.After(deletionTimes[catch.ID]) {
 			indexes = append(indexes, index)
 		}
@@ -94,7 +95,7 @@ func (w writer) checkPhotos(ctx context.Context, catches []contract.CatchInput, 
 	return nil
 }
 
-func (w writer) toCatchRow(tripID uuid.UUID, catch contract.CatchInput) db.UpsertCatchesParams {
+func (w writer) buildCatchRow(tripID uuid.UUID, catch contract.CatchInput) db.UpsertCatchesParams {
 	row := db.UpsertCatchesParams{
 		ID:        catch.ID,
 		TripID:    tripID,
@@ -105,7 +106,7 @@ func (w writer) toCatchRow(tripID uuid.UUID, catch contract.CatchInput) db.Upser
 		PhotoID:   catch.PhotoID,
 		IsPublic:  catch.IsPublic,
 		CreatedAt: w.now,
-		UpdatedAt: w.clampVersion(catch.UpdatedAt),
+		UpdatedAt: devicetime.Clamp(catch.UpdatedAt, w.now),
 	}
 	if catch.WeightLb != nil {
 		row.Weight = new(int64(weight.FromPounds(*catch.WeightLb)))

@@ -9,6 +9,7 @@ import (
 
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/internal/db"
+	"weighpoint/server/internal/devicetime"
 	"weighpoint/server/internal/problem"
 )
 
@@ -36,7 +37,7 @@ func (s *Service) SaveSpot(ctx context.Context, ownerID uuid.UUID, input contrac
 		}
 		if len(spots) == 0 {
 			// Another user inserted the same id after it was checked.
-			return reportNotFound(spotKind)
+			return newNotFoundError(spotKind)
 		}
 		spot = spots[0]
 		return nil
@@ -58,7 +59,7 @@ func (s *Service) DeleteSpot(ctx context.Context, ownerID, id uuid.UUID, deleted
 }
 
 func (w writer) mergeSpot(ctx context.Context, input contract.SpotInput) error {
-	version := w.clampVersion(input.UpdatedAt)
+	version := devicetime.Clamp(input.UpdatedAt, w.now)
 	if err := w.checkEdit(ctx, record{spotKind, input.ID}, version); err != nil {
 		return err
 	}

@@ -56,7 +56,7 @@ func (s *Service) ListTrips(ctx context.Context, ownerID uuid.UUID, cursor *stri
 	}
 	trips := make([]contract.Trip, len(rows))
 	for index, row := range rows {
-		if trips[index], err = toTrip(row.Trip, row.SpotName, row.WaterName); err != nil {
+		if trips[index], err = convertTrip(row.Trip, row.SpotName, row.WaterName); err != nil {
 			return contract.TripPage{}, err
 		}
 	}
@@ -76,12 +76,12 @@ func countTripsWithinCatchLimit(rows []db.ListTripsRow) int {
 func readTrip(ctx context.Context, queries *db.Queries, ownerID, id uuid.UUID) (contract.Trip, error) {
 	row, err := queries.GetTrip(ctx, db.GetTripParams{ID: id, OwnerID: ownerID})
 	if errors.Is(err, pgx.ErrNoRows) {
-		return contract.Trip{}, reportNotFound(tripKind)
+		return contract.Trip{}, newNotFoundError(tripKind)
 	}
 	if err != nil {
 		return contract.Trip{}, fmt.Errorf("get trip: %w", err)
 	}
-	trip, err := toTrip(row.Trip, row.SpotName, row.WaterName)
+	trip, err := convertTrip(row.Trip, row.SpotName, row.WaterName)
 	if err != nil {
 		return contract.Trip{}, err
 	}
@@ -104,12 +104,12 @@ func loadCatches(ctx context.Context, queries *db.Queries, trips []contract.Trip
 	}
 	for _, row := range rows {
 		trip := tripsByID[row.TripID]
-		trip.Catches = append(trip.Catches, toCatch(row))
+		trip.Catches = append(trip.Catches, convertCatch(row))
 	}
 	return nil
 }
 
-func toTrip(row db.Trip, spotName, waterName *string) (contract.Trip, error) {
+func convertTrip(row db.Trip, spotName, waterName *string) (contract.Trip, error) {
 	trip := contract.Trip{
 		ID:        row.ID,
 		SpotID:    row.SpotID,
@@ -134,7 +134,7 @@ func toTrip(row db.Trip, spotName, waterName *string) (contract.Trip, error) {
 	return trip, nil
 }
 
-func toCatch(row db.Catch) contract.Catch {
+func convertCatch(row db.Catch) contract.Catch {
 	catch := contract.Catch{
 		ID:         row.ID,
 		Species:    row.Species,

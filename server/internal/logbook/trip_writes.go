@@ -10,6 +10,7 @@ import (
 
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/internal/db"
+	"weighpoint/server/internal/devicetime"
 	"weighpoint/server/internal/problem"
 )
 
@@ -48,7 +49,7 @@ func (s *Service) DeleteTrip(ctx context.Context, ownerID, id uuid.UUID, deleted
 }
 
 func (w writer) mergeTrip(ctx context.Context, input contract.TripInput) error {
-	if err := w.checkEdit(ctx, record{tripKind, input.ID}, w.clampVersion(getLatestVersion(input))); err != nil {
+	if err := w.checkEdit(ctx, record{tripKind, input.ID}, devicetime.Clamp(getLatestVersion(input), w.now)); err != nil {
 		return err
 	}
 	if err := w.checkWater(ctx, input.WaterID); err != nil {
@@ -103,7 +104,7 @@ func (w writer) upsertTrip(ctx context.Context, input contract.TripInput) (err e
 		SolunarEnds:   solunarEnds,
 		Notes:         input.Notes,
 		CreatedAt:     w.now,
-		UpdatedAt:     w.clampVersion(input.UpdatedAt),
+		UpdatedAt:     devicetime.Clamp(input.UpdatedAt, w.now),
 	})
 	if err != nil {
 		return fmt.Errorf("upsert trip: %w", err)

@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"weighpoint/server/internal/db"
+	"weighpoint/server/internal/devicetime"
 	"weighpoint/server/internal/problem"
 )
 
@@ -29,20 +30,8 @@ const (
 	spotKind = "spot"
 )
 
-func reportNotFound(kind string) error {
+func newNotFoundError(kind string) error {
 	return problem.NotFound(fmt.Sprintf("This %s isn't in your logbook.", kind))
-}
-
-// clampVersion keeps a phone whose clock is ahead from winning over every later edit.
-func (w writer) clampVersion(version time.Time) time.Time {
-	switch epoch := time.Unix(0, 0); {
-	case version.After(w.now):
-		version = w.now
-	case version.Before(epoch):
-		version = epoch
-	}
-	// PostgreSQL keeps microseconds, and a stored version must equal the one compared here.
-	return version.Truncate(time.Microsecond)
 }
 
 // findVersion returns the latest version of a stored record, or nil. Another user's record is not found.
@@ -54,7 +43,7 @@ func (w writer) findVersion(ctx context.Context, target record) (*time.Time, err
 	case err != nil:
 		return nil, fmt.Errorf("get %s version: %w", target.kind, err)
 	case stored.OwnerID != w.ownerID:
-		return nil, reportNotFound(target.kind)
+		return nil, newNotFoundError(target.kind)
 	}
 	return &stored.LatestVersion, nil
 }
@@ -115,7 +104,7 @@ func (w writer) findDeletionTimes(ctx context.Context, ids []uuid.UUID) (map[uui
 func (w writer) saveTombstones(ctx context.Context, deletionTimes map[uuid.UUID]time.Time) error {
 	var rows []db.UpsertTombstonesParams
 	for id, deletedAt := range deletionTimes {
-		rows = append(rows, db.UpsertTombstonesParams{OwnerID: w.ownerID, RecordID: id, DeletedAt: w.clampVersion(deletedAt)})
+		rows = append(rows, db.UpsertTombstonesParams{OwnerID: w.ownerID, RecordID: id, DeletedAt: devicetime.Clamp(deletedAt, w.now)})
 	}
 	if err := w.queries.UpsertTombstones(ctx, rows).Close(); err != nil {
 		return fmt.Errorf("save tombstones: %w", err)

@@ -19,7 +19,7 @@ type Region struct {
 }
 
 func (r Region) validate() error {
-	// The negated form also refuses NaN, which passes the contract's range check.
+	// The negated form also refuses NaN.
 	if !(r.West < r.East) {
 		return problem.Invalid("east", "east must be greater than west.")
 	}

@@ -15,6 +15,8 @@ import (
 
 const (
 	maxPixelCount = 40_000_000
+	// Resizing allocates in proportion to the longer side, so a strip of 40,000,000 by 1 would take gigabytes.
+	maxSide       = 20_000
 	fullSide      = 2048
 	thumbnailSide = 400
 	jpegQuality   = 82
@@ -37,6 +39,9 @@ func createRenditions(upload []byte) (renditions, error) {
 	// A small file can declare a huge image, so this check precedes decoding.
 	if header.Width*header.Height > maxPixelCount {
 		return renditions{}, problem.Invalid("file", "Choose a photo of 40 megapixels or less.")
+	}
+	if max(header.Width, header.Height) > maxSide {
+		return renditions{}, problem.Invalid("file", "Choose a photo of at most 20,000 pixels on a side.")
 	}
 	original, err := imaging.Decode(bytes.NewReader(upload), imaging.AutoOrientation(true))
 	if err != nil || original.Bounds().Empty() {

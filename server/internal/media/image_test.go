@@ -111,12 +111,17 @@ func TestPixelLimitIsCheckedBeforeDecoding(t *testing.T) {
 }
 
 func TestExtremeAspectRatiosAreAccepted(t *testing.T) {
-	for _, size := range []image.Point{{X: 1, Y: 9000}, {X: 9000, Y: 1}} {
+	for _, size := range []image.Point{{X: 1, Y: 20_000}, {X: 20_000, Y: 1}} {
 		files, err := createRenditions(createJPEG(t, size.X, size.Y))
 
 		expect.NoError(t, err)
 		expect.Equal(t, false, decodeJPEG(t, files.thumbnail).Bounds().Empty())
 	}
+}
+
+func TestSideIsLimitedTo20000Pixels(t *testing.T) {
+	expectRefusal(t, createJPEG(t, 20_001, 1), "20,000 pixels")
+	expectRefusal(t, createJPEG(t, 1, 20_001), "20,000 pixels")
 }
 
 func FuzzCreateRenditions(f *testing.F) {

@@ -9,7 +9,8 @@ import (
 	"weighpoint/server/internal/problem"
 )
 
-const defaultPageSize = 30
+// DefaultPageSize applies to a request without a limit.
+const DefaultPageSize = 30
 
 // Page is a request for the rows that follow a sort key of type Key.
 type Page[Key any] struct {
@@ -20,7 +21,7 @@ type Page[Key any] struct {
 
 // ParsePage reads the cursor and limit parameters.
 func ParsePage[Key any](cursor *string, limit *int) (Page[Key], error) {
-	page := Page[Key]{Size: defaultPageSize}
+	page := Page[Key]{Size: DefaultPageSize}
 	if limit != nil {
 		page.Size = *limit
 	}

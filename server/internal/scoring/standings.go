@@ -73,7 +73,7 @@ func ScoreSeason(season Season) []Standing {
 func rankTeams(season Season) []Standing {
 	var standings []Standing
 	for _, team := range season.Teams {
-		standing := totalScores(season, team)
+		standing := sumScores(season, team)
 		if team.Adjustment != 0 || slices.ContainsFunc(standing.Scores, func(score Score) bool { return score.IsEntered }) {
 			standings = append(standings, standing)
 		}
@@ -91,7 +91,7 @@ func rankTeams(season Season) []Standing {
 	return standings
 }
 
-func totalScores(season Season, team Team) Standing {
+func sumScores(season Season, team Team) Standing {
 	standing := Standing{Team: team, Points: team.Adjustment, Scores: make([]Score, len(season.Events))}
 	var enteredScores []*Score
 	for index, event := range season.Events {

@@ -60,11 +60,11 @@ func TestScoreTournamentMatchesVectors(t *testing.T) {
 		t.Run(vector.Name, func(t *testing.T) {
 			var entries []scoring.Entry
 			for _, entrant := range vector.Entrants {
-				entries = append(entries, entrant.toEntry())
+				entries = append(entries, entrant.buildEntry())
 			}
 
 			var actual []vectorResult
-			for _, result := range scoring.ScoreTournament(vector.toRules(), entries) {
+			for _, result := range scoring.ScoreTournament(vector.buildRules(), entries) {
 				actual = append(actual, vectorResult{
 					TeamName: result.Name, Place: result.Place, FishCount: result.FishCount,
 					Points: result.Points, TotalLb: result.Net.Pounds(),
@@ -91,7 +91,7 @@ func readVectors(t *testing.T) []vector {
 	return vectors
 }
 
-func (v vector) toRules() scoring.Rules {
+func (v vector) buildRules() scoring.Rules {
 	club := v.Tournament.ClubRules.ClubRules
 	club.DeadFishPenalty = weight.FromPounds(v.Tournament.ClubRules.DeadFishPenaltyLb)
 	return scoring.Rules{
@@ -99,7 +99,7 @@ func (v vector) toRules() scoring.Rules {
 	}
 }
 
-func (e vectorEntrant) toEntry() scoring.Entry {
+func (e vectorEntrant) buildEntry() scoring.Entry {
 	entry := scoring.Entry{ID: uuid.New(), Name: e.TeamName, IsGuest: e.IsGuest, Status: scoring.Pending}
 	for _, weigh := range e.Weighs {
 		entry.Fish = append(entry.Fish, scoring.Fish{

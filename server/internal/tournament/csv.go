@@ -83,11 +83,11 @@ func (s *Service) ExportStandings(ctx context.Context, seriesID uuid.UUID) (CSVF
 	for _, scored := range standings.Events {
 		header = append(header, escapeFormula(fmt.Sprintf("%s (%s)", scored.Name, scored.Date)))
 	}
-	return encodeCSV(series.Name+" standings", append([][]string{header}, mapSlice(standings.Results, toStandingRow)...))
+	return encodeCSV(series.Name+" standings", append([][]string{header}, mapSlice(standings.Results, formatStandingRow)...))
 }
 
-// toStandingRow totals dropped scores in a column of their own, because Excel reads "(90)" as −90.
-func toStandingRow(standing contract.Standing) []string {
+// formatStandingRow totals dropped scores in a column of their own, because Excel reads "(90)" as −90.
+func formatStandingRow(standing contract.Standing) []string {
 	droppedPoints := 0
 	scores := make([]string, len(standing.Scores))
 	for index, score := range standing.Scores {

@@ -11,6 +11,7 @@ import (
 
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/internal/db"
+	"weighpoint/server/internal/devicetime"
 	"weighpoint/server/internal/problem"
 	"weighpoint/server/internal/tournament/names"
 )
@@ -25,7 +26,7 @@ func (s *Service) ListEntrants(ctx context.Context, viewerID, tournamentID uuid.
 			return contract.EntrantList{}, err
 		}
 		entries, err := tx.listEntries(ctx, tournamentID)
-		return contract.EntrantList{Version: found.Version, Entrants: mapSlice(entries, found.toEntrant)}, err
+		return contract.EntrantList{Version: found.Version, Entrants: mapSlice(entries, found.convertEntrant)}, err
 	})
 }
 
@@ -42,7 +43,7 @@ func (s *Service) SaveEntrant(ctx context.Context, hostID, tournamentID uuid.UUI
 		case entrant.TournamentID != tournamentID:
 			return problem.Conflict("This entry belongs to another tournament.")
 		}
-		if !tx.clampTime(input.UpdatedAt).Before(entrant.UpdatedAt) {
+		if !devicetime.Clamp(input.UpdatedAt, tx.now).Before(entrant.UpdatedAt) {
 			if err := tx.applyEntrantInput(ctx, locked, &entrant, input); err != nil {
 				return err
 			}
@@ -51,7 +52,7 @@ func (s *Service) SaveEntrant(ctx context.Context, hostID, tournamentID uuid.UUI
 		if err != nil {
 			return err
 		}
-		saved = locked.toEntrant(entries[0])
+		saved = locked.convertEntrant(entries[0])
 		return nil
 	})
 	return saved, err
@@ -73,19 +74,19 @@ func (tx transaction) applyEntrantInput(ctx context.Context, locked event, entra
 	entrant.IsGuest = getValueOr(input.IsGuest, entrant.IsGuest)
 	entrant.BoatNumber = int32(getValueOr(input.BoatNumber, int(entrant.BoatNumber)))
 	entrant.IsDeleted = false
-	entrant.UpdatedAt = tx.clampTime(input.UpdatedAt)
+	entrant.UpdatedAt = devicetime.Clamp(input.UpdatedAt, tx.now)
 	return entrants.saveEntrant(ctx, entrant)
 }
 
 // DeleteEntrant leaves a tombstone, unless the entrant was edited after deletedAt. A nil deletedAt means now.
 func (s *Service) DeleteEntrant(ctx context.Context, hostID, id uuid.UUID, deletedAt *time.Time) error {
-	entrant, err := db.New(s.pool).GetEntrant(ctx, id)
+	entrant, err := s.queries.GetEntrant(ctx, id)
 	if err != nil {
 		return wrapLookupError("get entrant", err, nil)
 	}
 	return s.changeOpenEvent(ctx, hostID, entrant.TournamentID, func(tx transaction, _ event) error {
-		parameters := db.DeleteEntrantParams{ID: id, DeletedAt: tx.clampTime(getValueOr(deletedAt, tx.now))}
-		return wrapError("delete entrant", tx.queries.DeleteEntrant(ctx, parameters))
+		params := db.DeleteEntrantParams{ID: id, DeletedAt: devicetime.Clamp(getValueOr(deletedAt, tx.now), tx.now)}
+		return wrapError("delete entrant", tx.queries.DeleteEntrant(ctx, params))
 	})
 }
 

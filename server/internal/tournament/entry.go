@@ -52,7 +52,7 @@ func (tx transaction) loadEntries(ctx context.Context, entrants []db.Entrant) ([
 		owner.weighs = append(owner.weighs, weigh)
 	}
 	for _, row := range slips {
-		slip, err := toWeighSlip(row)
+		slip, err := convertWeighSlip(row)
 		if err != nil {
 			return nil, err
 		}
@@ -65,8 +65,8 @@ func (e entry) hasWeighedIn() bool {
 	return len(e.weighs) > 0 || (e.slip != nil && (e.slip.Bag != nil || e.slip.Status != contract.EntrantStatusPending))
 }
 
-func (e entry) toScoringEntry() scoring.Entry {
-	converted := scoring.Entry{ID: e.ID, Name: e.TeamName, IsGuest: e.IsGuest, Status: scoring.Pending, Fish: mapSlice(e.weighs, toFish)}
+func (e entry) buildScoringEntry() scoring.Entry {
+	converted := scoring.Entry{ID: e.ID, Name: e.TeamName, IsGuest: e.IsGuest, Status: scoring.Pending, Fish: mapSlice(e.weighs, convertWeighToFish)}
 	if e.slip == nil {
 		return converted
 	}
@@ -85,12 +85,12 @@ func (e entry) toScoringEntry() scoring.Entry {
 	return converted
 }
 
-func toFish(weigh db.Weigh) scoring.Fish {
+func convertWeighToFish(weigh db.Weigh) scoring.Fish {
 	return scoring.Fish{ID: weigh.ID, Weight: weight.Weight(weigh.Weight), IsBigFish: weigh.IsBigFish, EnteredAt: weigh.EnteredAt}
 }
 
-func (e event) toEntrant(source entry) contract.Entrant {
-	_, culled := scoring.CullFish(mapSlice(source.weighs, toFish), int(e.MaxFish))
+func (e event) convertEntrant(source entry) contract.Entrant {
+	_, culled := scoring.CullFish(mapSlice(source.weighs, convertWeighToFish), int(e.MaxFish))
 	return contract.Entrant{
 		ID:           source.ID,
 		TournamentID: source.TournamentID,
@@ -115,7 +115,7 @@ func (e event) toEntrant(source entry) contract.Entrant {
 	}
 }
 
-func toWeighSlip(row db.WeighSlip) (contract.WeighSlip, error) {
+func convertWeighSlip(row db.WeighSlip) (contract.WeighSlip, error) {
 	slip := contract.WeighSlip{
 		Status: contract.EntrantStatus(row.Status), DeadFishCount: int(row.DeadFishCount), UpdatedAt: row.UpdatedAt,
 	}

@@ -42,7 +42,7 @@ func (s *Service) WithdrawFromTournament(ctx context.Context, userID, id uuid.UU
 }
 
 func (s *Service) changeOwnEntry(ctx context.Context, userID, id uuid.UUID, change func(transaction, *registry) error) (contract.Tournament, error) {
-	err := s.write(ctx, func(tx transaction) error {
+	err := s.runWrite(ctx, func(tx transaction) error {
 		locked, err := tx.lockEvent(ctx, userID, id)
 		if err != nil {
 			return err

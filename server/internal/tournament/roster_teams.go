@@ -39,7 +39,7 @@ func (s *Service) GetRoster(ctx context.Context, seriesID uuid.UUID) (contract.R
 		return contract.Roster{Teams: mapSlice(teams, func(team db.RosterTeam) contract.RosterTeam {
 			return contract.RosterTeam{
 				ID: team.ID, Name: team.Name, UserID: team.UserID, IsGuest: team.IsGuest,
-				Adjustment: toAdjustment(team), EntryCount: entryCounts[team.ID],
+				Adjustment: convertAdjustment(team), EntryCount: entryCounts[team.ID],
 			}
 		})}, nil
 	})
@@ -173,7 +173,7 @@ func (s *Service) changeRoster(ctx context.Context, hostID, seriesID uuid.UUID, 
 }
 
 func (s *Service) changeRosterTeam(ctx context.Context, hostID, id uuid.UUID, change func(transaction, *roster, db.RosterTeam) error) (contract.Roster, error) {
-	unlocked, err := db.New(s.pool).GetRosterTeam(ctx, id)
+	unlocked, err := s.queries.GetRosterTeam(ctx, id)
 	if err != nil {
 		return contract.Roster{}, wrapLookupError("get roster team", err, errTeamNotFound)
 	}
@@ -186,7 +186,7 @@ func (s *Service) changeRosterTeam(ctx context.Context, hostID, id uuid.UUID, ch
 	})
 }
 
-func toAdjustment(team db.RosterTeam) *contract.PointsAdjustment {
+func convertAdjustment(team db.RosterTeam) *contract.PointsAdjustment {
 	if team.AdjustmentPoints == 0 {
 		return nil
 	}

@@ -31,7 +31,7 @@ func (tx transaction) buildScoreboard(ctx context.Context, found event) (contrac
 		Version:      found.Version,
 		Status:       found.status,
 		UpdatedAt:    found.UpdatedAt,
-		Results:      mapSlice(results, toResult),
+		Results:      mapSlice(results, convertResult),
 	}
 	for _, result := range results {
 		if result.Status != scoring.Pending {
@@ -50,10 +50,10 @@ func (e event) scoreEntries(entries []entry) []scoring.Result {
 	if e.IsCancelled {
 		return nil
 	}
-	return scoring.ScoreTournament(e.getScoringRules(), mapSlice(entries, entry.toScoringEntry))
+	return scoring.ScoreTournament(e.getScoringRules(), mapSlice(entries, entry.buildScoringEntry))
 }
 
-func toResult(result scoring.Result) contract.Result {
+func convertResult(result scoring.Result) contract.Result {
 	return contract.Result{
 		EntrantID: result.EntryID,
 		TeamName:  result.Name,

@@ -39,7 +39,7 @@ func (s *Service) ListSeries(ctx context.Context, viewerID uuid.UUID, filter con
 	if err != nil {
 		return contract.SeriesPage{}, err
 	}
-	parameters := db.ListSeriesKeysParams{
+	params := db.ListSeriesKeysParams{
 		NameText:   names.Clean(getValueOr(filter.Q, "")),
 		IsMine:     getValueOr(filter.Mine, false),
 		ViewerID:   viewerID,
@@ -47,9 +47,9 @@ func (s *Service) ListSeries(ctx context.Context, viewerID uuid.UUID, filter con
 		RowLimit:   page.QueryLimit(),
 	}
 	if page.After != nil {
-		parameters.BeforeCreatedAt, parameters.BeforeID = &page.After.Time, page.After.ID
+		params.BeforeCreatedAt, params.BeforeID = &page.After.Time, page.After.ID
 	}
-	rows, err := db.New(s.pool).ListSeriesKeys(ctx, parameters)
+	rows, err := s.queries.ListSeriesKeys(ctx, params)
 	if err != nil {
 		return contract.SeriesPage{}, fmt.Errorf("list series: %w", err)
 	}
@@ -64,7 +64,7 @@ func (s *Service) ListSeries(ctx context.Context, viewerID uuid.UUID, filter con
 // CreateSeries stores a series without events.
 func (s *Service) CreateSeries(ctx context.Context, hostID uuid.UUID, input contract.SeriesInput) (contract.Series, error) {
 	id := uuid.New()
-	if err := s.write(ctx, func(tx transaction) error { return tx.saveSeries(ctx, hostID, id, input) }); err != nil {
+	if err := s.runWrite(ctx, func(tx transaction) error { return tx.saveSeries(ctx, hostID, id, input) }); err != nil {
 		return contract.Series{}, err
 	}
 	return s.GetSeries(ctx, hostID, id)
@@ -100,7 +100,7 @@ func (s *Service) DeleteSeries(ctx context.Context, hostID, id uuid.UUID) error 
 
 // changeSeries runs change for the host of a series, and notifies the viewers of its standings.
 func (s *Service) changeSeries(ctx context.Context, hostID, id uuid.UUID, change func(transaction) error) error {
-	return s.write(ctx, func(tx transaction) error {
+	return s.runWrite(ctx, func(tx transaction) error {
 		if err := tx.lockHost(ctx, &hostID); err != nil {
 			return err
 		}
@@ -136,36 +136,36 @@ func (tx transaction) saveSeries(ctx context.Context, hostID, id uuid.UUID, inpu
 	if err != nil {
 		return err
 	}
-	parameters := db.SaveSeriesParams{ID: id, HostID: &hostID, Name: name, Year: int32(input.Year), ClubRules: clubRules, Now: tx.now}
+	params := db.SaveSeriesParams{ID: id, HostID: &hostID, Name: name, Year: int32(input.Year), ClubRules: clubRules, Now: tx.now}
 	if input.BestEventCount != nil {
-		parameters.BestEventCount = new(int32(*input.BestEventCount))
+		params.BestEventCount = new(int32(*input.BestEventCount))
 	}
-	return wrapError("save series", tx.queries.SaveSeries(ctx, parameters))
+	return wrapError("save series", tx.queries.SaveSeries(ctx, params))
 }
 
 func (s *Service) listOwnTeams(ctx context.Context, viewerID uuid.UUID) ([]db.RosterTeam, error) {
 	if viewerID == uuid.Nil {
 		return nil, nil
 	}
-	teams, err := db.New(s.pool).ListUserTeams(ctx, viewerID)
+	teams, err := s.queries.ListUserTeams(ctx, viewerID)
 	return teams, wrapError("list user teams", err)
 }
 
 func (s *Service) getSeriesDetails(ctx context.Context, ids []uuid.UUID, ownTeams []db.RosterTeam) ([]contract.Series, error) {
-	rows, err := db.New(s.pool).GetSeriesDetails(ctx, db.GetSeriesDetailsParams{Ids: ids, Now: s.clock.Now()})
+	rows, err := s.queries.GetSeriesDetails(ctx, db.GetSeriesDetailsParams{Ids: ids, Now: s.clock.Now()})
 	if err != nil {
 		return nil, fmt.Errorf("get series details: %w", err)
 	}
 	found := make([]contract.Series, len(rows))
 	for index, row := range rows {
-		if found[index], err = s.toSeries(row, ownTeams); err != nil {
+		if found[index], err = s.convertSeries(row, ownTeams); err != nil {
 			return nil, err
 		}
 	}
 	return found, nil
 }
 
-func (s *Service) toSeries(row db.GetSeriesDetailsRow, ownTeams []db.RosterTeam) (contract.Series, error) {
+func (s *Service) convertSeries(row db.GetSeriesDetailsRow, ownTeams []db.RosterTeam) (contract.Series, error) {
 	clubRules, err := decodeClubRules(row.Series.ClubRules)
 	if err != nil {
 		return contract.Series{}, err

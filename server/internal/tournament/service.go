@@ -3,7 +3,6 @@ package tournament
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"net/url"
 	"time"
@@ -38,13 +37,14 @@ var (
 // Service owns the authorization and the transaction of each operation. A guest's user id is uuid.Nil.
 type Service struct {
 	pool      *pgxpool.Pool
+	queries   *db.Queries
 	clock     clockwork.Clock
 	publicURL url.URL
 }
 
 // NewService returns a service whose share links start with publicURL.
 func NewService(pool *pgxpool.Pool, clock clockwork.Clock, publicURL url.URL) *Service {
-	return &Service{pool: pool, clock: clock, publicURL: publicURL}
+	return &Service{pool: pool, queries: db.New(pool), clock: clock, publicURL: publicURL}
 }
 
 // A transaction reads the clock once, so that every status within it agrees.
@@ -53,7 +53,7 @@ type transaction struct {
 	now     time.Time
 }
 
-func (s *Service) write(ctx context.Context, run func(transaction) error) error {
+func (s *Service) runWrite(ctx context.Context, run func(transaction) error) error {
 	return database.WithTransaction(ctx, s.pool, func(_ pgx.Tx, queries *db.Queries) error {
 		return run(transaction{queries: queries, now: s.clock.Now().UTC()})
 	})
@@ -75,18 +75,6 @@ func (tx transaction) lockHost(ctx context.Context, hostID *uuid.UUID) error {
 		return nil
 	}
 	return wrapError("lock host", tx.queries.LockHost(ctx, *hostID))
-}
-
-// clampTime keeps a device whose clock is ahead from winning every later conflict.
-func (tx transaction) clampTime(deviceTime time.Time) time.Time {
-	if deviceTime.After(tx.now) {
-		return tx.now.Truncate(time.Microsecond)
-	}
-	// A year before 0 in UTC could be stored but not encoded as JSON.
-	if epoch := time.Unix(0, 0); deviceTime.Before(epoch) {
-		deviceTime = epoch
-	}
-	return deviceTime.UTC().Truncate(time.Microsecond)
 }
 
 func (tx transaction) markTournamentChanged(ctx context.Context, id uuid.UUID) error {
@@ -118,40 +106,4 @@ func (tx transaction) markSeriesEventsChanged(ctx context.Context, seriesID uuid
 		}
 	}
 	return nil
-}
-
-// wrapError names the failed operation, and returns nil for nil.
-func wrapError(operation string, err error) error {
-	if err == nil {
-		return nil
-	}
-	return fmt.Errorf("%s: %w", operation, err)
-}
-
-// wrapLookupError is wrapError that reports a missing row as notFound, which is nil where absence is success.
-func wrapLookupError(operation string, err, notFound error) error {
-	if errors.Is(err, pgx.ErrNoRows) {
-		return notFound
-	}
-	return wrapError(operation, err)
-}
-
-func isSameID(optional *uuid.UUID, id uuid.UUID) bool {
-	return optional != nil && *optional == id
-}
-
-func getValueOr[Value any](optional *Value, fallback Value) Value {
-	if optional == nil {
-		return fallback
-	}
-	return *optional
-}
-
-// mapSlice never returns nil, so that an empty list is encoded as [].
-func mapSlice[Input, Output any](items []Input, convert func(Input) Output) []Output {
-	converted := make([]Output, len(items))
-	for index, item := range items {
-		converted[index] = convert(item)
-	}
-	return converted
 }

@@ -59,7 +59,7 @@ func (tx transaction) buildStandings(ctx context.Context, seriesID uuid.UUID, al
 			return contract.StandingsEvent{ID: e.ID, Name: e.Name, Date: types.Date{Time: e.Date}, Status: e.status}
 		}),
 		Results: mapSlice(scoring.ScoreSeason(season), func(standing scoring.Standing) contract.Standing {
-			return toStanding(standing, teams.teamsByID[standing.Team.ID])
+			return convertStanding(standing, teams.teamsByID[standing.Team.ID])
 		}),
 	}, nil
 }
@@ -80,7 +80,7 @@ func scoreEvents(events []event, entries []entry) []scoring.Event {
 	})
 }
 
-func toStanding(standing scoring.Standing, team db.RosterTeam) contract.Standing {
+func convertStanding(standing scoring.Standing, team db.RosterTeam) contract.Standing {
 	converted := contract.Standing{
 		TeamID:     team.ID,
 		TeamName:   team.Name,
@@ -89,7 +89,7 @@ func toStanding(standing scoring.Standing, team db.RosterTeam) contract.Standing
 		Points:     standing.Points,
 		TotalLb:    standing.Net.Pounds(),
 		WinCount:   standing.WinCount,
-		Adjustment: toAdjustment(team),
+		Adjustment: convertAdjustment(team),
 		Scores: mapSlice(standing.Scores, func(score scoring.Score) contract.EventScore {
 			if !score.IsEntered {
 				return contract.EventScore{}

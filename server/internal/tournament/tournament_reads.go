@@ -60,7 +60,7 @@ func (s *Service) ListTournaments(ctx context.Context, viewerID uuid.UUID, filte
 	if err != nil {
 		return contract.TournamentPage{}, err
 	}
-	liveCount, err := db.New(s.pool).CountLiveTournaments(ctx, s.clock.Now())
+	liveCount, err := s.queries.CountLiveTournaments(ctx, s.clock.Now())
 	if err != nil {
 		return contract.TournamentPage{}, fmt.Errorf("count live tournaments: %w", err)
 	}
@@ -76,7 +76,7 @@ func (s *Service) listTournamentKeys(ctx context.Context, viewerID uuid.UUID, fi
 		states = append(states, stateDraft)
 	}
 	after := getValueOr(page.After, sortKey{})
-	rows, err := db.New(s.pool).ListTournamentKeys(ctx, db.ListTournamentKeysParams{
+	rows, err := s.queries.ListTournamentKeys(ctx, db.ListTournamentKeysParams{
 		States:           states,
 		IncludesLive:     status != contract.TournamentFilterUpcoming,
 		IncludesUpcoming: status != contract.TournamentFilterLive,
@@ -94,7 +94,7 @@ func (s *Service) listTournamentKeys(ctx context.Context, viewerID uuid.UUID, fi
 }
 
 func (s *Service) listFinalTournamentKeys(ctx context.Context, viewerID uuid.UUID, filter contract.ListTournamentsParams, page pagination.Page[sortKey]) ([]sortKey, error) {
-	parameters := db.ListFinalTournamentKeysParams{
+	params := db.ListFinalTournamentKeysParams{
 		ViewerID: viewerID,
 		WaterID:  filter.WaterID,
 		SeriesID: filter.SeriesID,
@@ -103,9 +103,9 @@ func (s *Service) listFinalTournamentKeys(ctx context.Context, viewerID uuid.UUI
 		RowLimit: page.QueryLimit(),
 	}
 	if page.After != nil {
-		parameters.BeforeStartAt, parameters.BeforeID = &page.After.Time, page.After.ID
+		params.BeforeStartAt, params.BeforeID = &page.After.Time, page.After.ID
 	}
-	rows, err := db.New(s.pool).ListFinalTournamentKeys(ctx, parameters)
+	rows, err := s.queries.ListFinalTournamentKeys(ctx, params)
 	return mapSlice(rows, func(row db.ListFinalTournamentKeysRow) sortKey { return sortKey{ID: row.ID, Time: row.StartAt} }), err
 }
 
@@ -116,7 +116,7 @@ func trimKeys(page pagination.Page[sortKey], keys []sortKey) (ids []uuid.UUID, n
 
 // getTournaments returns those of ids that the viewer may see, in the order of ids.
 func (s *Service) getTournaments(ctx context.Context, viewerID uuid.UUID, ids []uuid.UUID) ([]contract.Tournament, error) {
-	rows, err := db.New(s.pool).GetTournamentDetails(ctx, db.GetTournamentDetailsParams{Ids: ids, ViewerID: viewerID})
+	rows, err := s.queries.GetTournamentDetails(ctx, db.GetTournamentDetailsParams{Ids: ids, ViewerID: viewerID})
 	if err != nil {
 		return nil, fmt.Errorf("get tournament details: %w", err)
 	}
@@ -127,13 +127,13 @@ func (s *Service) getTournaments(ctx context.Context, viewerID uuid.UUID, ids []
 			return nil, err
 		}
 		if found.isVisibleTo(viewerID) {
-			tournaments = append(tournaments, s.toTournament(found, row))
+			tournaments = append(tournaments, s.convertTournament(found, row))
 		}
 	}
 	return tournaments, nil
 }
 
-func (s *Service) toTournament(e event, details db.GetTournamentDetailsRow) contract.Tournament {
+func (s *Service) convertTournament(e event, details db.GetTournamentDetailsRow) contract.Tournament {
 	return contract.Tournament{
 		ID:         e.ID,
 		HostID:     e.HostID,

@@ -27,7 +27,7 @@ const (
 // CreateTournament stores a draft.
 func (s *Service) CreateTournament(ctx context.Context, hostID uuid.UUID, input contract.TournamentInput) (contract.Tournament, error) {
 	id := uuid.New()
-	err := s.write(ctx, func(tx transaction) error {
+	err := s.runWrite(ctx, func(tx transaction) error {
 		if err := tx.lockHost(ctx, &hostID); err != nil {
 			return err
 		}
@@ -45,6 +45,9 @@ func (s *Service) UpdateTournament(ctx context.Context, hostID, id uuid.UUID, in
 		}
 		if input.StartAt.After(tx.now) && slices.ContainsFunc(entries, entry.hasWeighedIn) {
 			return problem.Invalid("startAt", "Teams have already weighed in, so the start can't be in the future.")
+		}
+		if err := checkBagsRemainValid(entries, input); err != nil {
+			return err
 		}
 		if err := tx.saveTournament(ctx, hostID, id, input); err != nil {
 			return err
@@ -70,7 +73,7 @@ func (s *Service) PublishTournament(ctx context.Context, hostID, id uuid.UUID) (
 
 // FinaliseTournament makes a live tournament read-only. A retry after a lost response succeeds.
 func (s *Service) FinaliseTournament(ctx context.Context, hostID, id uuid.UUID) (contract.Tournament, error) {
-	err := s.write(ctx, func(tx transaction) error {
+	err := s.runWrite(ctx, func(tx transaction) error {
 		locked, err := tx.lockHostedEvent(ctx, hostID, id)
 		if err != nil || locked.State == stateFinal {
 			return err
@@ -177,6 +180,25 @@ func (tx transaction) saveTournament(ctx context.Context, hostID, id uuid.UUID, 
 		ClubRules:    clubRules,
 		UpdatedAt:    tx.now,
 	}))
+}
+
+// checkBagsRemainValid refuses settings under which a weighed bag would be scored wrongly: a bag cannot be culled,
+// and has no heaviest fish unless one was weighed.
+func checkBagsRemainValid(entries []entry, input contract.TournamentInput) error {
+	for _, weighed := range entries {
+		if weighed.slip == nil || weighed.slip.Bag == nil {
+			continue
+		}
+		switch bag := weighed.slip.Bag; {
+		case bag.FishCount > input.MaxFish:
+			message := fmt.Sprintf("%s has a bag of %d fish. Change that bag first.", weighed.TeamName, bag.FishCount)
+			return problem.Invalid("maxFish", message)
+		case lacksRankedFish(*bag, input.Format):
+			message := fmt.Sprintf("%s has a bag without a big fish. Enter its weight first.", weighed.TeamName)
+			return problem.Invalid("format", message)
+		}
+	}
+	return nil
 }
 
 func checkSchedule(input contract.TournamentInput) error {

@@ -12,6 +12,7 @@ import (
 
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/internal/db"
+	"weighpoint/server/internal/devicetime"
 	"weighpoint/server/internal/problem"
 	"weighpoint/server/internal/weight"
 )
@@ -21,7 +22,7 @@ var errWeighOfOtherEntrant = problem.Conflict("This fish belongs to another team
 // SaveWeigh adds or edits a fish, unless the stored one is later, and returns what is stored.
 func (s *Service) SaveWeigh(ctx context.Context, hostID uuid.UUID, input contract.WeighInput) (contract.Weigh, error) {
 	var stored db.Weigh
-	err := s.write(ctx, func(tx transaction) error {
+	err := s.runWrite(ctx, func(tx transaction) error {
 		locked, err := tx.lockEntrantEvent(ctx, hostID, input.EntrantID)
 		if err != nil {
 			return err
@@ -37,7 +38,7 @@ func (s *Service) SaveWeigh(ctx context.Context, hostID uuid.UUID, input contrac
 			// The fish was counted before Finalise and only the response was lost.
 			return nil
 		}
-		if err := locked.requireLive(); err != nil || tx.clampTime(input.UpdatedAt).Before(stored.UpdatedAt) {
+		if err := locked.requireLive(); err != nil || devicetime.Clamp(input.UpdatedAt, tx.now).Before(stored.UpdatedAt) {
 			return err
 		}
 		if !isStored || stored.IsDeleted {
@@ -74,15 +75,15 @@ func (tx transaction) storeWeigh(ctx context.Context, input contract.WeighInput)
 		EntrantID: input.EntrantID,
 		Weight:    int64(weight.FromPounds(input.WeightLb)),
 		IsBigFish: input.IsBigFish,
-		EnteredAt: tx.clampTime(input.EnteredAt),
-		UpdatedAt: tx.clampTime(input.UpdatedAt),
+		EnteredAt: devicetime.Clamp(input.EnteredAt, tx.now),
+		UpdatedAt: devicetime.Clamp(input.UpdatedAt, tx.now),
 	})
 	return stored, wrapLookupError("save weigh", err, errWeighOfOtherEntrant)
 }
 
 // DeleteWeigh leaves a tombstone, unless the fish was edited after deletedAt. A nil deletedAt means now.
 func (s *Service) DeleteWeigh(ctx context.Context, hostID, id uuid.UUID, deletedAt *time.Time) error {
-	return s.write(ctx, func(tx transaction) error {
+	return s.runWrite(ctx, func(tx transaction) error {
 		stored, err := tx.queries.GetWeigh(ctx, id)
 		if err != nil {
 			return wrapLookupError("get weigh", err, nil)
@@ -94,7 +95,7 @@ func (s *Service) DeleteWeigh(ctx context.Context, hostID, id uuid.UUID, deleted
 		if err := locked.requireLive(); err != nil {
 			return err
 		}
-		if err := tx.queries.DeleteWeigh(ctx, db.DeleteWeighParams{ID: id, DeletedAt: tx.clampTime(getValueOr(deletedAt, tx.now))}); err != nil {
+		if err := tx.queries.DeleteWeigh(ctx, db.DeleteWeighParams{ID: id, DeletedAt: devicetime.Clamp(getValueOr(deletedAt, tx.now), tx.now)}); err != nil {
 			return fmt.Errorf("delete weigh: %w", err)
 		}
 		return tx.markEventChanged(ctx, locked)
@@ -105,7 +106,7 @@ func (s *Service) DeleteWeigh(ctx context.Context, hostID, id uuid.UUID, deleted
 // It ignores allowsBags and allowsPenalties: a slip queued offline must survive a change of those options.
 func (s *Service) SaveWeighSlip(ctx context.Context, hostID, entrantID uuid.UUID, slip contract.WeighSlip) (contract.WeighSlip, error) {
 	var stored db.WeighSlip
-	err := s.write(ctx, func(tx transaction) error {
+	err := s.runWrite(ctx, func(tx transaction) error {
 		locked, err := tx.lockEntrantEvent(ctx, hostID, entrantID)
 		if err != nil {
 			return err
@@ -124,7 +125,7 @@ func (s *Service) SaveWeighSlip(ctx context.Context, hostID, entrantID uuid.UUID
 	if err != nil {
 		return contract.WeighSlip{}, err
 	}
-	return toWeighSlip(stored)
+	return convertWeighSlip(stored)
 }
 
 func (e event) checkSlip(slip contract.WeighSlip) error {
@@ -139,11 +140,15 @@ func (e event) checkSlip(slip contract.WeighSlip) error {
 		return problem.Invalid("deadFishCount", "There can't be more dead fish than fish in the bag.")
 	case getValueOr(bag.BigFishLb, 0) > bag.WeightLb:
 		return problem.Invalid("bag.bigFishLb", "The big fish can't weigh more than the bag.")
-	case e.Format == string(contract.TournamentFormatBigFishOnly) && bag.FishCount > 1 && bag.BigFishLb == nil:
+	case lacksRankedFish(*bag, contract.TournamentFormat(e.Format)):
 		return problem.Invalid("bag.bigFishLb", "This tournament is ranked by the heaviest fish. Enter its weight.")
 	default:
 		return nil
 	}
+}
+
+func lacksRankedFish(bag contract.Bag, format contract.TournamentFormat) bool {
+	return format == contract.TournamentFormatBigFishOnly && bag.FishCount > 1 && bag.BigFishLb == nil
 }
 
 func (tx transaction) storeWeighSlip(ctx context.Context, entrantID uuid.UUID, slip contract.WeighSlip) (db.WeighSlip, error) {
@@ -158,10 +163,10 @@ func (tx transaction) storeWeighSlip(ctx context.Context, entrantID uuid.UUID, s
 		BagFishCount:     int32(bag.FishCount),
 		BagWeight:        int64(weight.FromPounds(bag.WeightLb)),
 		BagBigFishWeight: int64(weight.FromPounds(getValueOr(bag.BigFishLb, 0))),
-		BagEnteredAt:     tx.clampTime(bag.EnteredAt),
+		BagEnteredAt:     devicetime.Clamp(bag.EnteredAt, tx.now),
 		DeadFishCount:    int32(slip.DeadFishCount),
 		Deductions:       deductions,
-		UpdatedAt:        tx.clampTime(slip.UpdatedAt),
+		UpdatedAt:        devicetime.Clamp(slip.UpdatedAt, tx.now),
 	})
 	if err != nil {
 		return db.WeighSlip{}, fmt.Errorf("save weigh slip: %w", err)

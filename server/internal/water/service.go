@@ -16,10 +16,9 @@ import (
 	"weighpoint/server/internal/contract"
 	"weighpoint/server/internal/db"
 	"weighpoint/server/internal/geo"
+	"weighpoint/server/internal/pagination"
 	"weighpoint/server/internal/problem"
 )
-
-const defaultLimit = 30
 
 // The wider radius applies only where the narrow one holds no water.
 var nearbyRadiiKm = []float64{50, 300}
@@ -39,8 +38,8 @@ func NewService(pool *pgxpool.Pool) *Service {
 	return &Service{queries: db.New(pool)}
 }
 
-// Search finds waters by name or by coordinate, whichever params holds.
-func (s *Service) Search(ctx context.Context, params contract.SearchWatersParams) ([]contract.Water, error) {
+// SearchWaters finds waters by name or by coordinate, whichever params holds.
+func (s *Service) SearchWaters(ctx context.Context, params contract.SearchWatersParams) ([]contract.Water, error) {
 	switch {
 	case params.Q != nil:
 		return s.searchByName(ctx, *params.Q, getLimit(params.Limit))
@@ -51,8 +50,8 @@ func (s *Service) Search(ctx context.Context, params contract.SearchWatersParams
 	}
 }
 
-// Get returns a water, even one that the sources no longer list.
-func (s *Service) Get(ctx context.Context, id string) (contract.Water, error) {
+// GetWater returns a water, even one that the sources no longer list.
+func (s *Service) GetWater(ctx context.Context, id string) (contract.Water, error) {
 	if !idPattern.MatchString(id) {
 		return contract.Water{}, errUnknownWater
 	}
@@ -68,7 +67,7 @@ func (s *Service) Get(ctx context.Context, id string) (contract.Water, error) {
 
 // ListReaches returns the reaches of a water or, if it is a reach, those of its parent.
 func (s *Service) ListReaches(ctx context.Context, id string) ([]contract.Water, error) {
-	water, err := s.Get(ctx, id)
+	water, err := s.GetWater(ctx, id)
 	if err != nil {
 		return nil, err
 	}
@@ -117,7 +116,7 @@ func (s *Service) listNearby(ctx context.Context, center geo.Point, limit int32)
 
 func getLimit(limit *int) int32 {
 	if limit == nil {
-		return defaultLimit
+		return pagination.DefaultPageSize
 	}
 	return int32(*limit)
 }

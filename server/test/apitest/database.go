@@ -72,10 +72,10 @@ type migrator struct{}
 func (migrator) Hash() (string, error) { return common.HashDirs(migrations.Files, "*.sql", ".") }
 
 func (migrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) error {
-	pool, err := database.Open(ctx, config.URL())
+	pool, err := database.OpenMigrated(ctx, config.URL())
 	if err != nil {
 		return err
 	}
-	defer pool.Close()
-	return database.Migrate(ctx, pool)
+	pool.Close()
+	return nil
 }

@@ -95,3 +95,21 @@ func TestRulesAreStatedInSentences(t *testing.T) {
 		"The heaviest fish marked as big fish earns 5 bonus points. Of two equal fish, the one weighed first wins.",
 	}, event.RuleSentences)
 }
+
+func TestFishLimitCannotDropBelowAWeighedBag(t *testing.T) {
+	host := startHost(t)
+	event := host.CreateEvent()
+	host.SaveSlip(event.AddTeam("A").ID, host.BuildBagSlip(5, 12))
+	input := host.BuildInput(func(input *contract.TournamentInput) { input.MaxFish = 4 })
+
+	host.Put(event.Path, input).ExpectFieldError("maxFish")
+}
+
+func TestFormatCannotBecomeHeaviestFishWhileABagHasNoBigFish(t *testing.T) {
+	host := startHost(t)
+	event := host.CreateEvent()
+	host.SaveSlip(event.AddTeam("A").ID, host.BuildBagSlip(5, 12))
+	input := host.BuildInput(func(input *contract.TournamentInput) { input.Format = contract.TournamentFormatBigFishOnly })
+
+	host.Put(event.Path, input).ExpectFieldError("format")
+}

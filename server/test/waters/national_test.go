@@ -61,7 +61,7 @@ func BenchmarkTypedPrefixes(b *testing.B) {
 			for length := 2; length <= len(expected.query); length++ {
 				prefix := expected.query[:length]
 				searchDurations = append(searchDurations, measureDuration(func() {
-					_, err := server.Waters.Search(b.Context(), contract.SearchWatersParams{Q: &prefix})
+					_, err := server.Waters.SearchWaters(b.Context(), contract.SearchWatersParams{Q: &prefix})
 					expect.NoError(b, err)
 				}))
 				baselineDurations = append(baselineDurations, measureDuration(func() {

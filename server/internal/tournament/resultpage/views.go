@@ -31,8 +31,8 @@ type scoreboardView struct {
 	Scoreboard contract.Scoreboard
 }
 
-// Podium is the first results that have fish.
-func (v scoreboardView) Podium() []contract.Result {
+// GetPodium returns the first results that have fish.
+func (v scoreboardView) GetPodium() []contract.Result {
 	podium := v.Scoreboard.Results[:min(podiumSize, len(v.Scoreboard.Results))]
 	for index, result := range podium {
 		if result.TotalLb == 0 {
@@ -42,10 +42,10 @@ func (v scoreboardView) Podium() []contract.Result {
 	return podium
 }
 
-// Summary is the text of the link preview.
-func (v scoreboardView) Summary() string {
+// FormatSummary returns the text of the link preview.
+func (v scoreboardView) FormatSummary() string {
 	occasion := v.Water.Name + ", " + v.Date.Format("January 2, 2006") + "."
-	podium := v.Podium()
+	podium := v.GetPodium()
 	if len(podium) == 0 {
 		return occasion + " " + tournament.FormatCount(v.EntrantCount, "team") + " entered."
 	}
@@ -65,16 +65,16 @@ type standingsView struct {
 	Standings contract.Standings
 }
 
-// Leader is nil until a team has points.
-func (v standingsView) Leader() *contract.Standing {
+// FindLeader returns nil until a team has points.
+func (v standingsView) FindLeader() *contract.Standing {
 	if len(v.Standings.Results) == 0 || v.Standings.Results[0].Points <= 0 {
 		return nil
 	}
 	return &v.Standings.Results[0]
 }
 
-// LeaderDetails reads like "2 wins · leads by 4".
-func (v standingsView) LeaderDetails() string {
+// DescribeLeader reads like "2 wins · leads by 4".
+func (v standingsView) DescribeLeader() string {
 	var details []string
 	results := v.Standings.Results
 	if results[0].WinCount > 0 {
@@ -88,9 +88,9 @@ func (v standingsView) LeaderDetails() string {
 	return strings.Join(details, " · ")
 }
 
-// Summary is the text of the link preview.
-func (v standingsView) Summary() string {
-	leader := v.Leader()
+// FormatSummary returns the text of the link preview.
+func (v standingsView) FormatSummary() string {
+	leader := v.FindLeader()
 	if leader == nil {
 		return fmt.Sprintf("The %d season: %s.", v.Year, tournament.FormatCount(v.EventCount, "event"))
 	}

@@ -55,7 +55,7 @@ func Parse(text string) (Roster, error) {
 	roster := Roster{SkippedLines: []contract.SkippedLine{}}
 	seenKeys := map[string]bool{}
 	for index, r := range rows {
-		name := normaliseCase(listMarkerPattern.ReplaceAllString(columns.getName(r), ""))
+		name := normalizeCase(listMarkerPattern.ReplaceAllString(columns.getName(r), ""))
 		if reason := getSkipReason(columns, index, r, seenKeys[names.GetKey(name)]); reason != "" {
 			lineText := names.Clean(strings.Join(r.getFilledCells(), ", "))
 			roster.SkippedLines = append(roster.SkippedLines, contract.SkippedLine{LineNumber: r.lineNumber, Text: lineText, Reason: reason})
@@ -120,8 +120,8 @@ func checkName(columns layout, r row, name string) error {
 	return nil
 }
 
-// normaliseCase keeps deliberate capitals, as in "McCoy Boys".
-func normaliseCase(name string) string {
+// normalizeCase keeps deliberate capitals, as in "McCoy Boys".
+func normalizeCase(name string) string {
 	isAllCapitals := name == strings.ToUpper(name) && capitalWordPattern.MatchString(name)
 	if isAllCapitals || lowerStartPattern.MatchString(name) {
 		return names.Clean(cases.Title(language.AmericanEnglish).String(name))

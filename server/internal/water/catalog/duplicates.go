@@ -21,11 +21,11 @@ func markDuplicates(index nameIndex) {
 			return cmp.Or(len(b.States)-len(a.States), b.rampCount-a.rampCount)
 		})
 		isRareName := len(waters) <= rareNameMaxCount
-		for position, water := range waters {
+		for waterIndex, water := range waters {
 			if water.Type == River || water.isDuplicate {
 				continue
 			}
-			for _, other := range waters[position+1:] {
+			for _, other := range waters[waterIndex+1:] {
 				if other != water && !other.isDuplicate && isSameWater(water, other, isRareName) {
 					other.isDuplicate = true
 					water.rampCount += other.rampCount

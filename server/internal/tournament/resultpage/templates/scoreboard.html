@@ -14,7 +14,7 @@
     <span>{{if eq $board.Status "live"}}{{$board.WeighedCount}} of {{len $board.Results}} weighed in{{else}}{{formatCount .EntrantCount "team"}}{{end}}</span>
   </p>
 
-  {{with .Podium}}
+  {{with .GetPodium}}
   <ol class="podium" aria-label="Leaders">
     {{range .}}
     <li class="place-{{.Place}}">

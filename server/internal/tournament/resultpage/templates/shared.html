@@ -1,9 +1,9 @@
 {{define "head"}}
-<meta name="description" content="{{.Summary}}">
+<meta name="description" content="{{.FormatSummary}}">
 <meta property="og:type" content="website">
 <meta property="og:site_name" content="Weighpoint">
 <meta property="og:title" content="{{template "title" .}}">
-<meta property="og:description" content="{{.Summary}}">
+<meta property="og:description" content="{{.FormatSummary}}">
 <meta property="og:url" content="{{.ShareURL}}">
 <meta property="og:image" content="{{.ImageURL}}">
 <meta name="twitter:card" content="summary_large_image">

@@ -10,12 +10,12 @@
     <span>{{len .Standings.Events}} of {{formatCount .EventCount "event"}}{{with .BestEventCount}} · best {{.}} count{{end}}</span>
   </p>
 
-  {{with .Leader}}
+  {{with .FindLeader}}
   <div class="highlight leader">
     <div>
       <span class="overline">Season leader</span>
       <strong>{{.TeamName}}</strong>
-      <p>{{$.LeaderDetails}}</p>
+      <p>{{$.DescribeLeader}}</p>
     </div>
     <span class="figure warning">{{.Points}}<small>pts</small></span>
   </div>
