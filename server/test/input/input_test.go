@@ -14,7 +14,7 @@ import (
 
 // The values are JSON text.
 var (
-	wrongTypes = []string{`null`, `true`, `7`, `"x"`, `[null]`, `{}`}
+	wrongTypes = []string{`null`, `7`, `"x"`, `[null]`}
 	badTexts   = []string{`""`, `"        "`, `"before\u0000after"`, "\"before\xff\xfeafter\"", `"\ud800'\\:*%_&|!"`}
 	badNumbers = []string{`0`, `-1`, `0.5`, `1e-320`, `9223372036854775808`, `-1e308`, `1e999`, `NaN`, `Infinity`}
 	badDates   = []string{`"0000-01-01"`, `"9999-12-31"`, `"2027-02-30"`}
@@ -47,7 +47,7 @@ func listBadValues(tested field, stranger records) []string {
 	case schema.Type.Is(openapi3.TypeNumber), schema.Type.Is(openapi3.TypeInteger):
 		return slices.Concat(wrongTypes, badNumbers, []string{encodeValue(schema.Min), encodeValue(schema.Max)})
 	default:
-		return slices.Concat(wrongTypes, []string{`[]`})
+		return slices.Concat(wrongTypes, []string{`[]`, `{}`})
 	}
 }
 

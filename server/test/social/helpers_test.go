@@ -29,7 +29,8 @@ type community struct {
 func startCommunity(t *testing.T) community {
 	t.Helper()
 	server := apitest.Start(t)
-	server.ImportWaters()
+	server.Exec(`INSERT INTO waters (id, name, type, state, lat, lon)
+		VALUES ($1, 'Guntersville Lake', 'lake', 'AL', 34.4, -86.4)`, demodata.GuntersvilleID)
 	c := community{Server: server, viewer: server.CreateProUser(), author: server.CreateProUser()}
 	followAngler(c.viewer, c.author).ExpectStatus(http.StatusNoContent)
 	return c

@@ -42,7 +42,7 @@ func TestWatersImportWithoutOtherSources(t *testing.T) {
 	server := apitest.Start(t)
 	server.USGS.SetMode(fault.Failing)
 	server.COOPS.SetMode(fault.Failing)
-	dataImporter := server.Importer
+	dataImporter := *server.Importer
 	dataImporter.Sources.Ramps = filepath.Join(t.TempDir(), "missing.csv")
 
 	err := dataImporter.Import(t.Context(), importer.Gauges, importer.Stations, importer.Ramps, importer.Waters)
@@ -77,7 +77,7 @@ func TestFailedWriteKeepsOldRamps(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t)
 	server.ImportDatasets(importer.Ramps)
-	dataImporter := server.Importer
+	dataImporter := *server.Importer
 	dataImporter.Sources.Ramps = filepath.Join(t.TempDir(), "ramps.csv")
 	repeatedRows := "OID_,State,Latitude,Longitude,AccessName,OriginalWB,Type,HUC12_Name\n" + strings.Repeat("7,Maine,45,-69,A,B,Public,C\n", 2)
 	expect.NoError(t, os.WriteFile(dataImporter.Sources.Ramps, []byte(repeatedRows), 0o600))
@@ -126,7 +126,7 @@ func TestRenamedWaterIsFoundByNewName(t *testing.T) {
 func importWaters(t *testing.T, server *apitest.Server, waters ...demodata.Water) error {
 	publisher := httptest.NewServer(geodatafake.NewHandler(func() geodatafake.Data { return geodatafake.Data{Waters: waters} }))
 	defer publisher.Close()
-	dataImporter := server.Importer
+	dataImporter := *server.Importer
 	dataImporter.Sources.GNIS = publisher.URL + geodatafake.GNISPath
 	return dataImporter.Import(t.Context(), importer.Waters)
 }
