@@ -38,6 +38,9 @@ export const radius = { sheet: 28, card: 20, control: 16, tile: 13, bar: 6, pill
 
 export const sizes = { touchTarget: 44, control: 52 } as const;
 
+/** The largest system text size that content follows. */
+export const MAX_FONT_SCALE = 2;
+
 /** The text size limit of headers, buttons and banners, which must leave room for the content that scrolls. */
 export const MAX_PINNED_FONT_SCALE = 1.4;
 

@@ -12,6 +12,7 @@ import {
   type ColorName,
 } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -59,6 +60,8 @@ export function Button({
   const isSmall = size === 'small';
   const isCompact = useIsCompact();
   const hasSmallLabel = isSmall || (isCompact && isFlexible);
+  const isLargeText = useIsLargeText();
+  const hasRoomForIcon = !(isLargeText && isFlexible);
   return (
     <Touchable
       {...props}
@@ -78,7 +81,7 @@ export function Button({
         {isLoading ? (
           <ActivityIndicator aria-hidden color={colors[color]} />
         ) : (
-          icon && <Icon name={icon} color={color} />
+          icon && hasRoomForIcon && <Icon name={icon} color={color} />
         )}
         <Text
           variant={hasSmallLabel ? 'label' : 'body'}

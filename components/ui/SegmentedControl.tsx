@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { playHaptic } from '@/services/haptics';
 
 import { Text } from './Text';
@@ -20,8 +21,9 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View role="tablist" aria-label={label} style={[styles.track, isLargeText && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wrappingTrack: { flexWrap: 'wrap', borderRadius: sizes.touchTarget / 2 },
   // Segments grow from their label's width, so that a long label fits on a narrow phone.
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.pill },

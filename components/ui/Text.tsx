@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import {
   colors,
   fonts,
+  MAX_FONT_SCALE,
   typography,
   type ColorName,
   type FontWeight,
@@ -35,7 +36,7 @@ const maxFontScales: Partial<Record<TextVariant, number>> = {
 export function Text({ variant = 'body', color, weight, align, isTabular, style, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, fonts, sizes, spacing, typography } from '@/constants/theme';
+import { colors, fonts, MAX_FONT_SCALE, sizes, spacing, typography } from '@/constants/theme';
 
 import { Field, fieldStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -43,7 +43,7 @@ export function TextField({
           aria-disabled={isDisabled}
           readOnly={isDisabled}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.primary}
           {...inputProps}
