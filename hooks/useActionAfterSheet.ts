@@ -1,7 +1,8 @@
 import { useRef } from 'react';
+import { Platform } from 'react-native';
 
 // `onHidden` precedes the native dismissal. iOS would attach a share sheet to the departing modal, and freeze.
-const MODAL_DISMISSAL_DELAY_MS = 100;
+const IOS_DISMISSAL_DELAY_MS = 100;
 
 /** Defers an action until a sheet is off screen, because iOS cannot navigate or present from under one. */
 export function useActionAfterSheet(onClose: () => void) {
@@ -13,8 +14,10 @@ export function useActionAfterSheet(onClose: () => void) {
     },
     /** Pass this to the sheet. */
     onHidden: () => {
-      if (pendingAction.current) setTimeout(pendingAction.current, MODAL_DISMISSAL_DELAY_MS);
+      const action = pendingAction.current;
       pendingAction.current = null;
+      if (action && Platform.OS === 'ios') setTimeout(action, IOS_DISMISSAL_DELAY_MS);
+      else action?.();
     },
   };
 }

@@ -51,7 +51,7 @@ export function StackHeader({ title, subtitle, actions, variant = 'back', onBack
         label={isClose ? 'Close' : 'Back'}
         onPress={onBack ?? goBack}
       />
-      <PinnedTitle title={title} subtitle={subtitle} numberOfLines={2} />
+      <PinnedTitle title={title} subtitle={subtitle} />
       {actions ? <Row>{actions}</Row> : null}
     </Row>
   );

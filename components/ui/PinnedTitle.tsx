@@ -6,12 +6,12 @@ import { Text } from './Text';
 interface PinnedTitleProps {
   title?: string;
   subtitle?: string;
-  numberOfLines?: number;
 }
 
+const textProps = { numberOfLines: 2, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
+
 /** The title and subtitle in the header row of a stack screen or a sheet. */
-export function PinnedTitle({ title, subtitle, numberOfLines }: PinnedTitleProps) {
-  const textProps = { numberOfLines, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
+export function PinnedTitle({ title, subtitle }: PinnedTitleProps) {
   return (
     <Column gap="none" isFlexible>
       {title ? (
