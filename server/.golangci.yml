@@ -9,7 +9,9 @@ linters:
       # The specification's name for the action.
       ignore-rules: [finalise]
 formatters:
-  enable: [gofmt]
+  enable: [gofmt, golines]
+  settings:
+    golines: { max-len: 120 }
 issues:
   max-issues-per-linter: 0
   max-same-issues: 0

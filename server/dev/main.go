@@ -23,11 +23,11 @@ import (
 )
 
 type settings struct {
-	Port                   int        `env:"PORT" envDefault:"8080"`
-	PublicURL              string     `env:"PUBLIC_URL,expand" envDefault:"http://localhost:${PORT}"`
-	DatabaseURL            string     `env:"DATABASE_URL" envDefault:"postgres:///weighpoint_dev"`
+	Port                   int        `env:"PORT"                     envDefault:"8080"`
+	PublicURL              string     `env:"PUBLIC_URL,expand"        envDefault:"http://localhost:${PORT}"`
+	DatabaseURL            string     `env:"DATABASE_URL"             envDefault:"postgres:///weighpoint_dev"`
 	ReferenceDataDirectory string     `env:"REFERENCE_DATA_DIRECTORY"`
-	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"WARN"`
+	LogLevel               slog.Level `env:"LOG_LEVEL"                envDefault:"WARN"`
 }
 
 var (
@@ -100,7 +100,14 @@ func loadSampleData(ctx context.Context, application *app.App) error {
 func allowBrowserPreview(handler http.Handler) http.Handler {
 	return cors.Handler(cors.Options{
 		AllowedOrigins: []string{"*"},
-		AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete, http.MethodHead},
+		AllowedMethods: []string{
+			http.MethodGet,
+			http.MethodPost,
+			http.MethodPut,
+			http.MethodPatch,
+			http.MethodDelete,
+			http.MethodHead,
+		},
 		AllowedHeaders: []string{"*"},
 		ExposedHeaders: []string{"Retry-After", "Content-Disposition"},
 		MaxAge:         600,

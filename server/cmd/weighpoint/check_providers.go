@@ -32,7 +32,11 @@ func newCheckProvidersCommand() *cobra.Command {
 			if err != nil {
 				return fmt.Errorf("read configuration: %w", err)
 			}
-			return checkProviders(command.Context(), conditions.NewProviders(config, clockwork.NewRealClock()), command.OutOrStdout())
+			return checkProviders(
+				command.Context(),
+				conditions.NewProviders(config, clockwork.NewRealClock()),
+				command.OutOrStdout(),
+			)
 		},
 	}
 }

@@ -17,7 +17,11 @@ func TestCheckProvidersSendsOneRequestToEach(t *testing.T) {
 		injector.StartRecording()
 	}
 
-	err := checkProviders(t.Context(), conditions.NewProviders(server.Config.Providers, server.Clock), &strings.Builder{})
+	err := checkProviders(
+		t.Context(),
+		conditions.NewProviders(server.Config.Providers, server.Clock),
+		&strings.Builder{},
+	)
 
 	expect.NoError(t, err)
 	for _, injector := range injectors {

@@ -36,7 +36,11 @@ func runServer(ctx context.Context) error {
 	defer pool.Close()
 
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel}))
-	application, err := app.New(ctx, config, app.Dependencies{Pool: pool, Clock: clockwork.NewRealClock(), Logger: logger})
+	application, err := app.New(
+		ctx,
+		config,
+		app.Dependencies{Pool: pool, Clock: clockwork.NewRealClock(), Logger: logger},
+	)
 	if err != nil {
 		return err
 	}

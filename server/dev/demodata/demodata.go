@@ -67,8 +67,15 @@ type Waterway struct {
 func Waters() []Water {
 	return readRows("waters.csv", func(row []string) Water {
 		return Water{
-			FeatureID: must(strconv.Atoi(row[0])), Name: row[1], Class: row[2], States: strings.Fields(row[3]), County: row[4],
-			Lat: parseFloat(row[5]), Lon: parseFloat(row[6]), SourceLat: parseFloat(row[7]), SourceLon: parseFloat(row[8]),
+			FeatureID: must(strconv.Atoi(row[0])),
+			Name:      row[1],
+			Class:     row[2],
+			States:    strings.Fields(row[3]),
+			County:    row[4],
+			Lat:       parseFloat(row[5]),
+			Lon:       parseFloat(row[6]),
+			SourceLat: parseFloat(row[7]),
+			SourceLon: parseFloat(row[8]),
 		}
 	})
 }

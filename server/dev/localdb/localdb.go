@@ -15,7 +15,8 @@ import (
 func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 	err := withMaintenanceConnection(ctx, url, func(connection *pgx.Conn, name string) error {
 		var exists bool
-		err := connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
+		err := connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).
+			Scan(&exists)
 		if err != nil || exists {
 			return err
 		}
@@ -36,7 +37,11 @@ func Drop(ctx context.Context, url string) error {
 	})
 }
 
-func withMaintenanceConnection(ctx context.Context, url string, run func(connection *pgx.Conn, name string) error) error {
+func withMaintenanceConnection(
+	ctx context.Context,
+	url string,
+	run func(connection *pgx.Conn, name string) error,
+) error {
 	config, err := pgx.ParseConfig(url)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)

@@ -81,12 +81,21 @@ func (s *Sandbox) OpenTestSession(ctx context.Context, request SessionRequest) (
 	}
 
 	if request.IsLapsed || request.IsPro != nil {
-		_, err := s.Pool.Exec(ctx, "UPDATE users SET pro_until = $1 WHERE id = $2", request.getProUntil(now), session.User.ID)
+		_, err := s.Pool.Exec(
+			ctx,
+			"UPDATE users SET pro_until = $1 WHERE id = $2",
+			request.getProUntil(now),
+			session.User.ID,
+		)
 		if err != nil {
 			return contract.Session{}, fmt.Errorf("set pro_until: %w", err)
 		}
 	}
-	session.User, err = s.Accounts.UpdateUser(ctx, session.User.ID, contract.UserUpdate{DisplayName: request.DisplayName})
+	session.User, err = s.Accounts.UpdateUser(
+		ctx,
+		session.User.ID,
+		contract.UserUpdate{DisplayName: request.DisplayName},
+	)
 	return session, err
 }
 

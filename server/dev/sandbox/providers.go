@@ -38,7 +38,10 @@ func (s *Sandbox) startProviderFakes() error {
 	}
 	isMarine := func(lat, lon float64) bool {
 		return slices.ContainsFunc(stations, func(station coops.Station) bool {
-			return geo.Point{Lat: lat, Lon: lon}.DistanceKm(geo.Point{Lat: station.Lat, Lon: station.Lon}) < marineRadiusKm
+			return geo.Point{
+				Lat: lat,
+				Lon: lon,
+			}.DistanceKm(geo.Point{Lat: station.Lat, Lon: station.Lon}) < marineRadiusKm
 		})
 	}
 	s.USGS = s.serveProvider("USGS_BASE_URL", usgsfake.New(sites, s.options.Clock))
@@ -81,7 +84,11 @@ func (s *Sandbox) setProviderMode(writer http.ResponseWriter, request *http.Requ
 	}
 	injector := s.getInjectorsByName()[chi.URLParam(request, "name")]
 	if err := json.NewDecoder(request.Body).Decode(&body); err != nil || injector == nil || !body.Mode.IsValid() {
-		http.Error(writer, "expected name usgs, nws or coops, and mode healthy, slow, failing, rateLimited or garbage", http.StatusBadRequest)
+		http.Error(
+			writer,
+			"expected name usgs, nws or coops, and mode healthy, slow, failing, rateLimited or garbage",
+			http.StatusBadRequest,
+		)
 		return
 	}
 	injector.SetMode(body.Mode)
@@ -102,7 +109,10 @@ func listSitesAndStations(referenceDataDirectory string) (sites []usgs.Site, sta
 		return sites, stations, err
 	}
 	for _, gauge := range demodata.Gauges() {
-		sites = append(sites, usgs.Site{ID: gauge.ID, Name: gauge.Name, SiteType: gauge.SiteType, Lat: gauge.Lat, Lon: gauge.Lon})
+		sites = append(
+			sites,
+			usgs.Site{ID: gauge.ID, Name: gauge.Name, SiteType: gauge.SiteType, Lat: gauge.Lat, Lon: gauge.Lon},
+		)
 	}
 	for _, station := range demodata.TideStations() {
 		stations = append(stations, coops.Station(station))

@@ -33,7 +33,8 @@ func (s *Sandbox) startStoreFakes() (err error) {
 
 	s.GooglePlay = googleplayfake.New()
 	s.GooglePlayFaults = s.serveProvider("GOOGLE_PLAY_BASE_URL", s.GooglePlay)
-	s.environment["GOOGLE_PLAY_SERVICE_ACCOUNT_KEY"], err = googleplayfake.FormatServiceAccountKey(s.environment["GOOGLE_PLAY_BASE_URL"])
+	playURL := s.environment["GOOGLE_PLAY_BASE_URL"]
+	s.environment["GOOGLE_PLAY_SERVICE_ACCOUNT_KEY"], err = googleplayfake.FormatServiceAccountKey(playURL)
 
 	// The store that the app's fake Billing adapter talks to.
 	s.devRouter.Route("/store/{accountId}", func(router chi.Router) {
@@ -69,7 +70,10 @@ func (s *Sandbox) lapseInStore(writer http.ResponseWriter, request *http.Request
 	now := s.Clock.Now()
 	transaction := appstorefake.NewTransaction(accountID.String(), accountID.String(), now)
 	transaction["expiresDate"] = now.Add(-time.Second).UnixMilli()
-	err = s.Billing.ApplyAppStoreNotification(request.Context(), s.AppStore.SignNotification("EXPIRED", transaction, appstorefake.Claims{}, now))
+	err = s.Billing.ApplyAppStoreNotification(
+		request.Context(),
+		s.AppStore.SignNotification("EXPIRED", transaction, appstorefake.Claims{}, now),
+	)
 	if err != nil {
 		http.Error(writer, err.Error(), http.StatusInternalServerError)
 		return

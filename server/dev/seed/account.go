@@ -37,7 +37,12 @@ var anglers = createAnglers(
 
 func createSampleUser(localPart, displayName string, proDays int) sampleUser {
 	email := localPart + "@weighpoint.example"
-	return sampleUser{ID: uuid.NewSHA1(uuid.NameSpaceURL, []byte(email)), Email: email, DisplayName: displayName, proDays: proDays}
+	return sampleUser{
+		ID:          uuid.NewSHA1(uuid.NameSpaceURL, []byte(email)),
+		Email:       email,
+		DisplayName: displayName,
+		proDays:     proDays,
+	}
 }
 
 func createAnglers(displayNames ...string) []sampleUser {

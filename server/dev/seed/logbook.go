@@ -27,7 +27,17 @@ func (s seeder) seedLogbook(ctx context.Context) error {
 		{lapsedUser, []fishery{tampaBay, lakeFork}, 24, 364, 20, 0.3},
 	}
 	for index, angler := range anglers {
-		plans = append(plans, logbookPlan{angler, []fishery{fisheries[index%len(fisheries)], guntersville}, 8, 300 - 5*index, 2 + index, 0.9})
+		plans = append(
+			plans,
+			logbookPlan{
+				angler,
+				[]fishery{fisheries[index%len(fisheries)], guntersville},
+				8,
+				300 - 5*index,
+				2 + index,
+				0.9,
+			},
+		)
 	}
 	for _, plan := range plans {
 		if err := s.seedAnglerLogbook(ctx, generator, plan); err != nil {
@@ -59,7 +69,14 @@ func (s seeder) seedAnglerLogbook(ctx context.Context, generator tripGenerator, 
 			shareRate: plan.shareRate,
 		})
 		trip.SpotID = new(uuid.NewSHA1(plan.user.ID, []byte(spot.name)))
-		spotInput := contract.SpotInput{ID: *trip.SpotID, Name: spot.name, Lat: spot.lat, Lon: spot.lon, WaterID: trip.WaterID, UpdatedAt: trip.Start}
+		spotInput := contract.SpotInput{
+			ID:        *trip.SpotID,
+			Name:      spot.name,
+			Lat:       spot.lat,
+			Lon:       spot.lon,
+			WaterID:   trip.WaterID,
+			UpdatedAt: trip.Start,
+		}
 		if _, err := s.Logbook.SaveSpot(ctx, plan.user.ID, spotInput); err != nil {
 			return fmt.Errorf("save spot %q: %w", spot.name, err)
 		}
@@ -80,9 +97,12 @@ func (s seeder) seedRecentTrips(ctx context.Context, generator tripGenerator) er
 		}
 		for _, spot := range water.spots {
 			trip := generator.createTrip(tripPlan{
-				fishery:       water,
-				spot:          spot,
-				start:         s.Clock.Now().In(location).Add(-time.Duration(3+anglerIndex) * time.Hour).Truncate(10 * time.Minute),
+				fishery: water,
+				spot:    spot,
+				start: s.Clock.Now().
+					In(location).
+					Add(-time.Duration(3+anglerIndex) * time.Hour).
+					Truncate(10 * time.Minute),
 				duration:      150 * time.Minute,
 				shareRate:     1,
 				minCatchCount: 1,

@@ -10,7 +10,13 @@ type sampleSpecies struct {
 }
 
 var (
-	largemouth = sampleSpecies{"Largemouth bass", 1.1, 8.2, 12.6, []string{"Jig", "Crankbait", "Texas rig", "Chatterbait", "Frog"}}
+	largemouth = sampleSpecies{
+		"Largemouth bass",
+		1.1,
+		8.2,
+		12.6,
+		[]string{"Jig", "Crankbait", "Texas rig", "Chatterbait", "Frog"},
+	}
 	smallmouth = sampleSpecies{"Smallmouth bass", 0.9, 5.4, 12.4, []string{"Ned rig", "Drop shot", "Jerkbait"}}
 	spotted    = sampleSpecies{"Spotted bass", 0.8, 3.9, 12.7, []string{"Shaky head", "Jig", "Jerkbait"}}
 	crappie    = sampleSpecies{"Crappie", 0.5, 2.3, 12, []string{"Minnow", "Tube jig"}}
@@ -58,11 +64,33 @@ var (
 		[]sampleSpecies{largemouth, crappie, catfish}}
 
 	fisheries = []fishery{
-		guntersville, littleFalls, chesapeake, tampaBay, lakeFork,
+		guntersville,
+		littleFalls,
+		chesapeake,
+		tampaBay,
+		lakeFork,
 		{demodata.ChickamaugaID, easternTime, 84, []sampleSpot{{"River ledge", 35.2, -85.12}}, guntersville.species},
 		{demodata.SamRayburnID, centralTime, 88, []sampleSpot{{"Hydrilla edge", 31.1, -94.13}}, lakeFork.species},
-		{"gnis-307550", easternTime, 89, []sampleSpot{{"Reed line", 26.945, -80.801}}, []sampleSpecies{largemouth, crappie, bluegill}},
-		{"gnis-1075813", easternTime, 75, []sampleSpot{{"Reef", 42.1491, -81.241}}, []sampleSpecies{walleye, smallmouth, perch}},
-		{"gnis-1381144", centralTime, 88, []sampleSpot{{"Oyster reef", 29.5697, -94.9366}}, []sampleSpecies{seatrout, redDrum}},
+		{
+			"gnis-307550",
+			easternTime,
+			89,
+			[]sampleSpot{{"Reed line", 26.945, -80.801}},
+			[]sampleSpecies{largemouth, crappie, bluegill},
+		},
+		{
+			"gnis-1075813",
+			easternTime,
+			75,
+			[]sampleSpot{{"Reef", 42.1491, -81.241}},
+			[]sampleSpecies{walleye, smallmouth, perch},
+		},
+		{
+			"gnis-1381144",
+			centralTime,
+			88,
+			[]sampleSpot{{"Oyster reef", 29.5697, -94.9366}},
+			[]sampleSpecies{seatrout, redDrum},
+		},
 	}
 )

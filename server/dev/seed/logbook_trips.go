@@ -13,7 +13,14 @@ import (
 
 var (
 	moonPhaseNames = []string{
-		"New moon", "Waxing crescent", "First quarter", "Waxing gibbous", "Full moon", "Waning gibbous", "Last quarter", "Waning crescent",
+		"New moon",
+		"Waxing crescent",
+		"First quarter",
+		"Waxing gibbous",
+		"Full moon",
+		"Waning gibbous",
+		"Last quarter",
+		"Waning crescent",
 	}
 	knownNewMoon = time.Date(2000, time.January, 6, 18, 14, 0, 0, time.UTC)
 	sampleNotes  = []string{
@@ -61,7 +68,8 @@ func (g tripGenerator) createTrip(plan tripPlan) contract.TripInput {
 		UpdatedAt:  end,
 	}
 	for caughtAt := plan.start.Add(7 * time.Minute); caughtAt.Before(end); caughtAt = caughtAt.Add(time.Duration(9+g.random.IntN(14)) * time.Minute) {
-		if len(trip.Catches) < plan.minCatchCount || g.random.Float64() < getBiteProbability(caughtAt, *trip.Conditions) {
+		if len(trip.Catches) < plan.minCatchCount ||
+			g.random.Float64() < getBiteProbability(caughtAt, *trip.Conditions) {
 			trip.Catches = append(trip.Catches, g.createCatch(plan, caughtAt))
 		}
 	}
@@ -140,7 +148,10 @@ func approximateSolunarWindows(localTime time.Time, moonCycle float64) []contrac
 			kind, halfWidth = contract.SolunarKindMinor, 30*time.Minute
 		}
 		center := firstTransit.Add(time.Duration(index) * quarterLunarDay)
-		windows = append(windows, contract.TripSolunarWindow{Kind: kind, Start: center.Add(-halfWidth), End: center.Add(halfWidth)})
+		windows = append(
+			windows,
+			contract.TripSolunarWindow{Kind: kind, Start: center.Add(-halfWidth), End: center.Add(halfWidth)},
+		)
 	}
 	return windows
 }

@@ -57,7 +57,11 @@ func newEventBuilder(application *app.App) (*eventBuilder, error) {
 		return nil, err
 	}
 	builder := &eventBuilder{
-		application: application, now: application.Clock.Now(), random: rand.New(rand.NewPCG(5, 151)), central: central, eastern: eastern,
+		application: application,
+		now:         application.Clock.Now(),
+		random:      rand.New(rand.NewPCG(5, 151)),
+		central:     central,
+		eastern:     eastern,
 	}
 	builder.setTime(builder.now)
 	return builder, nil
@@ -65,7 +69,11 @@ func newEventBuilder(application *app.App) (*eventBuilder, error) {
 
 func (b *eventBuilder) setTime(instant time.Time) {
 	b.stepTime = instant
-	b.service = tournament.NewService(b.application.Pool, clockwork.NewFakeClockAt(instant), b.application.Config.PublicURL)
+	b.service = tournament.NewService(
+		b.application.Pool,
+		clockwork.NewFakeClockAt(instant),
+		b.application.Config.PublicURL,
+	)
 }
 
 func (b *eventBuilder) createEvents(ctx context.Context, shared sampleEvent, events []sampleEvent) error {
@@ -103,7 +111,8 @@ func (b *eventBuilder) createEvent(ctx context.Context, event sampleEvent) error
 
 func (b *eventBuilder) buildInput(event sampleEvent) contract.TournamentInput {
 	zone := b.eastern
-	if event.waterID == demodata.GuntersvilleID || event.waterID == demodata.LakeForkID || event.waterID == demodata.SamRayburnID {
+	if event.waterID == demodata.GuntersvilleID || event.waterID == demodata.LakeForkID ||
+		event.waterID == demodata.SamRayburnID {
 		zone = b.central
 	}
 	year, month, day := b.now.In(zone).Date()
@@ -120,7 +129,8 @@ func (b *eventBuilder) buildInput(event sampleEvent) contract.TournamentInput {
 		input.SeriesID = &event.series.ID
 	}
 	if event.isBigFishOnly {
-		input.Format, input.MaxFish, input.BigFishBonus, input.RulesText = contract.TournamentFormatBigFishOnly, 1, new(0), nil
+		input.Format, input.MaxFish = contract.TournamentFormatBigFishOnly, 1
+		input.BigFishBonus, input.RulesText = new(0), nil
 	}
 	return input
 }
@@ -187,7 +197,12 @@ func (b *eventBuilder) weighFish(ctx context.Context, hostID, entrantID uuid.UUI
 	for index, pounds := range fish {
 		enteredAt := b.stepTime.Add(time.Duration(index-len(fish)) * time.Second)
 		_, err := b.service.SaveWeigh(ctx, hostID, contract.WeighInput{
-			ID: uuid.New(), EntrantID: entrantID, WeightLb: pounds, IsBigFish: index == 0 && pounds > 5, EnteredAt: enteredAt, UpdatedAt: enteredAt,
+			ID:        uuid.New(),
+			EntrantID: entrantID,
+			WeightLb:  pounds,
+			IsBigFish: index == 0 && pounds > 5,
+			EnteredAt: enteredAt,
+			UpdatedAt: enteredAt,
 		})
 		if err != nil {
 			return err
@@ -197,7 +212,11 @@ func (b *eventBuilder) weighFish(ctx context.Context, hostID, entrantID uuid.UUI
 }
 
 func (b *eventBuilder) buildSlip(fish []float64) contract.WeighSlip {
-	slip := contract.WeighSlip{Status: contract.EntrantStatusWeighed, Deductions: []contract.Deduction{}, UpdatedAt: b.stepTime}
+	slip := contract.WeighSlip{
+		Status:     contract.EntrantStatusWeighed,
+		Deductions: []contract.Deduction{},
+		UpdatedAt:  b.stepTime,
+	}
 	if len(fish) == 0 {
 		return slip
 	}

@@ -17,14 +17,46 @@ Check in at the dock by weigh-in time.`
 const ownTeamName = "Dawn Patrol"
 
 var sampleTeamNames = []string{
-	"Reel Deal", "Ledge Runners", "Grass Rats", "Dock Knockers", "Slack Line", "Topwater Two", "Bent Rods", "Hawg Haulers",
-	"Chatter Boys", "Frog Mouth", "Deep Crankers", "Lip Rippers", "Stump Jumpers", "Shad Chasers", "Full Livewell",
-	"Backlash Brothers", "Current Seam", "Last Cast", "Jig and Pig", "Bluff Wall", "Short Strikes", "Tight Lines", "Wake Baits",
+	"Reel Deal",
+	"Ledge Runners",
+	"Grass Rats",
+	"Dock Knockers",
+	"Slack Line",
+	"Topwater Two",
+	"Bent Rods",
+	"Hawg Haulers",
+	"Chatter Boys",
+	"Frog Mouth",
+	"Deep Crankers",
+	"Lip Rippers",
+	"Stump Jumpers",
+	"Shad Chasers",
+	"Full Livewell",
+	"Backlash Brothers",
+	"Current Seam",
+	"Last Cast",
+	"Jig and Pig",
+	"Bluff Wall",
+	"Short Strikes",
+	"Tight Lines",
+	"Wake Baits",
 }
 
 var clubAnglerNames = []string{
-	"Wade Hollis", "Maria Delgado", "Travis Boone", "Jenna Lindqvist", "Curtis Abernathy", "Hank Nguyen", "Rosa Villarreal",
-	"Dwayne Pickett", "Amber Sokolov", "Cody Fontenot", "Priya Raman", "Earl Tackett", "Nate Yamamoto", "Shelby Marsh",
+	"Wade Hollis",
+	"Maria Delgado",
+	"Travis Boone",
+	"Jenna Lindqvist",
+	"Curtis Abernathy",
+	"Hank Nguyen",
+	"Rosa Villarreal",
+	"Dwayne Pickett",
+	"Amber Sokolov",
+	"Cody Fontenot",
+	"Priya Raman",
+	"Earl Tackett",
+	"Nate Yamamoto",
+	"Shelby Marsh",
 }
 
 func (s seeder) seedTournaments(ctx context.Context) error {
@@ -43,7 +75,11 @@ func (s seeder) seedTournaments(ctx context.Context) error {
 // seedTrail creates a season under the default rules, with an event in every status.
 func (b *eventBuilder) seedTrail(ctx context.Context) error {
 	year := b.now.Year()
-	series, err := b.service.CreateSeries(ctx, hostUser.ID, contract.SeriesInput{Name: fmt.Sprint("River Trail ", year), Year: year})
+	series, err := b.service.CreateSeries(
+		ctx,
+		hostUser.ID,
+		contract.SeriesInput{Name: fmt.Sprint("River Trail ", year), Year: year},
+	)
 	if err != nil {
 		return err
 	}

@@ -30,7 +30,8 @@ func ImportNationalData(ctx context.Context, application *app.App) error {
 		return nil
 	}
 	var isImported bool
-	err := application.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM reference_imports WHERE dataset = $1)", importer.Waters).Scan(&isImported)
+	err := application.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM reference_imports WHERE dataset = $1)", importer.Waters).
+		Scan(&isImported)
 	if err != nil || isImported {
 		return err
 	}

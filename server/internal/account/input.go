@@ -16,7 +16,8 @@ func normalizeEmail(input string) (string, error) {
 	email := strings.ToLower(strings.TrimSpace(input))
 	_, domain, _ := strings.Cut(email, "@")
 	// The comparison refuses forms such as "Name <address>", which would evade the per-address limit.
-	if parsed, err := mail.ParseAddress(email); err != nil || parsed.Address != email || !strings.Contains(domain, ".") {
+	if parsed, err := mail.ParseAddress(email); err != nil || parsed.Address != email ||
+		!strings.Contains(domain, ".") {
 		return "", problem.Invalid("email", "Enter an e-mail address like you@example.com.")
 	}
 	return email, nil

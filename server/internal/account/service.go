@@ -23,6 +23,12 @@ type Service struct {
 }
 
 // NewService returns a Service whose sign-in links point at publicURL.
-func NewService(pool *pgxpool.Pool, clock clockwork.Clock, queue *jobs.Queue, sender *mail.Sender, publicURL url.URL) *Service {
+func NewService(
+	pool *pgxpool.Pool,
+	clock clockwork.Clock,
+	queue *jobs.Queue,
+	sender *mail.Sender,
+	publicURL url.URL,
+) *Service {
 	return &Service{pool: pool, queries: db.New(pool), clock: clock, jobs: queue, sender: sender, publicURL: publicURL}
 }

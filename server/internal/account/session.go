@@ -37,7 +37,10 @@ func (s *Service) Authenticate(ctx context.Context, token string) (identity.Call
 	}
 
 	if now.Sub(session.LastUsedAt) > sessionRefreshInterval {
-		if err := s.queries.SetSessionLastUsedAt(ctx, db.SetSessionLastUsedAtParams{ID: session.ID, LastUsedAt: now}); err != nil {
+		if err := s.queries.SetSessionLastUsedAt(
+			ctx,
+			db.SetSessionLastUsedAtParams{ID: session.ID, LastUsedAt: now},
+		); err != nil {
 			return identity.Caller{}, fmt.Errorf("refresh session: %w", err)
 		}
 	}
@@ -65,7 +68,10 @@ func OpenSession(ctx context.Context, queries *db.Queries, email string, now tim
 	}
 
 	token := rand.Text()
-	if err := queries.CreateSession(ctx, db.CreateSessionParams{UserID: user.ID, TokenHash: hashSecret(token), LastUsedAt: now}); err != nil {
+	if err := queries.CreateSession(
+		ctx,
+		db.CreateSessionParams{UserID: user.ID, TokenHash: hashSecret(token), LastUsedAt: now},
+	); err != nil {
 		return contract.Session{}, fmt.Errorf("create session: %w", err)
 	}
 	return contract.Session{Token: token, User: convertUser(user, now), IsNewUser: createdCount > 0}, nil

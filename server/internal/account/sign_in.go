@@ -68,10 +68,16 @@ func checkMailLimits(ctx context.Context, queries *db.Queries, email, clientIP s
 		return fmt.Errorf("count sign-in tokens: %w", err)
 	}
 	if counts.EmailCount >= maxMailsPerEmail {
-		return problem.RateLimited("We can send 5 sign-in e-mails an hour. Use the latest one, or try again later.", mailLimitWindow)
+		return problem.RateLimited(
+			"We can send 5 sign-in e-mails an hour. Use the latest one, or try again later.",
+			mailLimitWindow,
+		)
 	}
 	if counts.ClientAddressCount >= maxMailsPerClientIP {
-		return problem.RateLimited("This network has asked for 1,500 sign-in e-mails in an hour. Try another connection.", mailLimitWindow)
+		return problem.RateLimited(
+			"This network has asked for 1,500 sign-in e-mails in an hour. Try another connection.",
+			mailLimitWindow,
+		)
 	}
 	return nil
 }

@@ -7,7 +7,10 @@ import (
 	"weighpoint/server/internal/identity"
 )
 
-func (s *Server) SubmitReceipt(ctx context.Context, request contract.SubmitReceiptRequestObject) (contract.SubmitReceiptResponseObject, error) {
+func (s *Server) SubmitReceipt(
+	ctx context.Context,
+	request contract.SubmitReceiptRequestObject,
+) (contract.SubmitReceiptResponseObject, error) {
 	userID := identity.FromContext(ctx).UserID
 	if err := s.Billing.SubmitReceipt(ctx, userID, *request.Body); err != nil {
 		return nil, err
@@ -16,6 +19,10 @@ func (s *Server) SubmitReceipt(ctx context.Context, request contract.SubmitRecei
 	return contract.SubmitReceipt200JSONResponse(user), err
 }
 
-func (s *Server) ReceiveAppStoreNotification(ctx context.Context, request contract.ReceiveAppStoreNotificationRequestObject) (contract.ReceiveAppStoreNotificationResponseObject, error) {
-	return contract.ReceiveAppStoreNotification204Response{}, s.Billing.ApplyAppStoreNotification(ctx, request.Body.SignedPayload)
+func (s *Server) ReceiveAppStoreNotification(
+	ctx context.Context,
+	request contract.ReceiveAppStoreNotificationRequestObject,
+) (contract.ReceiveAppStoreNotificationResponseObject, error) {
+	err := s.Billing.ApplyAppStoreNotification(ctx, request.Body.SignedPayload)
+	return contract.ReceiveAppStoreNotification204Response{}, err
 }

@@ -7,12 +7,18 @@ import (
 	"weighpoint/server/internal/identity"
 )
 
-func (s *Server) GetWaterConditions(ctx context.Context, request contract.GetWaterConditionsRequestObject) (contract.GetWaterConditionsResponseObject, error) {
+func (s *Server) GetWaterConditions(
+	ctx context.Context,
+	request contract.GetWaterConditionsRequestObject,
+) (contract.GetWaterConditionsResponseObject, error) {
 	conditions, err := s.Conditions.GetWaterConditions(ctx, getClientKey(ctx), request.ID, request.Params.Block)
 	return contract.GetWaterConditions200JSONResponse(conditions), err
 }
 
-func (s *Server) GetPointConditions(ctx context.Context, request contract.GetPointConditionsRequestObject) (contract.GetPointConditionsResponseObject, error) {
+func (s *Server) GetPointConditions(
+	ctx context.Context,
+	request contract.GetPointConditionsRequestObject,
+) (contract.GetPointConditionsResponseObject, error) {
 	conditions, err := s.Conditions.GetPointConditions(ctx, getClientKey(ctx), request.Params)
 	return contract.GetPointConditions200JSONResponse(conditions), err
 }

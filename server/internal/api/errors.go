@@ -39,10 +39,22 @@ func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	refusal := classifyError(err)
 	status := statusByCode[refusal.Code]
 	if status >= http.StatusInternalServerError && r.Context().Err() == nil {
-		s.Logger.ErrorContext(r.Context(), "request failed", "route", chi.RouteContext(r.Context()).RoutePattern(), "error", err)
+		s.Logger.ErrorContext(
+			r.Context(),
+			"request failed",
+			"route",
+			chi.RouteContext(r.Context()).RoutePattern(),
+			"error",
+			err,
+		)
 	}
 
-	body := contract.Problem{Status: status, Code: refusal.Code, Title: http.StatusText(status), Detail: refusal.Message}
+	body := contract.Problem{
+		Status: status,
+		Code:   refusal.Code,
+		Title:  http.StatusText(status),
+		Detail: refusal.Message,
+	}
 	if len(refusal.Fields) > 0 {
 		body.Errors = &refusal.Fields
 	}
@@ -63,7 +75,10 @@ func classifyError(err error) *problem.Error {
 		return &problem.Error{Code: contract.ProblemCodeTooLarge, Message: message}
 	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && strings.HasPrefix(pgError.Code, dataExceptionClass) {
-		return &problem.Error{Code: contract.ProblemCodeInvalid, Message: "A value holds a character or a number that can't be saved."}
+		return &problem.Error{
+			Code:    contract.ProblemCodeInvalid,
+			Message: "A value holds a character or a number that can't be saved.",
+		}
 	}
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return &problem.Error{Code: contract.ProblemCodeUnavailable, Message: "Weighpoint is unavailable. Try again."}

@@ -11,11 +11,17 @@ import (
 
 const readinessTimeout = 2 * time.Second
 
-func (s *Server) CheckHealth(context.Context, contract.CheckHealthRequestObject) (contract.CheckHealthResponseObject, error) {
+func (s *Server) CheckHealth(
+	context.Context,
+	contract.CheckHealthRequestObject,
+) (contract.CheckHealthResponseObject, error) {
 	return contract.CheckHealth204Response{}, nil
 }
 
-func (s *Server) CheckReadiness(ctx context.Context, _ contract.CheckReadinessRequestObject) (contract.CheckReadinessResponseObject, error) {
+func (s *Server) CheckReadiness(
+	ctx context.Context,
+	_ contract.CheckReadinessRequestObject,
+) (contract.CheckReadinessResponseObject, error) {
 	ctx, cancel := context.WithTimeout(ctx, readinessTimeout)
 	defer cancel()
 	if err := s.Pool.Ping(ctx); err != nil {

@@ -21,7 +21,11 @@ func (s *Server) replayIdempotentWrites(next http.Handler) http.Handler {
 			next.ServeHTTP(w, r)
 			return
 		}
-		request := idempotency.Request{UserID: caller.UserID, Key: key, OperationID: getOperation(r).route.Operation.OperationID}
+		request := idempotency.Request{
+			UserID:      caller.UserID,
+			Key:         key,
+			OperationID: getOperation(r).route.Operation.OperationID,
+		}
 
 		stored, isReplay, err := s.Idempotency.FindResponse(r.Context(), request)
 		switch {

@@ -10,12 +10,18 @@ import (
 // No shared cache may keep a photo, because its owner can make it private or delete it.
 const photoCacheControl = "private, max-age=86400"
 
-func (s *Server) UploadMedia(ctx context.Context, request contract.UploadMediaRequestObject) (contract.UploadMediaResponseObject, error) {
+func (s *Server) UploadMedia(
+	ctx context.Context,
+	request contract.UploadMediaRequestObject,
+) (contract.UploadMediaResponseObject, error) {
 	photo, err := s.Media.UploadPhoto(ctx, identity.FromContext(ctx).UserID, request.Params.ID, request.Body)
 	return contract.UploadMedia200JSONResponse(photo), err
 }
 
-func (s *Server) GetMedia(ctx context.Context, request contract.GetMediaRequestObject) (contract.GetMediaResponseObject, error) {
+func (s *Server) GetMedia(
+	ctx context.Context,
+	request contract.GetMediaRequestObject,
+) (contract.GetMediaResponseObject, error) {
 	size := contract.MediaSizeFull
 	if request.Params.Size != nil {
 		size = *request.Params.Size

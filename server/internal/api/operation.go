@@ -41,7 +41,13 @@ func loadOperations() (operationIndex, error) {
 				maxBodyBytes = defaultMaxBodyBytes
 			}
 			index[method+" "+path] = operation{
-				route:        &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: declaration},
+				route: &routers.Route{
+					Spec:      document,
+					Path:      path,
+					PathItem:  pathItem,
+					Method:    method,
+					Operation: declaration,
+				},
 				access:       access,
 				maxBodyBytes: int64(maxBodyBytes),
 			}

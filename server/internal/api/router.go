@@ -82,7 +82,18 @@ func (s *Server) observeRequests(metrics prometheus.Registerer) func(http.Handle
 				status = statusClientClosedRequest
 			}
 			durations.WithLabelValues(method, route, strconv.Itoa(status)).Observe(duration.Seconds())
-			s.Logger.InfoContext(r.Context(), "request", "method", method, "route", route, "status", status, "duration", duration)
+			s.Logger.InfoContext(
+				r.Context(),
+				"request",
+				"method",
+				method,
+				"route",
+				route,
+				"status",
+				status,
+				"duration",
+				duration,
+			)
 		})
 	}
 }
@@ -102,8 +113,16 @@ func (s *Server) limitRequestRate(requestsPerMinute int) func(http.Handler) http
 	getClientKey := func(r *http.Request) (string, error) {
 		return getClientIP(r.Context()), nil
 	}
-	message := fmt.Sprintf("This network has sent more than %d requests in a minute. Try again shortly.", requestsPerMinute)
-	return httprate.LimitBy(requestsPerMinute, time.Minute, getClientKey, httprate.WithLimitHandler(func(w http.ResponseWriter, r *http.Request) {
-		s.writeError(w, r, problem.RateLimited(message, time.Minute))
-	}))
+	message := fmt.Sprintf(
+		"This network has sent more than %d requests in a minute. Try again shortly.",
+		requestsPerMinute,
+	)
+	return httprate.LimitBy(
+		requestsPerMinute,
+		time.Minute,
+		getClientKey,
+		httprate.WithLimitHandler(func(w http.ResponseWriter, r *http.Request) {
+			s.writeError(w, r, problem.RateLimited(message, time.Minute))
+		}),
+	)
 }

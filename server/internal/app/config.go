@@ -19,14 +19,14 @@ import (
 // Config is every setting of the server.
 type Config struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
-	Port        int    `env:"PORT" envDefault:"8080"`
+	Port        int    `env:"PORT"                  envDefault:"8080"`
 	// PublicURL is the origin used in mail, share links and photo addresses.
 	PublicURL url.URL `env:"PUBLIC_URL,notEmpty"`
 	// MetricsAddress is a host and port; metrics are not served when it is empty.
 	MetricsAddress   string     `env:"METRICS_ADDRESS"`
-	LogLevel         slog.Level `env:"LOG_LEVEL" envDefault:"INFO"`
+	LogLevel         slog.Level `env:"LOG_LEVEL"          envDefault:"INFO"`
 	RunScheduledJobs bool       `env:"RUN_SCHEDULED_JOBS" envDefault:"true"`
-	MediaBucketURL   string     `env:"MEDIA_BUCKET_URL" envDefault:"file://./media?create_dir=true&no_tmp_dir=true"`
+	MediaBucketURL   string     `env:"MEDIA_BUCKET_URL"   envDefault:"file://./media?create_dir=true&no_tmp_dir=true"`
 
 	AppStore   appstore.Config
 	Conditions conditions.Config
@@ -45,7 +45,10 @@ func ParseConfig(environment map[string]string) (Config, error) {
 		return Config{}, fmt.Errorf("read configuration: %w", err)
 	}
 	if config.PublicURL.Host == "" {
-		return Config{}, fmt.Errorf("PUBLIC_URL is %q; expected an origin such as https://weighpoint.example", config.PublicURL.String())
+		return Config{}, fmt.Errorf(
+			"PUBLIC_URL is %q; expected an origin such as https://weighpoint.example",
+			config.PublicURL.String(),
+		)
 	}
 	return config, nil
 }

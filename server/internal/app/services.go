@@ -84,7 +84,11 @@ func (a *App) buildStores(ctx context.Context) (stores billing.Stores, err error
 }
 
 // NewImporter returns an Importer of the reference data at sources and providers.
-func NewImporter(sources importer.Sources, providers conditions.Providers, dependencies Dependencies) *importer.Importer {
+func NewImporter(
+	sources importer.Sources,
+	providers conditions.Providers,
+	dependencies Dependencies,
+) *importer.Importer {
 	return &importer.Importer{
 		Sources: sources,
 		USGS:    providers.USGS,

@@ -54,7 +54,10 @@ func (s *Service) CheckSubscriptions(ctx context.Context, _ CheckSubscriptionsAr
 		return nil
 	}
 	now := s.clock.Now()
-	subscriptions, err := s.queries.ListDueSubscriptions(ctx, db.ListDueSubscriptionsParams{Now: now, RowLimit: checkBatchSize})
+	subscriptions, err := s.queries.ListDueSubscriptions(
+		ctx,
+		db.ListDueSubscriptionsParams{Now: now, RowLimit: checkBatchSize},
+	)
 	if err != nil {
 		return fmt.Errorf("list due subscriptions: %w", err)
 	}
@@ -66,10 +69,14 @@ func (s *Service) CheckSubscriptions(ctx context.Context, _ CheckSubscriptionsAr
 		// A failed read never shortens Pro: a wrong setting would otherwise end everyone's.
 		s.logger.WarnContext(ctx, "Google Play subscription check failed", "error", err)
 		nextCheckAt := new(now.Add(retryInterval))
-		if errors.Is(err, googleplay.ErrUnknownToken) && (subscription.EntitledUntil == nil || now.Sub(*subscription.EntitledUntil) > tokenLifetime) {
+		if errors.Is(err, googleplay.ErrUnknownToken) &&
+			(subscription.EntitledUntil == nil || now.Sub(*subscription.EntitledUntil) > tokenLifetime) {
 			nextCheckAt = nil
 		}
-		if err := s.queries.SetSubscriptionCheck(ctx, db.SetSubscriptionCheckParams{StoreID: subscription.StoreID, NextCheckAt: nextCheckAt}); err != nil {
+		if err := s.queries.SetSubscriptionCheck(
+			ctx,
+			db.SetSubscriptionCheckParams{StoreID: subscription.StoreID, NextCheckAt: nextCheckAt},
+		); err != nil {
 			return fmt.Errorf("postpone subscription check: %w", err)
 		}
 	}
@@ -77,7 +84,11 @@ func (s *Service) CheckSubscriptions(ctx context.Context, _ CheckSubscriptionsAr
 }
 
 // syncGooglePlaySubscription stores Google's current state of token, and returns its owner.
-func (s *Service) syncGooglePlaySubscription(ctx context.Context, token string, submitterID uuid.UUID) (uuid.UUID, error) {
+func (s *Service) syncGooglePlaySubscription(
+	ctx context.Context,
+	token string,
+	submitterID uuid.UUID,
+) (uuid.UUID, error) {
 	now := s.clock.Now()
 	subscription, err := s.stores.GooglePlay.GetSubscription(ctx, token)
 	if err != nil {
@@ -100,7 +111,12 @@ func (s *Service) syncGooglePlaySubscription(ctx context.Context, token string, 
 
 	if subscription.ReplacedToken != "" {
 		// The later period keeps any further read of the old token from reviving it.
-		replaced := statement{store: contract.StoreGooglePlay, storeID: subscription.ReplacedToken, periodStartedAt: now, statedAt: now}
+		replaced := statement{
+			store:           contract.StoreGooglePlay,
+			storeID:         subscription.ReplacedToken,
+			periodStartedAt: now,
+			statedAt:        now,
+		}
 		if _, err := s.applyStatement(ctx, replaced, uuid.Nil); err != nil {
 			return ownerID, err
 		}

@@ -20,8 +20,10 @@ import (
 const ProductID = "weighpoint_pro_yearly"
 
 var (
-	errInvalidReceipt   = problem.Invalid("token", "The store couldn't confirm this purchase.")
-	errOtherAccount     = problem.Conflict("This subscription belongs to another Weighpoint account. Sign in with that account to use it.")
+	errInvalidReceipt = problem.Invalid("token", "The store couldn't confirm this purchase.")
+	errOtherAccount   = problem.Conflict(
+		"This subscription belongs to another Weighpoint account. Sign in with that account to use it.",
+	)
 	errStoreUnavailable = problem.Unavailable("We couldn't reach the store. Try again in a minute.")
 )
 

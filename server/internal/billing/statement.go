@@ -31,12 +31,19 @@ type statement struct {
 
 // applyStatement stores the statement unless a later one is stored, and returns the subscription's
 // owner: its buyer, else its present owner, else submitterID. With no owner it stores nothing.
-func (s *Service) applyStatement(ctx context.Context, statement statement, submitterID uuid.UUID) (ownerID uuid.UUID, err error) {
+func (s *Service) applyStatement(
+	ctx context.Context,
+	statement statement,
+	submitterID uuid.UUID,
+) (ownerID uuid.UUID, err error) {
 	err = database.WithTransaction(ctx, s.pool, func(_ pgx.Tx, queries *db.Queries) error {
 		if err := queries.LockSubscription(ctx, statement.storeID); err != nil {
 			return err
 		}
-		stored, err := queries.GetSubscription(ctx, db.GetSubscriptionParams{Store: string(statement.store), StoreID: statement.storeID})
+		stored, err := queries.GetSubscription(
+			ctx,
+			db.GetSubscriptionParams{Store: string(statement.store), StoreID: statement.storeID},
+		)
 		if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 			return err
 		}
@@ -46,7 +53,14 @@ func (s *Service) applyStatement(ctx context.Context, statement statement, submi
 		}
 
 		buyerID, _ := uuid.Parse(statement.buyerID) // Anything else names no account.
-		if ownerID, err = lockFirstUser(ctx, queries, buyerID, stored.UserID, submitterID); err != nil || ownerID == uuid.Nil {
+		if ownerID, err = lockFirstUser(
+			ctx,
+			queries,
+			buyerID,
+			stored.UserID,
+			submitterID,
+		); err != nil ||
+			ownerID == uuid.Nil {
 			return err
 		}
 		err = queries.SaveSubscription(ctx, db.SaveSubscriptionParams{
@@ -63,7 +77,10 @@ func (s *Service) applyStatement(ctx context.Context, statement statement, submi
 		}
 		// The owner changes when one store account subscribes again from another Weighpoint account.
 		if stored.UserID != uuid.Nil && stored.UserID != ownerID {
-			if err := queries.RecalculateProUntil(ctx, db.RecalculateProUntilParams{ID: stored.UserID, Now: s.clock.Now()}); err != nil {
+			if err := queries.RecalculateProUntil(
+				ctx,
+				db.RecalculateProUntilParams{ID: stored.UserID, Now: s.clock.Now()},
+			); err != nil {
 				return err
 			}
 		}

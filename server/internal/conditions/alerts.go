@@ -31,7 +31,13 @@ func rankAlerts(alerts []nws.Alert) []contract.WeatherAlert {
 				continue
 			}
 			seenEvents[alert.Event] = true
-			converted := contract.WeatherAlert{ID: alert.ID, Event: alert.Event, Level: level, Description: alert.Description, EndsAt: alert.EndsAt}
+			converted := contract.WeatherAlert{
+				ID:          alert.ID,
+				Event:       alert.Event,
+				Level:       level,
+				Description: alert.Description,
+				EndsAt:      alert.EndsAt,
+			}
 			if alert.Instruction != "" {
 				converted.Instruction = &alert.Instruction
 			}

@@ -42,7 +42,12 @@ func selectActiveGauge(gauges []contract.MeasuringStation, readings []usgs.Readi
 
 // getReadingTime returns the time of the reading closest to the target.
 func (r *gaugeReport) getReadingTime() time.Time {
-	reading, _ := findClosest(r.readings, func(reading usgs.Reading) time.Time { return reading.Time }, r.target, activeGaugeWindow)
+	reading, _ := findClosest(
+		r.readings,
+		func(reading usgs.Reading) time.Time { return reading.Time },
+		r.target,
+		activeGaugeWindow,
+	)
 	return reading.Time
 }
 
@@ -61,7 +66,10 @@ func (r *gaugeReport) selectLevel(waterType contract.WaterType) usgs.Reading {
 // selectReading returns the best reading of quantity, or the zero Reading. A site can have several
 // sensors, such as headwater and tailwater, whose values must never be mixed.
 func (r *gaugeReport) selectReading(quantity usgs.Quantity) usgs.Reading {
-	readings := slices.DeleteFunc(slices.Clone(r.readings), func(reading usgs.Reading) bool { return reading.Quantity != quantity })
+	readings := slices.DeleteFunc(
+		slices.Clone(r.readings),
+		func(reading usgs.Reading) bool { return reading.Quantity != quantity },
+	)
 	if len(readings) == 0 {
 		return usgs.Reading{}
 	}

@@ -33,7 +33,11 @@ func TestSeriesPreference(t *testing.T) {
 		{"the lowest id among equals", createLevel("b-tailwater", time.Hour, value), createLevel("c-headwater", 0, value)},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
-			report := gaugeReport{target: noon, series: series, readings: []usgs.Reading{testCase.other, testCase.expected}}
+			report := gaugeReport{
+				target:   noon,
+				series:   series,
+				readings: []usgs.Reading{testCase.other, testCase.expected},
+			}
 			expect.Equal(t, testCase.expected, report.selectReading(usgs.GaugeHeightFt))
 		})
 	}

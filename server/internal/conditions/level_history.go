@@ -34,7 +34,12 @@ func (s *Service) addLevelHistory(ctx context.Context, water *contract.WaterCond
 
 	water.LevelHistory = appendSample(snapshot.value, level)
 	getTime := func(sample contract.LevelSample) time.Time { return sample.Time }
-	earlier, isFound := findClosest(water.LevelHistory, getTime, level.Time.Add(-levelTrendInterval), levelTrendTolerance)
+	earlier, isFound := findClosest(
+		water.LevelHistory,
+		getTime,
+		level.Time.Add(-levelTrendInterval),
+		levelTrendTolerance,
+	)
 	if isFound && level.Value != nil {
 		water.LevelTrend = new(classifyTrend(*level.Value-earlier.LevelFt, steadyLevelLimitFt))
 	}

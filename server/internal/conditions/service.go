@@ -27,7 +27,11 @@ const (
 )
 
 var (
-	allBlocks = []contract.ConditionsBlock{contract.ConditionsBlockWater, contract.ConditionsBlockWeather, contract.ConditionsBlockTides}
+	allBlocks = []contract.ConditionsBlock{
+		contract.ConditionsBlockWater,
+		contract.ConditionsBlockWeather,
+		contract.ConditionsBlockTides,
+	}
 
 	unavailableMessageByBlock = map[contract.ConditionsBlock]string{
 		contract.ConditionsBlockWater:   "The gauge service didn't answer.",
@@ -59,7 +63,13 @@ type Service struct {
 }
 
 // NewService returns a Service that caches in pool.
-func NewService(config Config, providers Providers, pool *pgxpool.Pool, clock clockwork.Clock, logger *slog.Logger) *Service {
+func NewService(
+	config Config,
+	providers Providers,
+	pool *pgxpool.Pool,
+	clock clockwork.Clock,
+	logger *slog.Logger,
+) *Service {
 	queries := db.New(pool)
 	return &Service{
 		config:    config,
@@ -74,13 +84,20 @@ func NewService(config Config, providers Providers, pool *pgxpool.Pool, clock cl
 
 // GetWaterConditions returns the current conditions of a water: one block, or all when block is nil.
 // Uncached lookups count against clientKey.
-func (s *Service) GetWaterConditions(ctx context.Context, clientKey, waterID string, block *contract.ConditionsBlock) (contract.Conditions, error) {
+func (s *Service) GetWaterConditions(
+	ctx context.Context,
+	clientKey, waterID string,
+	block *contract.ConditionsBlock,
+) (contract.Conditions, error) {
 	water, err := s.getWater(ctx, waterID)
 	if err != nil {
 		return contract.Conditions{}, err
 	}
 	if now := s.clock.Now(); water.ViewedAt == nil || now.Sub(*water.ViewedAt) >= viewRecordInterval {
-		if err := s.queries.RecordWaterView(ctx, db.RecordWaterViewParams{WaterID: waterID, ViewedAt: now}); err != nil {
+		if err := s.queries.RecordWaterView(
+			ctx,
+			db.RecordWaterViewParams{WaterID: waterID, ViewedAt: now},
+		); err != nil {
 			return contract.Conditions{}, fmt.Errorf("record water view: %w", err)
 		}
 	}
@@ -90,7 +107,11 @@ func (s *Service) GetWaterConditions(ctx context.Context, clientKey, waterID str
 }
 
 // GetPointConditions returns the conditions at a point, now or at params.ObservedAt.
-func (s *Service) GetPointConditions(ctx context.Context, clientKey string, params contract.GetPointConditionsParams) (contract.Conditions, error) {
+func (s *Service) GetPointConditions(
+	ctx context.Context,
+	clientKey string,
+	params contract.GetPointConditionsParams,
+) (contract.Conditions, error) {
 	// The rules for a river assume least about a point on no known water.
 	subject := subject{waterType: contract.WaterTypeRiver}
 	if params.WaterID != nil {
@@ -126,7 +147,11 @@ func (s *Service) getWater(ctx context.Context, waterID string) (db.GetCondition
 }
 
 // loadBlocks loads the blocks concurrently, so that one provider cannot delay or fail another's.
-func (s *Service) loadBlocks(ctx context.Context, subject subject, onlyBlock *contract.ConditionsBlock) (contract.Conditions, error) {
+func (s *Service) loadBlocks(
+	ctx context.Context,
+	subject subject,
+	onlyBlock *contract.ConditionsBlock,
+) (contract.Conditions, error) {
 	ctx, cancel := context.WithTimeout(ctx, s.config.Timeout)
 	defer cancel()
 	blocks, unavailableMessage := allBlocks, "The conditions services didn't answer."

@@ -75,8 +75,14 @@ func (s *Service) loadWeatherStationIDs(ctx context.Context, subject subject) ([
 
 func summarizeObservations(observations []nws.Observation, target time.Time) stationReport {
 	getTime := func(observation nws.Observation) time.Time { return observation.Time }
-	withTemperature := slices.DeleteFunc(slices.Clone(observations), func(o nws.Observation) bool { return o.AirTempF == nil })
-	withPressure := slices.DeleteFunc(slices.Clone(observations), func(o nws.Observation) bool { return o.PressureHpa == nil })
+	withTemperature := slices.DeleteFunc(
+		slices.Clone(observations),
+		func(o nws.Observation) bool { return o.AirTempF == nil },
+	)
+	withPressure := slices.DeleteFunc(
+		slices.Clone(observations),
+		func(o nws.Observation) bool { return o.PressureHpa == nil },
+	)
 
 	air, _ := findClosest(withTemperature, getTime, target, observationMaxAge)
 	report := stationReport{weather: air.Weather}
@@ -85,7 +91,12 @@ func summarizeObservations(observations []nws.Observation, target time.Time) sta
 		return report
 	}
 	report.pressureHpa = new(math.Round(*latest.PressureHpa*10) / 10)
-	if earlier, isFound := findClosest(withPressure, getTime, latest.Time.Add(-pressureTrendInterval), pressureTrendTolerance); isFound {
+	if earlier, isFound := findClosest(
+		withPressure,
+		getTime,
+		latest.Time.Add(-pressureTrendInterval),
+		pressureTrendTolerance,
+	); isFound {
 		report.pressureTrend = new(classifyTrend(*latest.PressureHpa-*earlier.PressureHpa, steadyPressureLimitHpa))
 	}
 	return report

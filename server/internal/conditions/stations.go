@@ -36,7 +36,10 @@ type candidate struct {
 // listGauges returns the gauges within 25 km, best first.
 func (s *Service) listGauges(ctx context.Context, subject subject) ([]contract.MeasuringStation, error) {
 	box := subject.point.BoxAround(gaugeRadiusKm)
-	rows, err := s.queries.ListGaugesInBox(ctx, db.ListGaugesInBoxParams{South: box.South, North: box.North, West: box.West, East: box.East})
+	rows, err := s.queries.ListGaugesInBox(
+		ctx,
+		db.ListGaugesInBoxParams{South: box.South, North: box.North, West: box.West, East: box.East},
+	)
 	if err != nil {
 		return nil, fmt.Errorf("list gauges: %w", err)
 	}
@@ -61,16 +64,27 @@ func (s *Service) listTideStations(ctx context.Context, subject subject) ([]cont
 		radiusKm = coastalRadiusKm
 	}
 	box := subject.point.BoxAround(radiusKm)
-	rows, err := s.queries.ListTideStationsInBox(ctx, db.ListTideStationsInBoxParams{South: box.South, North: box.North, West: box.West, East: box.East})
+	rows, err := s.queries.ListTideStationsInBox(
+		ctx,
+		db.ListTideStationsInBoxParams{South: box.South, North: box.North, West: box.West, East: box.East},
+	)
 	if err != nil {
 		return nil, fmt.Errorf("list tide stations: %w", err)
 	}
 	if len(rows) == 0 {
-		return nil, s.checkImported(ctx, func(status db.GetStationImportStatusRow) bool { return status.HasTideStations })
+		return nil, s.checkImported(
+			ctx,
+			func(status db.GetStationImportStatusRow) bool { return status.HasTideStations },
+		)
 	}
 	candidates := make([]candidate, len(rows))
 	for index, row := range rows {
-		candidates[index] = candidate{id: row.ID, name: row.Name, point: geo.Point{Lat: row.Lat, Lon: row.Lon}, isPreferred: row.ID == subject.tideStationID}
+		candidates[index] = candidate{
+			id:          row.ID,
+			name:        row.Name,
+			point:       geo.Point{Lat: row.Lat, Lon: row.Lon},
+			isPreferred: row.ID == subject.tideStationID,
+		}
 	}
 	return rankCandidates(candidates, subject.point, radiusKm, maxStationCandidates), nil
 }
@@ -115,7 +129,11 @@ func rankCandidates(candidates []candidate, origin geo.Point, radiusKm float64, 
 	stations := make([]contract.MeasuringStation, min(limit, len(candidates)))
 	for index := range stations {
 		c := candidates[index]
-		stations[index] = contract.MeasuringStation{ID: c.id, Name: c.name, DistanceKm: math.Round(origin.DistanceKm(c.point)*10) / 10}
+		stations[index] = contract.MeasuringStation{
+			ID:         c.id,
+			Name:       c.name,
+			DistanceKm: math.Round(origin.DistanceKm(c.point)*10) / 10,
+		}
 	}
 	return stations
 }

@@ -25,7 +25,10 @@ type subject struct {
 }
 
 func newWaterSubject(water db.GetConditionsSubjectRow) subject {
-	subject := subject{point: geo.Point{Lat: water.Lat, Lon: water.Lon}.Round(), waterType: contract.WaterType(water.Type)}
+	subject := subject{
+		point:     geo.Point{Lat: water.Lat, Lon: water.Lon}.Round(),
+		waterType: contract.WaterType(water.Type),
+	}
 	if water.GaugeSiteID != nil {
 		subject.gaugeID = *water.GaugeSiteID
 	}

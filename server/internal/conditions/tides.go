@@ -52,7 +52,12 @@ func (s *Service) fetchTides(ctx context.Context, subject subject) (contract.Tid
 	target := subject.getTime(s.clock.Now())
 	var stationErrors []error
 	for _, station := range stations {
-		tides, err := s.providers.COOPS.ListTides(ctx, station.ID, target.Add(-tidesBefore), target.Add(storedTidesAfter))
+		tides, err := s.providers.COOPS.ListTides(
+			ctx,
+			station.ID,
+			target.Add(-tidesBefore),
+			target.Add(storedTidesAfter),
+		)
 		if err == nil {
 			return contract.TideConditions{Station: &station, Events: convertTides(tides)}, nil
 		}

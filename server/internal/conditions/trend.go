@@ -20,7 +20,12 @@ func classifyTrend(change, steadyLimit float64) contract.Trend {
 }
 
 // findClosest returns the item whose time is closest to target, if it is within tolerance.
-func findClosest[Item any](items []Item, getTime func(Item) time.Time, target time.Time, tolerance time.Duration) (closest Item, isFound bool) {
+func findClosest[Item any](
+	items []Item,
+	getTime func(Item) time.Time,
+	target time.Time,
+	tolerance time.Duration,
+) (closest Item, isFound bool) {
 	for _, item := range items {
 		if distance := getTime(item).Sub(target).Abs(); distance <= tolerance {
 			closest, isFound, tolerance = item, true, distance

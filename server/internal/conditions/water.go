@@ -51,11 +51,17 @@ func (s *Service) fetchWater(ctx context.Context, subject subject) (contract.Wat
 			water.LevelKind = contract.LevelKindElevation
 		}
 		if level.SeriesID != "" && subject.observedAt == nil {
-			optionalParts = append(optionalParts, func(ctx context.Context) error { return s.addLevelHistory(ctx, &water, level) })
+			optionalParts = append(
+				optionalParts,
+				func(ctx context.Context) error { return s.addLevelHistory(ctx, &water, level) },
+			)
 		}
 	}
 	if water.WaterTempF == nil && subject.isCoastal() {
-		optionalParts = append(optionalParts, func(ctx context.Context) error { return s.addStationTemperature(ctx, &water, subject) })
+		optionalParts = append(
+			optionalParts,
+			func(ctx context.Context) error { return s.addStationTemperature(ctx, &water, subject) },
+		)
 	}
 	s.fetchOptionalParts(ctx, optionalParts...)
 	return water, nil
@@ -81,7 +87,11 @@ func (s *Service) fetchGaugeReport(ctx context.Context, subject subject) (*gauge
 	return report, nil
 }
 
-func (s *Service) fetchReadings(ctx context.Context, gauges []contract.MeasuringStation, observedAt *time.Time) ([]usgs.Reading, error) {
+func (s *Service) fetchReadings(
+	ctx context.Context,
+	gauges []contract.MeasuringStation,
+	observedAt *time.Time,
+) ([]usgs.Reading, error) {
 	siteIDs := make([]string, len(gauges))
 	for index, gauge := range gauges {
 		siteIDs[index] = gauge.ID
@@ -90,7 +100,12 @@ func (s *Service) fetchReadings(ctx context.Context, gauges []contract.Measuring
 		return s.providers.USGS.ListLatestReadings(ctx, siteIDs)
 	}
 	siteIDs = siteIDs[:min(len(siteIDs), maxPastGaugeCount)]
-	return s.providers.USGS.ListSiteReadings(ctx, siteIDs, observedAt.Add(-pastReadingTolerance), observedAt.Add(pastReadingTolerance))
+	return s.providers.USGS.ListSiteReadings(
+		ctx,
+		siteIDs,
+		observedAt.Add(-pastReadingTolerance),
+		observedAt.Add(pastReadingTolerance),
+	)
 }
 
 func (s *Service) addStationTemperature(ctx context.Context, water *contract.WaterConditions, subject subject) error {
@@ -100,7 +115,12 @@ func (s *Service) addStationTemperature(ctx context.Context, water *contract.Wat
 	}
 	target := subject.getTime(s.clock.Now())
 	for _, station := range stations {
-		temperatures, err := s.providers.COOPS.ListTemperatures(ctx, station.ID, target.Add(-stationTemperatureMaxAge), target)
+		temperatures, err := s.providers.COOPS.ListTemperatures(
+			ctx,
+			station.ID,
+			target.Add(-stationTemperatureMaxAge),
+			target,
+		)
 		if err != nil {
 			return err
 		}

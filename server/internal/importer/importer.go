@@ -109,7 +109,14 @@ func (i *Importer) importDataset(ctx context.Context, name string) error {
 }
 
 // replaceRows uses DELETE, because TRUNCATE would block readers until the commit.
-func replaceRows[Record any](ctx context.Context, tx pgx.Tx, table string, columns []string, records []Record, getValues func(Record) []any) error {
+func replaceRows[Record any](
+	ctx context.Context,
+	tx pgx.Tx,
+	table string,
+	columns []string,
+	records []Record,
+	getValues func(Record) []any,
+) error {
 	if _, err := tx.Exec(ctx, "DELETE FROM "+table); err != nil {
 		return fmt.Errorf("clear %s: %w", table, err)
 	}

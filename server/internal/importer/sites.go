@@ -32,10 +32,17 @@ func (i *Importer) readGauges(ctx context.Context) (content, error) {
 		}
 	}
 	return content{recordCount: len(sites), write: func(ctx context.Context, tx pgx.Tx) error {
-		err := replaceRows(ctx, tx, "gauges", []string{"id", "name", "site_type", "state", "lat", "lon"}, sites, func(site usgs.Site) []any {
-			gauge := catalog.ConvertSite(site)
-			return []any{gauge.ID, gauge.Name, gauge.SiteType, gauge.State, gauge.Point.Lat, gauge.Point.Lon}
-		})
+		err := replaceRows(
+			ctx,
+			tx,
+			"gauges",
+			[]string{"id", "name", "site_type", "state", "lat", "lon"},
+			sites,
+			func(site usgs.Site) []any {
+				gauge := catalog.ConvertSite(site)
+				return []any{gauge.ID, gauge.Name, gauge.SiteType, gauge.State, gauge.Point.Lat, gauge.Point.Lon}
+			},
+		)
 		if err != nil {
 			return err
 		}
@@ -64,9 +71,16 @@ func (i *Importer) readStations(ctx context.Context) (content, error) {
 }
 
 func replaceStations(ctx context.Context, tx pgx.Tx, table string, stations []coops.Station) error {
-	return replaceRows(ctx, tx, table, []string{"id", "name", "state", "lat", "lon"}, stations, func(station coops.Station) []any {
-		return []any{station.ID, catalog.FormatStationName(station.Name), station.State, station.Lat, station.Lon}
-	})
+	return replaceRows(
+		ctx,
+		tx,
+		table,
+		[]string{"id", "name", "state", "lat", "lon"},
+		stations,
+		func(station coops.Station) []any {
+			return []any{station.ID, catalog.FormatStationName(station.Name), station.State, station.Lat, station.Lon}
+		},
+	)
 }
 
 func (i *Importer) readRamps(ctx context.Context) (content, error) {

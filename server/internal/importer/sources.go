@@ -11,9 +11,9 @@ type Sources struct {
 	// GNIS is a URL or a directory.
 	GNIS string `env:"GNIS_SOURCE" envDefault:"https://prd-tnm.s3.amazonaws.com/StagedProducts/GeographicNames/DomesticNames"`
 	// Ramps is a URL or a file.
-	Ramps        string `env:"RAMPS_SOURCE" envDefault:"https://www.sciencebase.gov/catalog/file/get/63b81b50d34e92aad3cc004d?name=Boatramps_United_States_final_20230104.csv"`
+	Ramps        string `env:"RAMPS_SOURCE"          envDefault:"https://www.sciencebase.gov/catalog/file/get/63b81b50d34e92aad3cc004d?name=Boatramps_United_States_final_20230104.csv"`
 	WaterbodyURL string `env:"WATERBODY_SERVICE_URL" envDefault:"https://hydro.nationalmap.gov/arcgis/rest/services/nhd/MapServer"`
-	FlowlineURL  string `env:"FLOWLINE_SERVICE_URL" envDefault:"https://3dhp.nationalmap.gov/arcgis/rest/services/usgs_3dhp_all/FeatureServer"`
+	FlowlineURL  string `env:"FLOWLINE_SERVICE_URL"  envDefault:"https://3dhp.nationalmap.gov/arcgis/rest/services/usgs_3dhp_all/FeatureServer"`
 }
 
 func (s Sources) getGNISLocation() string {

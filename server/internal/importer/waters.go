@@ -24,7 +24,19 @@ var (
 )
 
 var stagedWaterColumns = []string{
-	"id", "name", "type", "state", "county", "alias", "lat", "lon", "parent_id", "gauge_site_id", "tide_station_id", "prominence", "terms",
+	"id",
+	"name",
+	"type",
+	"state",
+	"county",
+	"alias",
+	"lat",
+	"lon",
+	"parent_id",
+	"gauge_site_id",
+	"tide_station_id",
+	"prominence",
+	"terms",
 }
 
 func (i *Importer) readWaters(ctx context.Context) (content, error) {
@@ -39,7 +51,10 @@ func (i *Importer) readWaters(ctx context.Context) (content, error) {
 		return content{}, errors.New("the GNIS archives hold no waters")
 	}
 	waters := catalog.Build(sources)
-	return content{recordCount: len(waters), write: func(ctx context.Context, tx pgx.Tx) error { return mergeWaters(ctx, tx, waters) }}, nil
+	return content{
+		recordCount: len(waters),
+		write:       func(ctx context.Context, tx pgx.Tx) error { return mergeWaters(ctx, tx, waters) },
+	}, nil
 }
 
 // loadImportedSources reads from our tables, so that waters import even while another publisher is down.
@@ -55,14 +70,24 @@ func (i *Importer) loadImportedSources(ctx context.Context) (catalog.Sources, er
 	var sources catalog.Sources
 	for _, row := range gauges {
 		point := geo.Point{Lat: row.Lat, Lon: row.Lon}
-		sources.Gauges = append(sources.Gauges, catalog.Gauge{ID: row.ID, Name: row.Name, SiteType: row.SiteType, State: row.State, Point: point})
+		sources.Gauges = append(
+			sources.Gauges,
+			catalog.Gauge{ID: row.ID, Name: row.Name, SiteType: row.SiteType, State: row.State, Point: point},
+		)
 	}
 	for _, row := range stations {
 		point := geo.Point{Lat: row.Lat, Lon: row.Lon}
-		sources.TideStations = append(sources.TideStations, catalog.TideStation{ID: row.ID, Name: row.Name, State: row.State, Point: point})
+		sources.TideStations = append(
+			sources.TideStations,
+			catalog.TideStation{ID: row.ID, Name: row.Name, State: row.State, Point: point},
+		)
 	}
 	for _, row := range ramps {
-		ramp := boatramps.Ramp{WatershedName: row.WatershedName, State: row.State, Point: geo.Point{Lat: row.Lat, Lon: row.Lon}}
+		ramp := boatramps.Ramp{
+			WatershedName: row.WatershedName,
+			State:         row.State,
+			Point:         geo.Point{Lat: row.Lat, Lon: row.Lon},
+		}
 		if row.WaterName != nil {
 			ramp.WaterName = *row.WaterName
 		}
@@ -82,9 +107,19 @@ func mergeWaters(ctx context.Context, tx pgx.Tx, waters []*catalog.Water) error 
 			alias = &water.Aliases[0]
 		}
 		return []any{
-			water.ID, water.Name, string(water.Type), water.States[0], convertEmptyToNull(water.County), alias, water.Point.Lat, water.Point.Lon,
-			convertEmptyToNull(water.ParentID), convertEmptyToNull(water.GaugeSiteID), convertEmptyToNull(water.TideStationID),
-			water.Prominence, water.BuildSearchTerms(),
+			water.ID,
+			water.Name,
+			string(water.Type),
+			water.States[0],
+			convertEmptyToNull(water.County),
+			alias,
+			water.Point.Lat,
+			water.Point.Lon,
+			convertEmptyToNull(water.ParentID),
+			convertEmptyToNull(water.GaugeSiteID),
+			convertEmptyToNull(water.TideStationID),
+			water.Prominence,
+			water.BuildSearchTerms(),
 		}, nil
 	})
 	if _, err := tx.CopyFrom(ctx, pgx.Identifier{"staged_waters"}, stagedWaterColumns, rows); err != nil {

@@ -39,7 +39,14 @@ func (i *Importer) readWaterways(ctx context.Context) (content, error) {
 		columns := []string{"detail_level", "west", "south", "east", "north", "geometry"}
 		return replaceRows(ctx, tx, "waterway_shapes", columns, shapes, func(row leveledShape) []any {
 			bound := row.shape.Bound()
-			return []any{row.detailLevel, bound.Left(), bound.Bottom(), bound.Right(), bound.Top(), wkb.MustMarshal(row.shape)}
+			return []any{
+				row.detailLevel,
+				bound.Left(),
+				bound.Bottom(),
+				bound.Right(),
+				bound.Top(),
+				wkb.MustMarshal(row.shape),
+			}
 		})
 	}}, nil
 }
@@ -55,9 +62,20 @@ func (i *Importer) fetchWaterways(ctx context.Context) ([]hydrography.Waterway, 
 	boxes := make([]geo.Box, len(cells))
 	for index, cell := range cells {
 		west, south := float64(cell.CellColumn*serviceCellDegrees), float64(cell.CellRow*serviceCellDegrees)
-		boxes[index] = geo.Box{West: west, South: south, East: west + serviceCellDegrees, North: south + serviceCellDegrees}
+		boxes[index] = geo.Box{
+			West:  west,
+			South: south,
+			East:  west + serviceCellDegrees,
+			North: south + serviceCellDegrees,
+		}
 	}
-	return hydrography.Services{WaterbodyURL: i.Sources.WaterbodyURL, FlowlineURL: i.Sources.FlowlineURL}.Fetch(ctx, boxes)
+	return hydrography.Services{
+		WaterbodyURL: i.Sources.WaterbodyURL,
+		FlowlineURL:  i.Sources.FlowlineURL,
+	}.Fetch(
+		ctx,
+		boxes,
+	)
 }
 
 // buildDetailLevels simplifies each level from the next finer one, which is faster than from the original.

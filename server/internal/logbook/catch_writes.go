@@ -35,7 +35,11 @@ func (w writer) mergeCatches(ctx context.Context, tripID uuid.UUID, catches []co
 }
 
 // selectWinningCatches returns indexes into catches.
-func (w writer) selectWinningCatches(ctx context.Context, tripID uuid.UUID, catches []contract.CatchInput) ([]int, error) {
+func (w writer) selectWinningCatches(
+	ctx context.Context,
+	tripID uuid.UUID,
+	catches []contract.CatchInput,
+) ([]int, error) {
 	ids := make([]uuid.UUID, len(catches))
 	for index, catch := range catches {
 		ids[index] = catch.ID
@@ -47,7 +51,10 @@ func (w writer) selectWinningCatches(ctx context.Context, tripID uuid.UUID, catc
 	storedVersions := make(map[uuid.UUID]time.Time, len(storedRows))
 	for _, row := range storedRows {
 		if row.TripID != tripID {
-			return nil, problem.Invalid(formatCatchField(slices.Index(ids, row.ID), "id"), "This catch belongs to another trip.")
+			return nil, problem.Invalid(
+				formatCatchField(slices.Index(ids, row.ID), "id"),
+				"This catch belongs to another trip.",
+			)
 		}
 		storedVersions[row.ID] = row.UpdatedAt
 	}

@@ -29,7 +29,11 @@ func (s *Service) GetSummary(ctx context.Context, ownerID uuid.UUID) (contract.L
 }
 
 // GetInsights returns statistics over the trips and catches that filter admits.
-func (s *Service) GetInsights(ctx context.Context, ownerID uuid.UUID, filter insight.Filter) (contract.Insights, error) {
+func (s *Service) GetInsights(
+	ctx context.Context,
+	ownerID uuid.UUID,
+	filter insight.Filter,
+) (contract.Insights, error) {
 	var trips []insight.Trip
 	var catchesByTrip map[uuid.UUID][]insight.Catch
 	group, ctx := errgroup.WithContext(ctx)
@@ -64,8 +68,19 @@ func (s *Service) loadInsightTrips(ctx context.Context, ownerID uuid.UUID) ([]in
 				return nil, fmt.Errorf("load time zone of trip %s: %w", row.ID, err)
 			}
 		}
-		conditions := insight.Conditions{PressureTrend: row.PressureTrend, MoonPhase: row.MoonPhase, WaterTempF: row.WaterTempF, Solunar: joinSolunarWindows(row)}
-		trips[index] = insight.Trip{ID: row.ID, Start: row.StartAt, End: row.EndAt, Location: locations[row.TimeZone], Conditions: conditions}
+		conditions := insight.Conditions{
+			PressureTrend: row.PressureTrend,
+			MoonPhase:     row.MoonPhase,
+			WaterTempF:    row.WaterTempF,
+			Solunar:       joinSolunarWindows(row),
+		}
+		trips[index] = insight.Trip{
+			ID:         row.ID,
+			Start:      row.StartAt,
+			End:        row.EndAt,
+			Location:   locations[row.TimeZone],
+			Conditions: conditions,
+		}
 	}
 	return trips, nil
 }
@@ -125,7 +140,10 @@ func (s *Service) ListCommunitySpecies(ctx context.Context, waterID string) ([]c
 	if !isKnown {
 		return nil, problem.NotFound("We don't know this water.")
 	}
-	rows, err := s.queries.ListCommunitySpecies(ctx, db.ListCommunitySpeciesParams{WaterID: waterID, Since: s.clock.Now().AddDate(-1, 0, 0)})
+	rows, err := s.queries.ListCommunitySpecies(
+		ctx,
+		db.ListCommunitySpeciesParams{WaterID: waterID, Since: s.clock.Now().AddDate(-1, 0, 0)},
+	)
 	if err != nil {
 		return nil, fmt.Errorf("list community species: %w", err)
 	}

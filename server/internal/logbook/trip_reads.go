@@ -31,7 +31,12 @@ func (s *Service) GetTrip(ctx context.Context, ownerID, id uuid.UUID) (contract.
 }
 
 // ListTrips returns a page of trips with their catches, newest first.
-func (s *Service) ListTrips(ctx context.Context, ownerID uuid.UUID, cursor *string, limit *int) (contract.TripPage, error) {
+func (s *Service) ListTrips(
+	ctx context.Context,
+	ownerID uuid.UUID,
+	cursor *string,
+	limit *int,
+) (contract.TripPage, error) {
 	page, err := pagination.ParsePage[tripSortKey](cursor, limit)
 	if err != nil {
 		return contract.TripPage{}, err

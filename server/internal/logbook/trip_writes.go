@@ -49,7 +49,11 @@ func (s *Service) DeleteTrip(ctx context.Context, ownerID, id uuid.UUID, deleted
 }
 
 func (w writer) mergeTrip(ctx context.Context, input contract.TripInput) error {
-	if err := w.checkEdit(ctx, record{tripKind, input.ID}, devicetime.Clamp(getLatestVersion(input), w.now)); err != nil {
+	if err := w.checkEdit(
+		ctx,
+		record{tripKind, input.ID},
+		devicetime.Clamp(getLatestVersion(input), w.now),
+	); err != nil {
 		return err
 	}
 	if err := w.checkWater(ctx, input.WaterID); err != nil {

@@ -44,7 +44,8 @@ func validateTrip(trip contract.TripInput, now time.Time) error {
 
 	seenIDs := map[uuid.UUID]bool{}
 	for index, catch := range trip.Catches {
-		isDuringTrip := !catch.CaughtAt.Before(trip.Start.Add(-catchTimeTolerance)) && !catch.CaughtAt.After(trip.End.Add(catchTimeTolerance))
+		isDuringTrip := !catch.CaughtAt.Before(trip.Start.Add(-catchTimeTolerance)) &&
+			!catch.CaughtAt.After(trip.End.Add(catchTimeTolerance))
 		check(isDuringTrip, formatCatchField(index, "caughtAt"), "A catch must be within 1 hour of its trip.")
 		check(!catch.CaughtAt.After(latestTime), formatCatchField(index, "caughtAt"), "A catch can't be in the future.")
 		check(normalizeText(catch.Species) != "", formatCatchField(index, "species"), "Choose a species.")

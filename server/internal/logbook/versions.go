@@ -83,7 +83,9 @@ func (w writer) recordDeletion(ctx context.Context, target record, deletedAt *ti
 		return err
 	}
 	if stored != nil && stored.After(*deletedAt) {
-		return problem.Conflict(fmt.Sprintf("This %s was changed on another device after you deleted it, so we kept it.", target.kind))
+		return problem.Conflict(
+			fmt.Sprintf("This %s was changed on another device after you deleted it, so we kept it.", target.kind),
+		)
 	}
 	return w.saveTombstones(ctx, map[uuid.UUID]time.Time{target.id: *deletedAt})
 }
@@ -104,7 +106,10 @@ func (w writer) findDeletionTimes(ctx context.Context, ids []uuid.UUID) (map[uui
 func (w writer) saveTombstones(ctx context.Context, deletionTimes map[uuid.UUID]time.Time) error {
 	var rows []db.UpsertTombstonesParams
 	for id, deletedAt := range deletionTimes {
-		rows = append(rows, db.UpsertTombstonesParams{OwnerID: w.ownerID, RecordID: id, DeletedAt: devicetime.Clamp(deletedAt, w.now)})
+		rows = append(
+			rows,
+			db.UpsertTombstonesParams{OwnerID: w.ownerID, RecordID: id, DeletedAt: devicetime.Clamp(deletedAt, w.now)},
+		)
 	}
 	if err := w.queries.UpsertTombstones(ctx, rows).Close(); err != nil {
 		return fmt.Errorf("save tombstones: %w", err)

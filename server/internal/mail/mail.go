@@ -12,11 +12,11 @@ import (
 // Config holds the SMTP settings.
 type Config struct {
 	Host     string `env:"SMTP_HOST,notEmpty"`
-	Port     int    `env:"SMTP_PORT" envDefault:"587"`
+	Port     int    `env:"SMTP_PORT"          envDefault:"587"`
 	Username string `env:"SMTP_USERNAME"`
 	Password string `env:"SMTP_PASSWORD"`
 	// RequireTLS is false only for a relay on the same host or private network.
-	RequireTLS bool   `env:"SMTP_REQUIRE_TLS" envDefault:"true"`
+	RequireTLS bool   `env:"SMTP_REQUIRE_TLS"   envDefault:"true"`
 	From       string `env:"MAIL_FROM,notEmpty"`
 }
 

@@ -55,10 +55,16 @@ func (s *Service) GetRampLayer(ctx context.Context, region Region) (contract.Ram
 	for _, row := range rows {
 		lat, lon := roundDegrees(row.Lat), roundDegrees(row.Lon)
 		if row.RampCount > 1 && zoom < unclusteredZoom {
-			layer.Clusters = append(layer.Clusters, contract.RampCluster{RampCount: int(row.RampCount), Lat: lat, Lon: lon})
+			layer.Clusters = append(
+				layer.Clusters,
+				contract.RampCluster{RampCount: int(row.RampCount), Lat: lat, Lon: lon},
+			)
 			continue
 		}
-		layer.Ramps = append(layer.Ramps, contract.Ramp{ID: int(row.ID), Name: row.Name, WaterName: row.WaterName, Lat: lat, Lon: lon})
+		layer.Ramps = append(
+			layer.Ramps,
+			contract.Ramp{ID: int(row.ID), Name: row.Name, WaterName: row.WaterName, Lat: lat, Lon: lon},
+		)
 	}
 	return layer, nil
 }

@@ -63,7 +63,11 @@ func FormatURL(id uuid.UUID) string {
 }
 
 // UploadPhoto stores the form's "file" part under id. Repeating the call replaces the owner's photo.
-func (s *Service) UploadPhoto(ctx context.Context, ownerID, id uuid.UUID, form *multipart.Reader) (contract.Media, error) {
+func (s *Service) UploadPhoto(
+	ctx context.Context,
+	ownerID, id uuid.UUID,
+	form *multipart.Reader,
+) (contract.Media, error) {
 	uploadPath, err := saveFilePart(form)
 	if err != nil {
 		return contract.Media{}, err
@@ -109,7 +113,10 @@ func (s *Service) checkUploadLimit(ctx context.Context, ownerID uuid.UUID) error
 // and commits after writing, so that a row always has its files.
 func (s *Service) storePhoto(ctx context.Context, ownerID, id uuid.UUID, files renditions) error {
 	return database.WithTransaction(ctx, s.pool, func(_ pgx.Tx, queries *db.Queries) error {
-		rowCount, err := queries.UpsertMedia(ctx, db.UpsertMediaParams{ID: id, OwnerID: ownerID, UploadedAt: s.clock.Now()})
+		rowCount, err := queries.UpsertMedia(
+			ctx,
+			db.UpsertMediaParams{ID: id, OwnerID: ownerID, UploadedAt: s.clock.Now()},
+		)
 		if err != nil {
 			return fmt.Errorf("upsert media: %w", err)
 		}
@@ -129,7 +136,11 @@ func (s *Service) storePhoto(ctx context.Context, ownerID, id uuid.UUID, files r
 }
 
 // OpenPhoto returns a reader that the caller closes. viewerID is uuid.Nil for a guest.
-func (s *Service) OpenPhoto(ctx context.Context, viewerID, id uuid.UUID, size contract.MediaSize) (*blob.Reader, error) {
+func (s *Service) OpenPhoto(
+	ctx context.Context,
+	viewerID, id uuid.UUID,
+	size contract.MediaSize,
+) (*blob.Reader, error) {
 	isVisible, err := s.queries.IsMediaVisible(ctx, db.IsMediaVisibleParams{ID: id, ViewerID: viewerID})
 	if err != nil {
 		return nil, fmt.Errorf("check media visibility: %w", err)

@@ -82,7 +82,12 @@ func (r *Requester) Get(ctx context.Context, requestURL string) (Response, error
 		}
 		return response, nil
 	}
-	return backoff.Retry(ctx, attempt, backoff.WithMaxTries(2), backoff.WithBackOff(backoff.NewConstantBackOff(retryDelay)))
+	return backoff.Retry(
+		ctx,
+		attempt,
+		backoff.WithMaxTries(2),
+		backoff.WithBackOff(backoff.NewConstantBackOff(retryDelay)),
+	)
 }
 
 func (r *Requester) send(ctx context.Context, requestURL string) (Response, error) {

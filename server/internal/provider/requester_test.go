@@ -16,7 +16,9 @@ import (
 )
 
 func createRequester(clock clockwork.Clock) *provider.Requester {
-	return provider.NewRequester(provider.RequesterConfig{Header: http.Header{}, DefaultPause: time.Minute, Clock: clock})
+	return provider.NewRequester(
+		provider.RequesterConfig{Header: http.Header{}, DefaultPause: time.Minute, Clock: clock},
+	)
 }
 
 func TestServerErrorIsRetriedOnce(t *testing.T) {
@@ -38,7 +40,10 @@ func TestRateLimitPausesRequestsForRetryAfter(t *testing.T) {
 		{"after it ends", 300 * time.Second, nil},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
-			refusal := providertest.Response{Status: http.StatusTooManyRequests, Header: http.Header{"Retry-After": {"300"}}}
+			refusal := providertest.Response{
+				Status: http.StatusTooManyRequests,
+				Header: http.Header{"Retry-After": {"300"}},
+			}
 			server := providertest.Start(t, refusal, providertest.Response{})
 			clock := clockwork.NewFakeClock()
 			requester := createRequester(clock)
@@ -56,7 +61,10 @@ func TestRateLimitPausesRequestsForRetryAfter(t *testing.T) {
 
 func TestRedirectToAnotherHostIsNotFollowed(t *testing.T) {
 	otherHost := providertest.Start(t, providertest.Response{})
-	server := providertest.Start(t, providertest.Response{Status: http.StatusFound, Header: http.Header{"Location": {otherHost.URL}}})
+	server := providertest.Start(
+		t,
+		providertest.Response{Status: http.StatusFound, Header: http.Header{"Location": {otherHost.URL}}},
+	)
 
 	_, _ = createRequester(clockwork.NewFakeClock()).Get(t.Context(), server.URL)
 

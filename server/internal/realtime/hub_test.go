@@ -128,13 +128,24 @@ func TestSocketIsLimitedToTenTopics(t *testing.T) {
 
 	viewer.SendRequest(contract.RealtimeRequestTypeSubscribe, "series:"+uuid.NewString())
 
-	expect.Equal(t, &contract.RealtimeError{Code: contract.ProblemCodeTooLarge, Detail: "a socket holds at most 10 topics"}, viewer.ReadMessage().Error)
+	expect.Equal(
+		t,
+		&contract.RealtimeError{Code: contract.ProblemCodeTooLarge, Detail: "a socket holds at most 10 topics"},
+		viewer.ReadMessage().Error,
+	)
 }
 
 func TestRequestIsLimitedToOneKilobyte(t *testing.T) {
 	viewer := tournamenttest.ConnectViewer(t, startHub(t).url)
 	sendPing := func(byteCount int) {
-		expect.NoError(t, viewer.Conn.Write(t.Context(), websocket.MessageText, fmt.Appendf(nil, "%*s", byteCount, `{"type":"ping"}`)))
+		expect.NoError(
+			t,
+			viewer.Conn.Write(
+				t.Context(),
+				websocket.MessageText,
+				fmt.Appendf(nil, "%*s", byteCount, `{"type":"ping"}`),
+			),
+		)
 	}
 	sendPing(1024)
 	expect.Equal(t, contract.RealtimeMessageTypePong, viewer.ReadMessage().Type)

@@ -19,7 +19,10 @@ const (
 
 // Notify makes every process reload topic once the transaction of queries commits.
 func Notify(ctx context.Context, queries *db.Queries, topic Topic) error {
-	err := queries.SendNotification(ctx, db.SendNotificationParams{Channel: notificationChannel, Payload: topic.String()})
+	err := queries.SendNotification(
+		ctx,
+		db.SendNotificationParams{Channel: notificationChannel, Payload: topic.String()},
+	)
 	if err != nil {
 		return fmt.Errorf("notify %s: %w", topic, err)
 	}
@@ -45,7 +48,11 @@ type notificationHandler struct {
 	hub *Hub
 }
 
-func (n notificationHandler) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
+func (n notificationHandler) HandleNotification(
+	_ context.Context,
+	notification *pgconn.Notification,
+	_ *pgx.Conn,
+) error {
 	topic, err := ParseTopic(notification.Payload)
 	if err != nil {
 		return err

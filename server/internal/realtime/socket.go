@@ -93,7 +93,9 @@ func (s *session) handleRequest(data []byte) {
 		Topic string                       `json:"topic"`
 	}
 	if err := json.Unmarshal(data, &request); err != nil || !request.Type.Valid() {
-		s.reply(NewErrorMessage(contract.ProblemCodeMalformed, "expected JSON with type subscribe, unsubscribe or ping"))
+		s.reply(
+			NewErrorMessage(contract.ProblemCodeMalformed, "expected JSON with type subscribe, unsubscribe or ping"),
+		)
 		return
 	}
 	if request.Type == contract.RealtimeRequestTypePing {
@@ -114,7 +116,10 @@ func (s *session) handleRequest(data []byte) {
 func (s *session) subscribe(topic Topic) {
 	if !slices.Contains(s.topics, topic) {
 		if len(s.topics) == maxTopicCount {
-			message := NewErrorMessage(contract.ProblemCodeTooLarge, fmt.Sprintf("a socket holds at most %d topics", maxTopicCount))
+			message := NewErrorMessage(
+				contract.ProblemCodeTooLarge,
+				fmt.Sprintf("a socket holds at most %d topics", maxTopicCount),
+			)
 			message.Topic = new(topic.String())
 			s.reply(message)
 			return

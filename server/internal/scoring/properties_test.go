@@ -23,7 +23,8 @@ func drawHalfPounds(t *rapid.T, minimum, maximum int) weight.Weight {
 func drawRules(t *rapid.T) scoring.Rules {
 	club := scoring.DefaultClubRules()
 	club.DeadFishPenalty = drawHalfPounds(t, 0, 1)
-	club.NoCatchMode = rapid.SampledFrom([]scoring.NoCatchMode{scoring.NoCatchFixed, scoring.NoCatchBelowLast}).Draw(t, "mode")
+	club.NoCatchMode = rapid.SampledFrom([]scoring.NoCatchMode{scoring.NoCatchFixed, scoring.NoCatchBelowLast}).
+		Draw(t, "mode")
 	club.NoCatchPoints = rapid.IntRange(0, 25).Draw(t, "noCatchPoints")
 	tieBreaks := rapid.SampledFrom([]scoring.TieBreak{scoring.ByLiveFish, scoring.ByTotalFish, scoring.ByBigFish})
 	club.TieBreaks = rapid.SliceOfDistinct(tieBreaks, rapid.ID).Draw(t, "tieBreaks")
@@ -114,7 +115,10 @@ func TestPlaceIsOneMoreThanTheEntriesAhead(t *testing.T) {
 		results := scoring.ScoreTournament(drawRules(t), drawEntries(t))
 
 		for _, result := range results {
-			aheadCount := slices.IndexFunc(results, func(other scoring.Result) bool { return other.Place == result.Place })
+			aheadCount := slices.IndexFunc(
+				results,
+				func(other scoring.Result) bool { return other.Place == result.Place },
+			)
 			if result.Place != aheadCount+1 {
 				t.Fatalf("%s: expected place %d, actual %d", result.Name, aheadCount+1, result.Place)
 			}

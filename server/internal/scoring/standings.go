@@ -74,7 +74,8 @@ func rankTeams(season Season) []Standing {
 	var standings []Standing
 	for _, team := range season.Teams {
 		standing := sumScores(season, team)
-		if team.Adjustment != 0 || slices.ContainsFunc(standing.Scores, func(score Score) bool { return score.IsEntered }) {
+		if team.Adjustment != 0 ||
+			slices.ContainsFunc(standing.Scores, func(score Score) bool { return score.IsEntered }) {
 			standings = append(standings, standing)
 		}
 	}

@@ -33,7 +33,11 @@ func (s *Service) GetAnglerProfile(ctx context.Context, viewerID, anglerID uuid.
 }
 
 // SearchAnglers matches each word of searchText against the start of a word in a display name.
-func (s *Service) SearchAnglers(ctx context.Context, viewerID uuid.UUID, searchText string) (contract.AnglerList, error) {
+func (s *Service) SearchAnglers(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	searchText string,
+) (contract.AnglerList, error) {
 	rows, err := s.queries.SearchAnglers(ctx, db.SearchAnglersParams{SearchText: searchText, ViewerID: viewerID})
 	if err != nil {
 		return contract.AnglerList{}, fmt.Errorf("search anglers: %w", err)
@@ -43,7 +47,10 @@ func (s *Service) SearchAnglers(ctx context.Context, viewerID uuid.UUID, searchT
 
 // ListSuggestedAnglers returns who shared the most catches in the past year at the waters of viewerID's spots.
 func (s *Service) ListSuggestedAnglers(ctx context.Context, viewerID uuid.UUID) (contract.AnglerList, error) {
-	rows, err := s.queries.ListSuggestedAnglers(ctx, db.ListSuggestedAnglersParams{ViewerID: viewerID, Since: s.clock.Now().AddDate(-1, 0, 0)})
+	rows, err := s.queries.ListSuggestedAnglers(
+		ctx,
+		db.ListSuggestedAnglersParams{ViewerID: viewerID, Since: s.clock.Now().AddDate(-1, 0, 0)},
+	)
 	if err != nil {
 		return contract.AnglerList{}, fmt.Errorf("list suggested anglers: %w", err)
 	}
@@ -68,7 +75,11 @@ func convertAnglers[Row ~anglerRow](rows []Row) contract.AnglerList {
 	anglers := make([]contract.ListedAngler, len(rows))
 	for index, row := range rows {
 		fields := anglerRow(row)
-		anglers[index].Angler = contract.Angler{ID: fields.ID, DisplayName: fields.DisplayName, AvatarURL: fields.AvatarURL}
+		anglers[index].Angler = contract.Angler{
+			ID:          fields.ID,
+			DisplayName: fields.DisplayName,
+			AvatarURL:   fields.AvatarURL,
+		}
 	}
 	return contract.AnglerList{Anglers: anglers}
 }

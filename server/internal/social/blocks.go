@@ -16,7 +16,10 @@ func (s *Service) BlockAngler(ctx context.Context, blockerID, anglerID uuid.UUID
 	if blockerID == anglerID {
 		return problem.Invalid("id", "You can't block yourself.")
 	}
-	if err := s.queries.InsertBlock(ctx, db.InsertBlockParams{BlockerID: blockerID, BlockedID: anglerID, CreatedAt: s.clock.Now()}); err != nil {
+	if err := s.queries.InsertBlock(
+		ctx,
+		db.InsertBlockParams{BlockerID: blockerID, BlockedID: anglerID, CreatedAt: s.clock.Now()},
+	); err != nil {
 		return fmt.Errorf("insert block: %w", err)
 	}
 	return nil

@@ -22,14 +22,23 @@ func (s *Service) FollowAngler(ctx context.Context, followerID, anglerID uuid.UU
 	if err := s.checkAnglerVisible(ctx, followerID, anglerID); err != nil {
 		return err
 	}
-	followCount, err := s.queries.CountOtherFollows(ctx, db.CountOtherFollowsParams{FollowerID: followerID, FolloweeID: anglerID})
+	followCount, err := s.queries.CountOtherFollows(
+		ctx,
+		db.CountOtherFollowsParams{FollowerID: followerID, FolloweeID: anglerID},
+	)
 	if err != nil {
 		return fmt.Errorf("count follows: %w", err)
 	}
 	if followCount >= maxFollowCount {
-		return problem.Invalid("id", fmt.Sprintf("You can follow up to %d anglers. Unfollow someone first.", maxFollowCount))
+		return problem.Invalid(
+			"id",
+			fmt.Sprintf("You can follow up to %d anglers. Unfollow someone first.", maxFollowCount),
+		)
 	}
-	if err := s.queries.InsertFollow(ctx, db.InsertFollowParams{FollowerID: followerID, FolloweeID: anglerID, CreatedAt: s.clock.Now()}); err != nil {
+	if err := s.queries.InsertFollow(
+		ctx,
+		db.InsertFollowParams{FollowerID: followerID, FolloweeID: anglerID, CreatedAt: s.clock.Now()},
+	); err != nil {
 		return fmt.Errorf("insert follow: %w", err)
 	}
 	return nil
@@ -37,7 +46,10 @@ func (s *Service) FollowAngler(ctx context.Context, followerID, anglerID uuid.UU
 
 // UnfollowAngler removes a follow, if there is one.
 func (s *Service) UnfollowAngler(ctx context.Context, followerID, anglerID uuid.UUID) error {
-	if err := s.queries.DeleteFollow(ctx, db.DeleteFollowParams{FollowerID: followerID, FolloweeID: anglerID}); err != nil {
+	if err := s.queries.DeleteFollow(
+		ctx,
+		db.DeleteFollowParams{FollowerID: followerID, FolloweeID: anglerID},
+	); err != nil {
 		return fmt.Errorf("delete follow: %w", err)
 	}
 	return nil

@@ -21,7 +21,11 @@ type postKey struct {
 }
 
 // ListFeedPosts returns the shared catches of the anglers whom viewerID follows, newest first.
-func (s *Service) ListFeedPosts(ctx context.Context, viewerID uuid.UUID, params contract.ListFeedPostsParams) (contract.PostPage, error) {
+func (s *Service) ListFeedPosts(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	params contract.ListFeedPostsParams,
+) (contract.PostPage, error) {
 	page, err := pagination.ParsePage[postKey](params.Cursor, params.Limit)
 	if err != nil {
 		return contract.PostPage{}, err
@@ -37,7 +41,11 @@ func (s *Service) ListFeedPosts(ctx context.Context, viewerID uuid.UUID, params 
 }
 
 // ListAnglerPosts returns the shared catches of anglerID, newest first.
-func (s *Service) ListAnglerPosts(ctx context.Context, viewerID, anglerID uuid.UUID, params contract.ListAnglerPostsParams) (contract.PostPage, error) {
+func (s *Service) ListAnglerPosts(
+	ctx context.Context,
+	viewerID, anglerID uuid.UUID,
+	params contract.ListAnglerPostsParams,
+) (contract.PostPage, error) {
 	page, err := pagination.ParsePage[postKey](params.Cursor, params.Limit)
 	if err != nil {
 		return contract.PostPage{}, err
@@ -63,7 +71,12 @@ func (s *Service) getUpperBound(page pagination.Page[postKey]) postKey {
 	return postKey{CaughtAt: s.clock.Now(), ID: uuid.Max}
 }
 
-func (s *Service) loadPostPage(ctx context.Context, viewerID uuid.UUID, page pagination.Page[postKey], catchIDs []uuid.UUID) (contract.PostPage, error) {
+func (s *Service) loadPostPage(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	page pagination.Page[postKey],
+	catchIDs []uuid.UUID,
+) (contract.PostPage, error) {
 	rows, err := s.queries.ListPosts(ctx, db.ListPostsParams{ViewerID: viewerID, CatchIds: catchIDs})
 	if err != nil {
 		return contract.PostPage{}, fmt.Errorf("list posts: %w", err)
@@ -83,16 +96,20 @@ func (s *Service) loadPostPage(ctx context.Context, viewerID uuid.UUID, page pag
 
 func convertPost(row db.ListPostsRow) contract.Post {
 	post := contract.Post{
-		ID:             row.ID,
-		Angler:         contract.Angler{ID: row.OwnerID, DisplayName: row.DisplayName, AvatarURL: row.AvatarURL},
-		WaterID:        row.WaterID,
-		WaterName:      row.WaterName,
-		Species:        row.Species,
-		LengthIn:       row.LengthIn,
-		Bait:           row.Bait,
-		CaughtAt:       row.CaughtAt,
-		ReactionCounts: contract.ReactionCounts{Like: int(row.LikeCount), Fire: int(row.FireCount), Wow: int(row.WowCount)},
-		OwnReaction:    (*contract.ReactionKind)(row.OwnReaction),
+		ID:        row.ID,
+		Angler:    contract.Angler{ID: row.OwnerID, DisplayName: row.DisplayName, AvatarURL: row.AvatarURL},
+		WaterID:   row.WaterID,
+		WaterName: row.WaterName,
+		Species:   row.Species,
+		LengthIn:  row.LengthIn,
+		Bait:      row.Bait,
+		CaughtAt:  row.CaughtAt,
+		ReactionCounts: contract.ReactionCounts{
+			Like: int(row.LikeCount),
+			Fire: int(row.FireCount),
+			Wow:  int(row.WowCount),
+		},
+		OwnReaction: (*contract.ReactionKind)(row.OwnReaction),
 	}
 	if row.Weight != nil {
 		post.WeightLb = new(weight.Weight(*row.Weight).Pounds())

@@ -13,7 +13,10 @@ import (
 
 // SetReaction replaces the reaction of userID to a shared catch.
 func (s *Service) SetReaction(ctx context.Context, userID, catchID uuid.UUID, kind contract.ReactionKind) error {
-	rowCount, err := s.queries.UpsertReaction(ctx, db.UpsertReactionParams{CatchID: catchID, UserID: userID, Kind: string(kind)})
+	rowCount, err := s.queries.UpsertReaction(
+		ctx,
+		db.UpsertReactionParams{CatchID: catchID, UserID: userID, Kind: string(kind)},
+	)
 	if err != nil {
 		return fmt.Errorf("upsert reaction: %w", err)
 	}

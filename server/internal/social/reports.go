@@ -27,12 +27,18 @@ const (
 func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, input contract.ReportInput) error {
 	now := s.clock.Now()
 	return database.WithTransaction(ctx, s.pool, func(tx pgx.Tx, queries *db.Queries) error {
-		reportCount, err := queries.CountReportsSince(ctx, db.CountReportsSinceParams{ReporterID: reporterID, Since: now.Add(-reportWindow)})
+		reportCount, err := queries.CountReportsSince(
+			ctx,
+			db.CountReportsSinceParams{ReporterID: reporterID, Since: now.Add(-reportWindow)},
+		)
 		if err != nil {
 			return fmt.Errorf("count reports: %w", err)
 		}
 		if reportCount >= maxReportsPerWindow {
-			return problem.RateLimited(fmt.Sprintf("You can send %d reports a day. Try again tomorrow.", maxReportsPerWindow), reportWindow)
+			return problem.RateLimited(
+				fmt.Sprintf("You can send %d reports a day. Try again tomorrow.", maxReportsPerWindow),
+				reportWindow,
+			)
 		}
 		reportID, err := queries.InsertReport(ctx, db.InsertReportParams{
 			ReporterID: reporterID,
@@ -52,7 +58,11 @@ func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, input 
 		if err != nil {
 			return fmt.Errorf("get report: %w", err)
 		}
-		message := mail.Message{To: s.operatorEmail, Subject: "Weighpoint report: " + report.Reason, Text: formatReport(report)}
+		message := mail.Message{
+			To:      s.operatorEmail,
+			Subject: "Weighpoint report: " + report.Reason,
+			Text:    formatReport(report),
+		}
 		if _, err := s.jobs.InsertTx(ctx, tx, mail.SendArgs{Message: message}, nil); err != nil {
 			return fmt.Errorf("queue report mail: %w", err)
 		}

@@ -54,5 +54,10 @@ func (e event) getScoringRules() scoring.Rules {
 	for _, tieBreak := range e.clubRules.TieBreaks {
 		club.TieBreaks = append(club.TieBreaks, scoring.TieBreak(tieBreak))
 	}
-	return scoring.Rules{Format: scoring.Format(e.Format), MaxFish: int(e.MaxFish), BigFishBonus: int(e.BigFishBonus), Club: club}
+	return scoring.Rules{
+		Format:       scoring.Format(e.Format),
+		MaxFish:      int(e.MaxFish),
+		BigFishBonus: int(e.BigFishBonus),
+		Club:         club,
+	}
 }

@@ -46,7 +46,21 @@ func (s *Service) ExportResults(ctx context.Context, viewerID, id uuid.UUID) (CS
 		for _, item := range entries {
 			boatNumbers[item.ID] = int(item.BoatNumber)
 		}
-		rows := [][]string{{"Place", "Team", "Boat", "Status", "Guest", "Fish", "Big fish (lb)", "Penalty (lb)", "Net weight (lb)", "Bonus", "Points"}}
+		rows := [][]string{
+			{
+				"Place",
+				"Team",
+				"Boat",
+				"Status",
+				"Guest",
+				"Fish",
+				"Big fish (lb)",
+				"Penalty (lb)",
+				"Net weight (lb)",
+				"Bonus",
+				"Points",
+			},
+		}
 		for _, result := range found.scoreEntries(entries) {
 			bonus, guest, bigFish := 0, "No", ""
 			if heaviest := result.GetHeaviestFish(); heaviest > 0 {
@@ -79,11 +93,23 @@ func (s *Service) ExportStandings(ctx context.Context, seriesID uuid.UUID) (CSVF
 	if err != nil {
 		return CSVFile{}, err
 	}
-	header := []string{"Place", "Team", "Points", "Weight (lb)", "Wins", "Dropped points", "Adjustment", "Adjustment reason"}
+	header := []string{
+		"Place",
+		"Team",
+		"Points",
+		"Weight (lb)",
+		"Wins",
+		"Dropped points",
+		"Adjustment",
+		"Adjustment reason",
+	}
 	for _, scored := range standings.Events {
 		header = append(header, escapeFormula(fmt.Sprintf("%s (%s)", scored.Name, scored.Date)))
 	}
-	return encodeCSV(series.Name+" standings", append([][]string{header}, mapSlice(standings.Results, formatStandingRow)...))
+	return encodeCSV(
+		series.Name+" standings",
+		append([][]string{header}, mapSlice(standings.Results, formatStandingRow)...),
+	)
 }
 
 // formatStandingRow totals dropped scores in a column of their own, because Excel reads "(90)" as −90.
@@ -100,8 +126,14 @@ func formatStandingRow(standing contract.Standing) []string {
 	}
 	adjustment := getValueOr(standing.Adjustment, contract.PointsAdjustment{})
 	return append([]string{
-		strconv.Itoa(standing.Place), escapeFormula(standing.TeamName), strconv.Itoa(standing.Points), formatPounds(standing.TotalLb),
-		strconv.Itoa(standing.WinCount), strconv.Itoa(droppedPoints), strconv.Itoa(adjustment.Points), escapeFormula(adjustment.Reason),
+		strconv.Itoa(standing.Place),
+		escapeFormula(standing.TeamName),
+		strconv.Itoa(standing.Points),
+		formatPounds(standing.TotalLb),
+		strconv.Itoa(standing.WinCount),
+		strconv.Itoa(droppedPoints),
+		strconv.Itoa(adjustment.Points),
+		escapeFormula(adjustment.Reason),
 	}, scores...)
 }
 
@@ -112,7 +144,10 @@ func encodeCSV(title string, rows [][]string) (CSVFile, error) {
 	if err := writer.WriteAll(rows); err != nil {
 		return CSVFile{}, fmt.Errorf("encode CSV: %w", err)
 	}
-	words := strings.FieldsFunc(strings.ToLower(title), func(character rune) bool { return !unicode.IsLetter(character) && !unicode.IsDigit(character) })
+	words := strings.FieldsFunc(
+		strings.ToLower(title),
+		func(character rune) bool { return !unicode.IsLetter(character) && !unicode.IsDigit(character) },
+	)
 	disposition := mime.FormatMediaType("attachment", map[string]string{"filename": strings.Join(words, "-") + ".csv"})
 	return CSVFile{ContentDisposition: disposition, Content: content}, nil
 }

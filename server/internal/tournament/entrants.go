@@ -31,7 +31,11 @@ func (s *Service) ListEntrants(ctx context.Context, viewerID, tournamentID uuid.
 }
 
 // SaveEntrant adds or edits an entrant, unless the stored one is later, and returns what is stored.
-func (s *Service) SaveEntrant(ctx context.Context, hostID, tournamentID uuid.UUID, input contract.EntrantInput) (contract.Entrant, error) {
+func (s *Service) SaveEntrant(
+	ctx context.Context,
+	hostID, tournamentID uuid.UUID,
+	input contract.EntrantInput,
+) (contract.Entrant, error) {
 	var saved contract.Entrant
 	err := s.changeOpenEvent(ctx, hostID, tournamentID, func(tx transaction, locked event) error {
 		entrant, err := tx.queries.GetEntrant(ctx, input.ID)
@@ -58,7 +62,12 @@ func (s *Service) SaveEntrant(ctx context.Context, hostID, tournamentID uuid.UUI
 	return saved, err
 }
 
-func (tx transaction) applyEntrantInput(ctx context.Context, locked event, entrant *db.Entrant, input contract.EntrantInput) error {
+func (tx transaction) applyEntrantInput(
+	ctx context.Context,
+	locked event,
+	entrant *db.Entrant,
+	input contract.EntrantInput,
+) error {
 	name, err := names.Require("teamName", input.TeamName)
 	if err != nil {
 		return err
@@ -91,7 +100,11 @@ func (s *Service) DeleteEntrant(ctx context.Context, hostID, id uuid.UUID, delet
 }
 
 // EnterRosterTeams enters those of teamIDs that are not entered yet.
-func (s *Service) EnterRosterTeams(ctx context.Context, hostID, tournamentID uuid.UUID, teamIDs []uuid.UUID) (contract.EntrantList, error) {
+func (s *Service) EnterRosterTeams(
+	ctx context.Context,
+	hostID, tournamentID uuid.UUID,
+	teamIDs []uuid.UUID,
+) (contract.EntrantList, error) {
 	err := s.changeOpenEvent(ctx, hostID, tournamentID, func(tx transaction, locked event) error {
 		entrants, err := tx.loadRegistry(ctx, locked)
 		if err != nil {
@@ -105,7 +118,13 @@ func (s *Service) EnterRosterTeams(ctx context.Context, hostID, tournamentID uui
 			if _, isEntered := entrants.idsByNameKey[team.NameKey]; isEntered {
 				continue
 			}
-			entrant := db.Entrant{ID: uuid.New(), TournamentID: tournamentID, TeamName: team.Name, IsGuest: team.IsGuest, UpdatedAt: tx.now}
+			entrant := db.Entrant{
+				ID:           uuid.New(),
+				TournamentID: tournamentID,
+				TeamName:     team.Name,
+				IsGuest:      team.IsGuest,
+				UpdatedAt:    tx.now,
+			}
 			if err := entrants.saveEntrant(ctx, &entrant); err != nil {
 				return err
 			}

@@ -66,7 +66,13 @@ func (e entry) hasWeighedIn() bool {
 }
 
 func (e entry) buildScoringEntry() scoring.Entry {
-	converted := scoring.Entry{ID: e.ID, Name: e.TeamName, IsGuest: e.IsGuest, Status: scoring.Pending, Fish: mapSlice(e.weighs, convertWeighToFish)}
+	converted := scoring.Entry{
+		ID:      e.ID,
+		Name:    e.TeamName,
+		IsGuest: e.IsGuest,
+		Status:  scoring.Pending,
+		Fish:    mapSlice(e.weighs, convertWeighToFish),
+	}
 	if e.slip == nil {
 		return converted
 	}
@@ -86,7 +92,12 @@ func (e entry) buildScoringEntry() scoring.Entry {
 }
 
 func convertWeighToFish(weigh db.Weigh) scoring.Fish {
-	return scoring.Fish{ID: weigh.ID, Weight: weight.Weight(weigh.Weight), IsBigFish: weigh.IsBigFish, EnteredAt: weigh.EnteredAt}
+	return scoring.Fish{
+		ID:        weigh.ID,
+		Weight:    weight.Weight(weigh.Weight),
+		IsBigFish: weigh.IsBigFish,
+		EnteredAt: weigh.EnteredAt,
+	}
 }
 
 func (e event) convertEntrant(source entry) contract.Entrant {
@@ -121,7 +132,9 @@ func convertWeighSlip(row db.WeighSlip) (contract.WeighSlip, error) {
 	}
 	if row.BagFishCount > 0 {
 		slip.Bag = &contract.Bag{
-			FishCount: int(row.BagFishCount), WeightLb: weight.Weight(row.BagWeight).Pounds(), EnteredAt: row.BagEnteredAt,
+			FishCount: int(row.BagFishCount),
+			WeightLb:  weight.Weight(row.BagWeight).Pounds(),
+			EnteredAt: row.BagEnteredAt,
 		}
 		if row.BagBigFishWeight > 0 {
 			slip.Bag.BigFishLb = new(weight.Weight(row.BagBigFishWeight).Pounds())

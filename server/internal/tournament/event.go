@@ -132,7 +132,11 @@ func (tx transaction) markEventChanged(ctx context.Context, changed event) error
 }
 
 // changeOpenEvent runs change for the host of a tournament that is not final, and notifies its viewers.
-func (s *Service) changeOpenEvent(ctx context.Context, hostID, id uuid.UUID, change func(transaction, event) error) error {
+func (s *Service) changeOpenEvent(
+	ctx context.Context,
+	hostID, id uuid.UUID,
+	change func(transaction, event) error,
+) error {
 	return s.runWrite(ctx, func(tx transaction) error {
 		locked, err := tx.lockHostedEvent(ctx, hostID, id)
 		if err != nil {

@@ -13,7 +13,11 @@ import (
 )
 
 // JoinTournament enters the user in an upcoming tournament. Joining twice changes nothing.
-func (s *Service) JoinTournament(ctx context.Context, userID, id uuid.UUID, teamName string) (contract.Tournament, error) {
+func (s *Service) JoinTournament(
+	ctx context.Context,
+	userID, id uuid.UUID,
+	teamName string,
+) (contract.Tournament, error) {
 	return s.changeOwnEntry(ctx, userID, id, func(tx transaction, entrants *registry) error {
 		if _, isEntered := entrants.findUserEntrant(userID); isEntered {
 			return nil
@@ -41,7 +45,11 @@ func (s *Service) WithdrawFromTournament(ctx context.Context, userID, id uuid.UU
 	})
 }
 
-func (s *Service) changeOwnEntry(ctx context.Context, userID, id uuid.UUID, change func(transaction, *registry) error) (contract.Tournament, error) {
+func (s *Service) changeOwnEntry(
+	ctx context.Context,
+	userID, id uuid.UUID,
+	change func(transaction, *registry) error,
+) (contract.Tournament, error) {
 	err := s.runWrite(ctx, func(tx transaction) error {
 		locked, err := tx.lockEvent(ctx, userID, id)
 		if err != nil {
@@ -63,7 +71,12 @@ func (s *Service) changeOwnEntry(ctx context.Context, userID, id uuid.UUID, chan
 }
 
 // chooseTeamName keeps a user on one team for the whole season.
-func (tx transaction) chooseTeamName(ctx context.Context, teams *roster, userID uuid.UUID, requestedName string) (string, error) {
+func (tx transaction) chooseTeamName(
+	ctx context.Context,
+	teams *roster,
+	userID uuid.UUID,
+	requestedName string,
+) (string, error) {
 	ownTeams, err := tx.queries.ListUserTeams(ctx, userID)
 	if err != nil {
 		return "", fmt.Errorf("list user teams: %w", err)

@@ -20,7 +20,12 @@ type roster struct {
 }
 
 func (tx transaction) loadRoster(ctx context.Context, seriesID *uuid.UUID) (*roster, error) {
-	loaded := &roster{tx: tx, seriesID: seriesID, teamsByID: map[uuid.UUID]db.RosterTeam{}, teamsByNameKey: map[string]db.RosterTeam{}}
+	loaded := &roster{
+		tx:             tx,
+		seriesID:       seriesID,
+		teamsByID:      map[uuid.UUID]db.RosterTeam{},
+		teamsByNameKey: map[string]db.RosterTeam{},
+	}
 	if seriesID == nil {
 		return loaded, nil
 	}
@@ -85,7 +90,10 @@ func (r *roster) saveTeam(ctx context.Context, team db.RosterTeam) error {
 	}
 	team.SeriesID, team.NameKey = *r.seriesID, names.GetKey(team.Name)
 	if other, isTaken := r.teamsByNameKey[team.NameKey]; isTaken && other.ID != team.ID {
-		return problem.Invalid("name", fmt.Sprintf("“%s” is already on the roster. Merge the two if they are one team.", other.Name))
+		return problem.Invalid(
+			"name",
+			fmt.Sprintf("“%s” is already on the roster. Merge the two if they are one team.", other.Name),
+		)
 	}
 	if err := r.tx.queries.SaveRosterTeam(ctx, db.SaveRosterTeamParams(team)); err != nil {
 		return fmt.Errorf("save roster team: %w", err)
@@ -99,7 +107,10 @@ func (r *roster) saveTeam(ctx context.Context, team db.RosterTeam) error {
 }
 
 func (r *roster) reassignEntries(ctx context.Context, teamID uuid.UUID, target db.RosterTeam) error {
-	err := r.tx.queries.ReassignTeamEntries(ctx, db.ReassignTeamEntriesParams{TeamID: teamID, TargetTeamID: target.ID, TeamName: target.Name})
+	err := r.tx.queries.ReassignTeamEntries(
+		ctx,
+		db.ReassignTeamEntriesParams{TeamID: teamID, TargetTeamID: target.ID, TeamName: target.Name},
+	)
 	if err != nil {
 		return fmt.Errorf("reassign team entries: %w", err)
 	}

@@ -46,7 +46,11 @@ func (s *Service) GetRoster(ctx context.Context, seriesID uuid.UUID) (contract.R
 }
 
 // PreviewRoster reads team names from pasted text and stores nothing.
-func (s *Service) PreviewRoster(ctx context.Context, hostID, seriesID uuid.UUID, text string) (contract.RosterPreview, error) {
+func (s *Service) PreviewRoster(
+	ctx context.Context,
+	hostID, seriesID uuid.UUID,
+	text string,
+) (contract.RosterPreview, error) {
 	teams, err := readSnapshot(ctx, s, func(tx transaction) (*roster, error) {
 		if err := tx.checkSeriesHost(ctx, hostID, seriesID); err != nil {
 			return nil, err
@@ -72,7 +76,11 @@ func (s *Service) PreviewRoster(ctx context.Context, hostID, seriesID uuid.UUID,
 }
 
 // AddRosterTeams adds those of teamNames that are not on the roster.
-func (s *Service) AddRosterTeams(ctx context.Context, hostID, seriesID uuid.UUID, teamNames []string) (contract.Roster, error) {
+func (s *Service) AddRosterTeams(
+	ctx context.Context,
+	hostID, seriesID uuid.UUID,
+	teamNames []string,
+) (contract.Roster, error) {
 	return s.changeRoster(ctx, hostID, seriesID, func(_ transaction, teams *roster) error {
 		for index, text := range teamNames {
 			name, err := names.Require(fmt.Sprint("names.", index), text)
@@ -91,14 +99,21 @@ func (s *Service) AddRosterTeams(ctx context.Context, hostID, seriesID uuid.UUID
 }
 
 // UpdateRosterTeam sets a team's name, guest flag and adjustment. Final events keep the guest flag they had.
-func (s *Service) UpdateRosterTeam(ctx context.Context, hostID, id uuid.UUID, input contract.RosterTeamInput) (contract.Roster, error) {
+func (s *Service) UpdateRosterTeam(
+	ctx context.Context,
+	hostID, id uuid.UUID,
+	input contract.RosterTeamInput,
+) (contract.Roster, error) {
 	return s.changeRosterTeam(ctx, hostID, id, func(tx transaction, teams *roster, team db.RosterTeam) error {
 		name, err := names.Require("name", input.Name)
 		if err != nil {
 			return err
 		}
 		if team.IsGuest != input.IsGuest {
-			if err := tx.queries.SetGuestOnOpenEntries(ctx, db.SetGuestOnOpenEntriesParams{TeamID: id, IsGuest: input.IsGuest}); err != nil {
+			if err := tx.queries.SetGuestOnOpenEntries(
+				ctx,
+				db.SetGuestOnOpenEntriesParams{TeamID: id, IsGuest: input.IsGuest},
+			); err != nil {
 				return fmt.Errorf("set guest flag on entries: %w", err)
 			}
 			if err := tx.markSeriesEventsChanged(ctx, team.SeriesID); err != nil {
@@ -125,7 +140,9 @@ func (s *Service) DeleteRosterTeam(ctx context.Context, hostID, id uuid.UUID) (c
 			return fmt.Errorf("list team events: %w", err)
 		}
 		if len(eventNames) > 0 {
-			return problem.Conflict(fmt.Sprintf("%s is entered in %s, so it has to stay on the roster.", team.Name, eventNames[0]))
+			return problem.Conflict(
+				fmt.Sprintf("%s is entered in %s, so it has to stay on the roster.", team.Name, eventNames[0]),
+			)
 		}
 		return wrapError("delete roster team", tx.queries.DeleteRosterTeam(ctx, id))
 	})
@@ -143,7 +160,9 @@ func (s *Service) MergeRosterTeam(ctx context.Context, hostID, id, targetID uuid
 			return fmt.Errorf("list shared events: %w", err)
 		}
 		if len(eventNames) > 0 {
-			return problem.Conflict(fmt.Sprintf("Both teams are entered in %s, so they can't be one team.", eventNames[0]))
+			return problem.Conflict(
+				fmt.Sprintf("Both teams are entered in %s, so they can't be one team.", eventNames[0]),
+			)
 		}
 		if err := teams.reassignEntries(ctx, id, target); err != nil {
 			return err
@@ -152,13 +171,20 @@ func (s *Service) MergeRosterTeam(ctx context.Context, hostID, id, targetID uuid
 			return fmt.Errorf("delete merged team: %w", err)
 		}
 		target.UserID = cmp.Or(target.UserID, source.UserID)
-		target.AdjustmentPoints = min(max(target.AdjustmentPoints+source.AdjustmentPoints, -maxAdjustmentPoints), maxAdjustmentPoints)
+		target.AdjustmentPoints = min(
+			max(target.AdjustmentPoints+source.AdjustmentPoints, -maxAdjustmentPoints),
+			maxAdjustmentPoints,
+		)
 		target.AdjustmentReason = cmp.Or(target.AdjustmentReason, source.AdjustmentReason)
 		return teams.saveTeam(ctx, target)
 	})
 }
 
-func (s *Service) changeRoster(ctx context.Context, hostID, seriesID uuid.UUID, change func(transaction, *roster) error) (contract.Roster, error) {
+func (s *Service) changeRoster(
+	ctx context.Context,
+	hostID, seriesID uuid.UUID,
+	change func(transaction, *roster) error,
+) (contract.Roster, error) {
 	err := s.changeSeries(ctx, hostID, seriesID, func(tx transaction) error {
 		teams, err := tx.loadRoster(ctx, &seriesID)
 		if err != nil {
@@ -172,7 +198,11 @@ func (s *Service) changeRoster(ctx context.Context, hostID, seriesID uuid.UUID, 
 	return s.GetRoster(ctx, seriesID)
 }
 
-func (s *Service) changeRosterTeam(ctx context.Context, hostID, id uuid.UUID, change func(transaction, *roster, db.RosterTeam) error) (contract.Roster, error) {
+func (s *Service) changeRosterTeam(
+	ctx context.Context,
+	hostID, id uuid.UUID,
+	change func(transaction, *roster, db.RosterTeam) error,
+) (contract.Roster, error) {
 	unlocked, err := s.queries.GetRosterTeam(ctx, id)
 	if err != nil {
 		return contract.Roster{}, wrapLookupError("get roster team", err, errTeamNotFound)

@@ -22,7 +22,10 @@ func (e event) describeRules() []string {
 	sentences = append(sentences, describeClubRules(e.clubRules)...)
 	if e.BigFishBonus > 0 {
 		bonus := FormatCount(int(e.BigFishBonus), "bonus point")
-		sentences = append(sentences, "The heaviest fish marked as big fish earns "+bonus+". Of two equal fish, the one weighed first wins.")
+		sentences = append(
+			sentences,
+			"The heaviest fish marked as big fish earns "+bonus+". Of two equal fish, the one weighed first wins.",
+		)
 	}
 	return sentences
 }
@@ -30,14 +33,21 @@ func (e event) describeRules() []string {
 func describeSeriesRules(bestEventCount *int32, rules contract.ClubRules) []string {
 	sentences := []string{"Points from every event count toward the season."}
 	if bestEventCount != nil {
-		sentences[0] = "Each team keeps its best " + FormatCount(int(*bestEventCount), "event") + ". Lower scores are dropped."
+		sentences[0] = "Each team keeps its best " + FormatCount(
+			int(*bestEventCount),
+			"event",
+		) + ". Lower scores are dropped."
 	}
 	sentences = append(sentences, describeClubRules(rules)...)
 	return append(sentences, "Guests hold a place but earn no points and take none from members.")
 }
 
 func describeClubRules(rules contract.ClubRules) []string {
-	sentences := []string{describePointsTable(rules.PointsTable), describeNoCatchPoints(rules), describeTieBreaks(rules.TieBreaks)}
+	sentences := []string{
+		describePointsTable(rules.PointsTable),
+		describeNoCatchPoints(rules),
+		describeTieBreaks(rules.TieBreaks),
+	}
 	if rules.AllowsBags {
 		sentences = append(sentences, "Fish may be weighed together as one bag.")
 	}

@@ -39,7 +39,10 @@ func (tx transaction) buildScoreboard(ctx context.Context, found event) (contrac
 		}
 		if result.BigFish > 0 {
 			scoreboard.BigFish = &contract.BigFish{
-				EntrantID: result.EntryID, TeamName: result.Name, WeightLb: result.BigFish.Pounds(), BonusPoints: int(found.BigFishBonus),
+				EntrantID:   result.EntryID,
+				TeamName:    result.Name,
+				WeightLb:    result.BigFish.Pounds(),
+				BonusPoints: int(found.BigFishBonus),
 			}
 		}
 	}

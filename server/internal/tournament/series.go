@@ -30,7 +30,11 @@ func (s *Service) GetSeries(ctx context.Context, viewerID, id uuid.UUID) (contra
 }
 
 // ListSeries returns one page of the series that match filter, newest first.
-func (s *Service) ListSeries(ctx context.Context, viewerID uuid.UUID, filter contract.ListSeriesParams) (contract.SeriesPage, error) {
+func (s *Service) ListSeries(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	filter contract.ListSeriesParams,
+) (contract.SeriesPage, error) {
 	page, err := pagination.ParsePage[sortKey](filter.Cursor, filter.Limit)
 	if err != nil {
 		return contract.SeriesPage{}, err
@@ -53,7 +57,10 @@ func (s *Service) ListSeries(ctx context.Context, viewerID uuid.UUID, filter con
 	if err != nil {
 		return contract.SeriesPage{}, fmt.Errorf("list series: %w", err)
 	}
-	ids, nextCursor, err := trimKeys(page, mapSlice(rows, func(row db.ListSeriesKeysRow) sortKey { return sortKey{ID: row.ID, Time: row.CreatedAt} }))
+	ids, nextCursor, err := trimKeys(
+		page,
+		mapSlice(rows, func(row db.ListSeriesKeysRow) sortKey { return sortKey{ID: row.ID, Time: row.CreatedAt} }),
+	)
 	if err != nil {
 		return contract.SeriesPage{}, err
 	}
@@ -62,7 +69,11 @@ func (s *Service) ListSeries(ctx context.Context, viewerID uuid.UUID, filter con
 }
 
 // CreateSeries stores a series without events.
-func (s *Service) CreateSeries(ctx context.Context, hostID uuid.UUID, input contract.SeriesInput) (contract.Series, error) {
+func (s *Service) CreateSeries(
+	ctx context.Context,
+	hostID uuid.UUID,
+	input contract.SeriesInput,
+) (contract.Series, error) {
 	id := uuid.New()
 	if err := s.runWrite(ctx, func(tx transaction) error { return tx.saveSeries(ctx, hostID, id, input) }); err != nil {
 		return contract.Series{}, err
@@ -71,7 +82,11 @@ func (s *Service) CreateSeries(ctx context.Context, hostID uuid.UUID, input cont
 }
 
 // UpdateSeries replaces the settings of a series, which rescores its events that are not final.
-func (s *Service) UpdateSeries(ctx context.Context, hostID, id uuid.UUID, input contract.SeriesInput) (contract.Series, error) {
+func (s *Service) UpdateSeries(
+	ctx context.Context,
+	hostID, id uuid.UUID,
+	input contract.SeriesInput,
+) (contract.Series, error) {
 	err := s.changeSeries(ctx, hostID, id, func(tx transaction) error {
 		if err := tx.saveSeries(ctx, hostID, id, input); err != nil {
 			return err
@@ -136,7 +151,14 @@ func (tx transaction) saveSeries(ctx context.Context, hostID, id uuid.UUID, inpu
 	if err != nil {
 		return err
 	}
-	params := db.SaveSeriesParams{ID: id, HostID: &hostID, Name: name, Year: int32(input.Year), ClubRules: clubRules, Now: tx.now}
+	params := db.SaveSeriesParams{
+		ID:        id,
+		HostID:    &hostID,
+		Name:      name,
+		Year:      int32(input.Year),
+		ClubRules: clubRules,
+		Now:       tx.now,
+	}
 	if input.BestEventCount != nil {
 		params.BestEventCount = new(int32(*input.BestEventCount))
 	}
@@ -151,7 +173,11 @@ func (s *Service) listOwnTeams(ctx context.Context, viewerID uuid.UUID) ([]db.Ro
 	return teams, wrapError("list user teams", err)
 }
 
-func (s *Service) getSeriesDetails(ctx context.Context, ids []uuid.UUID, ownTeams []db.RosterTeam) ([]contract.Series, error) {
+func (s *Service) getSeriesDetails(
+	ctx context.Context,
+	ids []uuid.UUID,
+	ownTeams []db.RosterTeam,
+) ([]contract.Series, error) {
 	rows, err := s.queries.GetSeriesDetails(ctx, db.GetSeriesDetailsParams{Ids: ids, Now: s.clock.Now()})
 	if err != nil {
 		return nil, fmt.Errorf("get series details: %w", err)

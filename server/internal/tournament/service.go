@@ -60,7 +60,11 @@ func (s *Service) runWrite(ctx context.Context, run func(transaction) error) err
 }
 
 // readSnapshot runs on one database snapshot, so that a version matches the rows read with it.
-func readSnapshot[Value any](ctx context.Context, s *Service, run func(transaction) (Value, error)) (value Value, err error) {
+func readSnapshot[Value any](
+	ctx context.Context,
+	s *Service,
+	run func(transaction) (Value, error),
+) (value Value, err error) {
 	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
 	err = pgx.BeginTxFunc(ctx, s.pool, options, func(tx pgx.Tx) error {
 		value, err = run(transaction{queries: db.New(tx), now: s.clock.Now().UTC()})
@@ -78,7 +82,10 @@ func (tx transaction) lockHost(ctx context.Context, hostID *uuid.UUID) error {
 }
 
 func (tx transaction) markTournamentChanged(ctx context.Context, id uuid.UUID) error {
-	if err := tx.queries.IncrementTournamentVersion(ctx, db.IncrementTournamentVersionParams{ID: id, Now: tx.now}); err != nil {
+	if err := tx.queries.IncrementTournamentVersion(
+		ctx,
+		db.IncrementTournamentVersionParams{ID: id, Now: tx.now},
+	); err != nil {
 		return fmt.Errorf("increment tournament version: %w", err)
 	}
 	return realtime.Notify(ctx, tx.queries, realtime.Topic{Kind: realtime.Tournament, ID: id})
@@ -89,7 +96,10 @@ func (tx transaction) markSeriesChanged(ctx context.Context, id *uuid.UUID) erro
 	if id == nil {
 		return nil
 	}
-	if err := tx.queries.IncrementSeriesVersion(ctx, db.IncrementSeriesVersionParams{ID: *id, Now: tx.now}); err != nil {
+	if err := tx.queries.IncrementSeriesVersion(
+		ctx,
+		db.IncrementSeriesVersionParams{ID: *id, Now: tx.now},
+	); err != nil {
 		return fmt.Errorf("increment series version: %w", err)
 	}
 	return realtime.Notify(ctx, tx.queries, realtime.Topic{Kind: realtime.Series, ID: *id})

@@ -32,7 +32,11 @@ func (tx transaction) listSeriesEvents(ctx context.Context, seriesID uuid.UUID) 
 	return tx.getEvents(ctx, ids...)
 }
 
-func (tx transaction) buildStandings(ctx context.Context, seriesID uuid.UUID, allEvents []event) (contract.Standings, error) {
+func (tx transaction) buildStandings(
+	ctx context.Context,
+	seriesID uuid.UUID,
+	allEvents []event,
+) (contract.Standings, error) {
 	series, err := tx.getSeries(ctx, seriesID)
 	if err != nil {
 		return contract.Standings{}, err
@@ -47,9 +51,15 @@ func (tx transaction) buildStandings(ctx context.Context, seriesID uuid.UUID, al
 		return contract.Standings{}, err
 	}
 
-	season := scoring.Season{Events: scoreEvents(events, entries), BestEventCount: int(getValueOr(series.BestEventCount, 0))}
+	season := scoring.Season{
+		Events:         scoreEvents(events, entries),
+		BestEventCount: int(getValueOr(series.BestEventCount, 0)),
+	}
 	for _, team := range teams.teamsByID {
-		season.Teams = append(season.Teams, scoring.Team{ID: team.ID, Name: team.Name, Adjustment: int(team.AdjustmentPoints)})
+		season.Teams = append(
+			season.Teams,
+			scoring.Team{ID: team.ID, Name: team.Name, Adjustment: int(team.AdjustmentPoints)},
+		)
 	}
 	return contract.Standings{
 		SeriesID:  seriesID,

@@ -39,7 +39,11 @@ func (s *Service) GetTournament(ctx context.Context, viewerID, id uuid.UUID) (co
 }
 
 // ListTournaments returns one page of the tournaments that match filter.
-func (s *Service) ListTournaments(ctx context.Context, viewerID uuid.UUID, filter contract.ListTournamentsParams) (contract.TournamentPage, error) {
+func (s *Service) ListTournaments(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	filter contract.ListTournamentsParams,
+) (contract.TournamentPage, error) {
 	page, err := pagination.ParsePage[sortKey](filter.Cursor, filter.Limit)
 	if err != nil {
 		return contract.TournamentPage{}, err
@@ -67,7 +71,12 @@ func (s *Service) ListTournaments(ctx context.Context, viewerID uuid.UUID, filte
 	return contract.TournamentPage{Tournaments: tournaments, LiveCount: int(liveCount), NextCursor: nextCursor}, nil
 }
 
-func (s *Service) listTournamentKeys(ctx context.Context, viewerID uuid.UUID, filter contract.ListTournamentsParams, page pagination.Page[sortKey]) ([]sortKey, error) {
+func (s *Service) listTournamentKeys(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	filter contract.ListTournamentsParams,
+	page pagination.Page[sortKey],
+) ([]sortKey, error) {
 	status := getValueOr(filter.Status, "")
 	states := []string{statePublished}
 	if filter.Status == nil {
@@ -90,10 +99,18 @@ func (s *Service) listTournamentKeys(ctx context.Context, viewerID uuid.UUID, fi
 		AfterID:          after.ID,
 		RowLimit:         page.QueryLimit(),
 	})
-	return mapSlice(rows, func(row db.ListTournamentKeysRow) sortKey { return sortKey{ID: row.ID, Time: row.StartAt} }), err
+	return mapSlice(
+		rows,
+		func(row db.ListTournamentKeysRow) sortKey { return sortKey{ID: row.ID, Time: row.StartAt} },
+	), err
 }
 
-func (s *Service) listFinalTournamentKeys(ctx context.Context, viewerID uuid.UUID, filter contract.ListTournamentsParams, page pagination.Page[sortKey]) ([]sortKey, error) {
+func (s *Service) listFinalTournamentKeys(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	filter contract.ListTournamentsParams,
+	page pagination.Page[sortKey],
+) ([]sortKey, error) {
 	params := db.ListFinalTournamentKeysParams{
 		ViewerID: viewerID,
 		WaterID:  filter.WaterID,
@@ -106,7 +123,10 @@ func (s *Service) listFinalTournamentKeys(ctx context.Context, viewerID uuid.UUI
 		params.BeforeStartAt, params.BeforeID = &page.After.Time, page.After.ID
 	}
 	rows, err := s.queries.ListFinalTournamentKeys(ctx, params)
-	return mapSlice(rows, func(row db.ListFinalTournamentKeysRow) sortKey { return sortKey{ID: row.ID, Time: row.StartAt} }), err
+	return mapSlice(
+		rows,
+		func(row db.ListFinalTournamentKeysRow) sortKey { return sortKey{ID: row.ID, Time: row.StartAt} },
+	), err
 }
 
 func trimKeys(page pagination.Page[sortKey], keys []sortKey) (ids []uuid.UUID, nextCursor *string, err error) {
@@ -115,7 +135,11 @@ func trimKeys(page pagination.Page[sortKey], keys []sortKey) (ids []uuid.UUID, n
 }
 
 // getTournaments returns those of ids that the viewer may see, in the order of ids.
-func (s *Service) getTournaments(ctx context.Context, viewerID uuid.UUID, ids []uuid.UUID) ([]contract.Tournament, error) {
+func (s *Service) getTournaments(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	ids []uuid.UUID,
+) ([]contract.Tournament, error) {
 	rows, err := s.queries.GetTournamentDetails(ctx, db.GetTournamentDetailsParams{Ids: ids, ViewerID: viewerID})
 	if err != nil {
 		return nil, fmt.Errorf("get tournament details: %w", err)

@@ -25,7 +25,11 @@ const (
 )
 
 // CreateTournament stores a draft.
-func (s *Service) CreateTournament(ctx context.Context, hostID uuid.UUID, input contract.TournamentInput) (contract.Tournament, error) {
+func (s *Service) CreateTournament(
+	ctx context.Context,
+	hostID uuid.UUID,
+	input contract.TournamentInput,
+) (contract.Tournament, error) {
 	id := uuid.New()
 	err := s.runWrite(ctx, func(tx transaction) error {
 		if err := tx.lockHost(ctx, &hostID); err != nil {
@@ -37,7 +41,11 @@ func (s *Service) CreateTournament(ctx context.Context, hostID uuid.UUID, input 
 }
 
 // UpdateTournament replaces the settings of a tournament that is not final.
-func (s *Service) UpdateTournament(ctx context.Context, hostID, id uuid.UUID, input contract.TournamentInput) (contract.Tournament, error) {
+func (s *Service) UpdateTournament(
+	ctx context.Context,
+	hostID, id uuid.UUID,
+	input contract.TournamentInput,
+) (contract.Tournament, error) {
 	err := s.changeOpenEvent(ctx, hostID, id, func(tx transaction, current event) error {
 		entries, err := tx.listEntries(ctx, id)
 		if err != nil {
@@ -122,7 +130,11 @@ func CloseHostedEvents(ctx context.Context, queries *db.Queries, hostID uuid.UUI
 }
 
 // getChangedTournament returns writeErr, or else the tournament after the write.
-func (s *Service) getChangedTournament(ctx context.Context, viewerID, id uuid.UUID, writeErr error) (contract.Tournament, error) {
+func (s *Service) getChangedTournament(
+	ctx context.Context,
+	viewerID, id uuid.UUID,
+	writeErr error,
+) (contract.Tournament, error) {
 	if writeErr != nil {
 		return contract.Tournament{}, writeErr
 	}

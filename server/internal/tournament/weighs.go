@@ -38,7 +38,8 @@ func (s *Service) SaveWeigh(ctx context.Context, hostID uuid.UUID, input contrac
 			// The fish was counted before Finalise and only the response was lost.
 			return nil
 		}
-		if err := locked.requireLive(); err != nil || devicetime.Clamp(input.UpdatedAt, tx.now).Before(stored.UpdatedAt) {
+		if err := locked.requireLive(); err != nil ||
+			devicetime.Clamp(input.UpdatedAt, tx.now).Before(stored.UpdatedAt) {
 			return err
 		}
 		if !isStored || stored.IsDeleted {
@@ -58,7 +59,8 @@ func (s *Service) SaveWeigh(ctx context.Context, hostID uuid.UUID, input contrac
 }
 
 func isRepeatOf(stored db.Weigh, input contract.WeighInput) bool {
-	return !stored.IsDeleted && stored.IsBigFish == input.IsBigFish && weight.Weight(stored.Weight) == weight.FromPounds(input.WeightLb)
+	return !stored.IsDeleted && stored.IsBigFish == input.IsBigFish &&
+		weight.Weight(stored.Weight) == weight.FromPounds(input.WeightLb)
 }
 
 func (tx transaction) checkWeighCount(ctx context.Context, entrantID uuid.UUID) error {
@@ -95,7 +97,10 @@ func (s *Service) DeleteWeigh(ctx context.Context, hostID, id uuid.UUID, deleted
 		if err := locked.requireLive(); err != nil {
 			return err
 		}
-		if err := tx.queries.DeleteWeigh(ctx, db.DeleteWeighParams{ID: id, DeletedAt: devicetime.Clamp(getValueOr(deletedAt, tx.now), tx.now)}); err != nil {
+		if err := tx.queries.DeleteWeigh(
+			ctx,
+			db.DeleteWeighParams{ID: id, DeletedAt: devicetime.Clamp(getValueOr(deletedAt, tx.now), tx.now)},
+		); err != nil {
 			return fmt.Errorf("delete weigh: %w", err)
 		}
 		return tx.markEventChanged(ctx, locked)
@@ -104,7 +109,11 @@ func (s *Service) DeleteWeigh(ctx context.Context, hostID, id uuid.UUID, deleted
 
 // SaveWeighSlip replaces an entrant's slip, unless the stored one is later, and returns what is stored.
 // It ignores allowsBags and allowsPenalties: a slip queued offline must survive a change of those options.
-func (s *Service) SaveWeighSlip(ctx context.Context, hostID, entrantID uuid.UUID, slip contract.WeighSlip) (contract.WeighSlip, error) {
+func (s *Service) SaveWeighSlip(
+	ctx context.Context,
+	hostID, entrantID uuid.UUID,
+	slip contract.WeighSlip,
+) (contract.WeighSlip, error) {
 	var stored db.WeighSlip
 	err := s.runWrite(ctx, func(tx transaction) error {
 		locked, err := tx.lockEntrantEvent(ctx, hostID, entrantID)
@@ -135,7 +144,10 @@ func (e event) checkSlip(slip contract.WeighSlip) error {
 	case bag.FishCount > int(e.MaxFish):
 		return problem.Invalid("bag.fishCount", fmt.Sprintf("The limit in this tournament is %d fish.", e.MaxFish))
 	case bag.WeightLb > float64(bag.FishCount*maxFishPounds):
-		return problem.Invalid("bag.weightLb", fmt.Sprintf("That is more than %d lb a fish. Check the decimal point.", maxFishPounds))
+		return problem.Invalid(
+			"bag.weightLb",
+			fmt.Sprintf("That is more than %d lb a fish. Check the decimal point.", maxFishPounds),
+		)
 	case slip.DeadFishCount > bag.FishCount:
 		return problem.Invalid("deadFishCount", "There can't be more dead fish than fish in the bag.")
 	case getValueOr(bag.BigFishLb, 0) > bag.WeightLb:
@@ -151,7 +163,11 @@ func lacksRankedFish(bag contract.Bag, format contract.TournamentFormat) bool {
 	return format == contract.TournamentFormatBigFishOnly && bag.FishCount > 1 && bag.BigFishLb == nil
 }
 
-func (tx transaction) storeWeighSlip(ctx context.Context, entrantID uuid.UUID, slip contract.WeighSlip) (db.WeighSlip, error) {
+func (tx transaction) storeWeighSlip(
+	ctx context.Context,
+	entrantID uuid.UUID,
+	slip contract.WeighSlip,
+) (db.WeighSlip, error) {
 	deductions, err := json.Marshal(slip.Deductions)
 	if err != nil {
 		return db.WeighSlip{}, fmt.Errorf("encode deductions: %w", err)

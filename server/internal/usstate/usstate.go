@@ -73,7 +73,8 @@ var All = []State{
 // FindCode returns the postal code of the state with the given postal code, FIPS code or name, or "" if there is none.
 func FindCode(identifier string) string {
 	for _, state := range All {
-		if strings.EqualFold(identifier, state.Code) || identifier == state.FIPS || strings.EqualFold(identifier, state.Name) {
+		if strings.EqualFold(identifier, state.Code) || identifier == state.FIPS ||
+			strings.EqualFold(identifier, state.Name) {
 			return state.Code
 		}
 	}

@@ -131,7 +131,16 @@ func convertWaters(rows []db.Water) []contract.Water {
 
 func convertWater(row db.Water) contract.Water {
 	return contract.Water{
-		ID: row.ID, Name: row.Name, Alias: row.Alias, Type: contract.WaterType(row.Type), State: row.State, County: row.County,
-		Lat: row.Lat, Lon: row.Lon, ParentID: row.ParentID, GaugeSiteID: row.GaugeSiteID, TideStationID: row.TideStationID,
+		ID:            row.ID,
+		Name:          row.Name,
+		Alias:         row.Alias,
+		Type:          contract.WaterType(row.Type),
+		State:         row.State,
+		County:        row.County,
+		Lat:           row.Lat,
+		Lon:           row.Lon,
+		ParentID:      row.ParentID,
+		GaugeSiteID:   row.GaugeSiteID,
+		TideStationID: row.TideStationID,
 	}
 }

@@ -64,7 +64,12 @@ func TestEveryOwnerOperationRefusesStranger(t *testing.T) {
 	for _, featureCases := range []map[string]ownerCase{accountOwnerCases, billingOwnerCases, logbookOwnerCases, tournamentOwnerCases} {
 		maps.Copy(cases, featureCases)
 	}
-	refusalStatuses := []int{http.StatusForbidden, http.StatusNotFound, http.StatusConflict, http.StatusUnprocessableEntity}
+	refusalStatuses := []int{
+		http.StatusForbidden,
+		http.StatusNotFound,
+		http.StatusConflict,
+		http.StatusUnprocessableEntity,
+	}
 
 	for _, tested := range apitest.ListOperations(t) {
 		if tested.Extensions["x-owner"] != true {

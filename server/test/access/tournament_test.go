@@ -47,7 +47,10 @@ var tournamentOwnerCases = map[string]ownerCase{
 		return stranger.Post(owned.event.Path+"/entrants", owned.event.BuildEntrant("Grass Rats"))
 	}),
 	"enterRosterTeams": createTournamentCase(func(owned hostedSeason, stranger *apitest.Client) apitest.Response {
-		return stranger.Post(owned.event.Path+"/entrants/roster", contract.RosterSelection{TeamIds: []uuid.UUID{*owned.entrant.TeamID}})
+		return stranger.Post(
+			owned.event.Path+"/entrants/roster",
+			contract.RosterSelection{TeamIds: []uuid.UUID{*owned.entrant.TeamID}},
+		)
 	}),
 	"deleteEntrant": createTournamentCase(func(owned hostedSeason, stranger *apitest.Client) apitest.Response {
 		return stranger.Delete("/entrants/" + owned.entrant.ID.String())
@@ -80,6 +83,9 @@ var tournamentOwnerCases = map[string]ownerCase{
 		return stranger.Delete(owned.season.GetTeamPath("Grass Rats"))
 	}),
 	"mergeRosterTeam": createTournamentCase(func(owned hostedSeason, stranger *apitest.Client) apitest.Response {
-		return stranger.Post(owned.season.GetTeamPath("Grass Rats")+"/merge", contract.RosterMerge{TargetTeamID: *owned.entrant.TeamID})
+		return stranger.Post(
+			owned.season.GetTeamPath("Grass Rats")+"/merge",
+			contract.RosterMerge{TargetTeamID: *owned.entrant.TeamID},
+		)
 	}),
 }

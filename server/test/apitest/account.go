@@ -43,7 +43,12 @@ func (s *Server) SignIn(request sandbox.SessionRequest) User {
 	if err != nil {
 		s.t.Fatal(err)
 	}
-	return User{Client: s.Guest().WithToken(session.Token), ID: session.User.ID, Email: session.User.Email, Token: session.Token}
+	return User{
+		Client: s.Guest().WithToken(session.Token),
+		ID:     session.User.ID,
+		Email:  session.User.Email,
+		Token:  session.Token,
+	}
 }
 
 // LapsePro ends the user's Pro without moving the clock.

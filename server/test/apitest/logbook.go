@@ -36,7 +36,13 @@ func (s *Server) NewTrip(weightsLb ...float64) contract.TripInput {
 
 // NewSpot returns an unsaved spot.
 func (s *Server) NewSpot() contract.SpotInput {
-	return contract.SpotInput{ID: uuid.New(), Name: "North ledge", Lat: 34.5444, Lon: -86.1154, UpdatedAt: s.Clock.Now()}
+	return contract.SpotInput{
+		ID:        uuid.New(),
+		Name:      "North ledge",
+		Lat:       34.5444,
+		Lon:       -86.1154,
+		UpdatedAt: s.Clock.Now(),
+	}
 }
 
 // SaveTrip ends the test unless the trip is accepted, and returns it as stored.

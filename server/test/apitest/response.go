@@ -89,9 +89,13 @@ func checkContract(request *http.Request, response Response) error {
 		return nil //nolint:nilerr // Web pages and /dev routes are outside the contract.
 	}
 	input := &openapi3filter.ResponseValidationInput{
-		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, PathParams: pathParameters, Route: route},
-		Status:                 response.Status,
-		Header:                 response.Header,
+		RequestValidationInput: &openapi3filter.RequestValidationInput{
+			Request:    request,
+			PathParams: pathParameters,
+			Route:      route,
+		},
+		Status: response.Status,
+		Header: response.Header,
 		Options: &openapi3filter.Options{
 			IncludeResponseStatus: true,
 			ExcludeResponseBody:   !strings.Contains(response.Header.Get("Content-Type"), "json"),

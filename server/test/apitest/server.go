@@ -69,7 +69,11 @@ func StartWithOptions(t testing.TB, options Options) *Server {
 		httpClient:  &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 64}},
 	}
 	server.Sandbox, err = sandbox.New(t.Context(), sandbox.Options{
-		Dependencies:           app.Dependencies{Pool: OpenPool(t, options.DatabaseURL), Clock: server.Clock, Logger: createLogger(t, options.Log)},
+		Dependencies: app.Dependencies{
+			Pool:   OpenPool(t, options.DatabaseURL),
+			Clock:  server.Clock,
+			Logger: createLogger(t, options.Log),
+		},
 		PublicURL:              server.URL,
 		ReferenceDataDirectory: options.ReferenceDataDirectory,
 		Environment:            options.Environment,
@@ -115,7 +119,8 @@ func (s *Server) Exec(statement string, arguments ...any) {
 func (s *Server) CountRows(fromClause string, arguments ...any) int {
 	s.t.Helper()
 	var rowCount int
-	if err := s.Pool.QueryRow(s.t.Context(), "SELECT count(*) FROM "+fromClause, arguments...).Scan(&rowCount); err != nil {
+	if err := s.Pool.QueryRow(s.t.Context(), "SELECT count(*) FROM "+fromClause, arguments...).
+		Scan(&rowCount); err != nil {
 		s.t.Fatalf("count rows of %q: %v", fromClause, err)
 	}
 	return rowCount

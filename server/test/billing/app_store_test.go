@@ -30,7 +30,9 @@ func signReceipt(server *apitest.Server, transaction claims) contract.Receipt {
 // sendNotification first advances the clock, so that the notification is newer than any receipt.
 func sendNotification(server *apitest.Server, notificationType string, transaction, renewal claims) {
 	server.Clock.Advance(time.Second)
-	body := contract.AppStoreNotification{SignedPayload: server.AppStore.SignNotification(notificationType, transaction, renewal, server.Clock.Now())}
+	body := contract.AppStoreNotification{
+		SignedPayload: server.AppStore.SignNotification(notificationType, transaction, renewal, server.Clock.Now()),
+	}
 	server.Guest().Post("/billing/app-store-notifications", body).ExpectStatus(http.StatusNoContent)
 }
 
@@ -58,7 +60,8 @@ func TestReceiptUnderAnotherRootIsRefused(t *testing.T) {
 	user, now := server.CreateFreeUser(), server.Clock.Now()
 	token := appstorefake.NewSigner(now).Sign(appstorefake.NewTransaction(originalID, user.ID.String(), now), now)
 
-	user.Post("/billing/receipts", contract.Receipt{Store: contract.StoreAppStore, Token: token}).ExpectFieldError("token")
+	user.Post("/billing/receipts", contract.Receipt{Store: contract.StoreAppStore, Token: token}).
+		ExpectFieldError("token")
 }
 
 func TestReceiptForAnotherProductIsRefused(t *testing.T) {
@@ -73,7 +76,10 @@ func TestReceiptForAnotherProductIsRefused(t *testing.T) {
 
 func TestUnconfiguredStoreIsUnavailable(t *testing.T) {
 	t.Parallel()
-	server := apitest.StartWithOptions(t, apitest.Options{Environment: map[string]string{"APP_STORE_ROOT_CERTIFICATE": ""}})
+	server := apitest.StartWithOptions(
+		t,
+		apitest.Options{Environment: map[string]string{"APP_STORE_ROOT_CERTIFICATE": ""}},
+	)
 	user := server.CreateFreeUser()
 
 	receipt := signReceipt(server, appstorefake.NewTransaction(originalID, user.ID.String(), server.Clock.Now()))
@@ -101,7 +107,9 @@ func TestSubscriptionOfDeletedAccountCanBeRestored(t *testing.T) {
 	deleted, transaction := subscribe(server)
 	deleted.Delete("/me").ExpectStatus(http.StatusNoContent)
 
-	actual := apitest.Decode[contract.User](server.CreateFreeUser().Post("/billing/receipts", signReceipt(server, transaction)))
+	actual := apitest.Decode[contract.User](
+		server.CreateFreeUser().Post("/billing/receipts", signReceipt(server, transaction)),
+	)
 
 	expect.Equal(t, true, actual.IsPro)
 }
@@ -113,7 +121,10 @@ func TestBuyingAgainFromAnotherAccountMovesTheSubscription(t *testing.T) {
 	server.Clock.Advance(2 * day)
 	buyer := server.CreateFreeUser()
 
-	buyer.Post("/billing/receipts", signReceipt(server, appstorefake.NewTransaction(originalID, buyer.ID.String(), server.Clock.Now())))
+	buyer.Post(
+		"/billing/receipts",
+		signReceipt(server, appstorefake.NewTransaction(originalID, buyer.ID.String(), server.Clock.Now())),
+	)
 
 	expect.Equal(t, []bool{false, true}, []bool{getUser(previous).IsPro, getUser(buyer).IsPro})
 }
@@ -124,7 +135,12 @@ func TestRenewalExtendsPro(t *testing.T) {
 	user, _ := subscribe(server)
 	renewedAt := server.Clock.Now().Add(day)
 
-	sendNotification(server, "DID_RENEW", appstorefake.NewTransaction(originalID, user.ID.String(), renewedAt), claims{})
+	sendNotification(
+		server,
+		"DID_RENEW",
+		appstorefake.NewTransaction(originalID, user.ID.String(), renewedAt),
+		claims{},
+	)
 
 	expect.Equal(t, new(renewedAt.AddDate(1, 0, 0)), getUser(user).ProUntil)
 }
@@ -134,7 +150,12 @@ func TestNotificationGrantsProWhenTheAppNeverSubmitted(t *testing.T) {
 	server := apitest.Start(t)
 	user := server.CreateFreeUser()
 
-	sendNotification(server, "SUBSCRIBED", appstorefake.NewTransaction(originalID, user.ID.String(), server.Clock.Now()), claims{})
+	sendNotification(
+		server,
+		"SUBSCRIBED",
+		appstorefake.NewTransaction(originalID, user.ID.String(), server.Clock.Now()),
+		claims{},
+	)
 
 	expect.Equal(t, true, getUser(user).IsPro)
 }
@@ -180,7 +201,9 @@ func TestGracePeriodKeepsProEvenAfterRestore(t *testing.T) {
 func TestNotificationWithoutTransactionIsAccepted(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t)
-	body := contract.AppStoreNotification{SignedPayload: server.AppStore.Sign(claims{"notificationType": "TEST"}, server.Clock.Now())}
+	body := contract.AppStoreNotification{
+		SignedPayload: server.AppStore.Sign(claims{"notificationType": "TEST"}, server.Clock.Now()),
+	}
 
 	server.Guest().Post("/billing/app-store-notifications", body).ExpectStatus(http.StatusNoContent)
 }

@@ -23,7 +23,10 @@ func startWithPlayPurchase(t *testing.T, state string) (*apitest.Server, apitest
 	server := apitest.Start(t)
 	user := server.CreateFreeUser()
 	server.GooglePlay.SetSubscription(purchaseToken, googleplayfake.Subscription{
-		State: state, ProductID: billing.ProductID, ExpiresAt: server.Clock.Now().Add(10 * day), AccountID: user.ID.String(),
+		State:     state,
+		ProductID: billing.ProductID,
+		ExpiresAt: server.Clock.Now().Add(10 * day),
+		AccountID: user.ID.String(),
 	})
 	return server, user
 }
@@ -134,7 +137,11 @@ func TestReplacedTokenLosesItsEntitlement(t *testing.T) {
 	previous.Post("/billing/receipts", playReceipt)
 	buyer := server.CreateFreeUser()
 	server.GooglePlay.SetSubscription("replacement", googleplayfake.Subscription{
-		State: "ACTIVE", ProductID: billing.ProductID, ExpiresAt: server.Clock.Now().Add(10 * day), AccountID: buyer.ID.String(), LinkedToken: purchaseToken,
+		State:       "ACTIVE",
+		ProductID:   billing.ProductID,
+		ExpiresAt:   server.Clock.Now().Add(10 * day),
+		AccountID:   buyer.ID.String(),
+		LinkedToken: purchaseToken,
 	})
 	buyer.Post("/billing/receipts", contract.Receipt{Store: contract.StoreGooglePlay, Token: "replacement"})
 

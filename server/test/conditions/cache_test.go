@@ -19,7 +19,9 @@ const coastalWaterID = demodata.TampaBayID
 
 func listInjectors(server *apitest.Server) map[contract.ConditionsBlock]*fault.Injector {
 	return map[contract.ConditionsBlock]*fault.Injector{
-		contract.ConditionsBlockWater: server.USGS, contract.ConditionsBlockWeather: server.NWS, contract.ConditionsBlockTides: server.COOPS,
+		contract.ConditionsBlockWater:   server.USGS,
+		contract.ConditionsBlockWeather: server.NWS,
+		contract.ConditionsBlockTides:   server.COOPS,
 	}
 }
 
@@ -84,7 +86,11 @@ func TestFaultAffectsOnlyItsOwnBlock(t *testing.T) {
 				server := startWithShortTimeout(t)
 				listInjectors(server)[block].SetMode(mode)
 
-				expect.Equal(t, []contract.ConditionsBlock{block}, getConditions(server, coastalWaterID).UnavailableBlocks)
+				expect.Equal(
+					t,
+					[]contract.ConditionsBlock{block},
+					getConditions(server, coastalWaterID).UnavailableBlocks,
+				)
 			})
 		}
 	}

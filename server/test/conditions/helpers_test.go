@@ -28,18 +28,35 @@ func startWithDemoWaters(t testing.TB) *apitest.Server {
 func startWithWater(t *testing.T, waterType contract.WaterType) *apitest.Server {
 	t.Helper()
 	server := apitest.Start(t)
-	server.Exec("INSERT INTO waters (id, name, type, state, lat, lon) VALUES ($1, 'Test', $2, 'FL', $3, $4)", testWaterID, waterType, testLat, testLon)
+	server.Exec(
+		"INSERT INTO waters (id, name, type, state, lat, lon) VALUES ($1, 'Test', $2, 'FL', $3, $4)",
+		testWaterID,
+		waterType,
+		testLat,
+		testLon,
+	)
 	return server
 }
 
 // addGauge places a gauge north of the test water.
 func addGauge(server *apitest.Server, id, siteType string, distanceKm float64) {
-	server.Exec("INSERT INTO gauges (id, name, site_type, state, lat, lon) VALUES ($1, $1, $2, 'FL', $3, $4)", id, siteType, testLat+distanceKm/kmPerDegree, testLon)
+	server.Exec(
+		"INSERT INTO gauges (id, name, site_type, state, lat, lon) VALUES ($1, $1, $2, 'FL', $3, $4)",
+		id,
+		siteType,
+		testLat+distanceKm/kmPerDegree,
+		testLon,
+	)
 }
 
 // addStation places a station of table north of the test water.
 func addStation(server *apitest.Server, table, id string, distanceKm float64) {
-	server.Exec("INSERT INTO "+table+" (id, name, state, lat, lon) VALUES ($1, $1, 'FL', $2, $3)", id, testLat+distanceKm/kmPerDegree, testLon)
+	server.Exec(
+		"INSERT INTO "+table+" (id, name, state, lat, lon) VALUES ($1, $1, 'FL', $2, $3)",
+		id,
+		testLat+distanceKm/kmPerDegree,
+		testLon,
+	)
 }
 
 type row struct {
@@ -54,7 +71,12 @@ func stubLatestReadings(server *apitest.Server, rows ...row) {
 	for index, row := range rows {
 		features[index] = fmt.Sprintf(
 			`{"properties": {"monitoring_location_id": %q, "time_series_id": %q, "parameter_code": %q, "value": %s, "time": %q, "qualifier": [%q]}}`,
-			row.gaugeID, row.gaugeID+row.parameterCode, row.parameterCode, row.value, server.Clock.Now().Add(-row.age).Format(time.RFC3339), row.qualifier,
+			row.gaugeID,
+			row.gaugeID+row.parameterCode,
+			row.parameterCode,
+			row.value,
+			server.Clock.Now().Add(-row.age).Format(time.RFC3339),
+			row.qualifier,
 		)
 	}
 	server.USGS.StubResponse("latest-continuous", http.StatusOK, `{"features": [`+strings.Join(features, ",")+`]}`)

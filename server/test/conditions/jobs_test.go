@@ -20,8 +20,13 @@ func refreshAndCount(t *testing.T, server *apitest.Server) int {
 
 func addLiveTournament(server *apitest.Server, waterID string) {
 	now := server.Clock.Now()
-	server.Exec(`INSERT INTO tournaments (id, water_id, name, date, start_at, end_at, format, max_fish, big_fish_bonus, rules_text, state, updated_at)
-		VALUES (gen_random_uuid(), $1, 'Open', current_date, $2, $3, 'totalWeight', 5, 5, '', 'published', $2)`, waterID, now.Add(-time.Hour), now.Add(time.Hour))
+	server.Exec(
+		`INSERT INTO tournaments (id, water_id, name, date, start_at, end_at, format, max_fish, big_fish_bonus, rules_text, state, updated_at)
+		VALUES (gen_random_uuid(), $1, 'Open', current_date, $2, $3, 'totalWeight', 5, 5, '', 'published', $2)`,
+		waterID,
+		now.Add(-time.Hour),
+		now.Add(time.Hour),
+	)
 }
 
 func TestRefreshFollowsViews(t *testing.T) {
@@ -48,7 +53,10 @@ func TestRefreshFollowsViews(t *testing.T) {
 
 func TestRefreshLimitGoesToLiveTournamentsFirst(t *testing.T) {
 	t.Parallel()
-	server := apitest.StartWithOptions(t, apitest.Options{Environment: map[string]string{"CONDITIONS_REFRESH_LIMIT": "1"}})
+	server := apitest.StartWithOptions(
+		t,
+		apitest.Options{Environment: map[string]string{"CONDITIONS_REFRESH_LIMIT": "1"}},
+	)
 	server.ImportWaters()
 	getWeather(server, demodata.GuntersvilleID)
 	addLiveTournament(server, demodata.PotomacReachID)

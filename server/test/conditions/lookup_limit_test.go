@@ -14,7 +14,10 @@ import (
 func startWithLookupLimit(t *testing.T, limit string) *apitest.Server {
 	t.Helper()
 	t.Parallel()
-	server := apitest.StartWithOptions(t, apitest.Options{Environment: map[string]string{"CONDITIONS_LOOKUPS_PER_HOUR": limit}})
+	server := apitest.StartWithOptions(
+		t,
+		apitest.Options{Environment: map[string]string{"CONDITIONS_LOOKUPS_PER_HOUR": limit}},
+	)
 	addGauge(server, "USGS-1", "ST", 0)
 	stubLatestReadings(server)
 	return server

@@ -18,7 +18,9 @@ const potomacPath = "/conditions?lat=38.949778&lon=-77.127639&waterId=" + demoda
 var saturdayMorning = time.Date(2027, 5, 1, 10, 0, 0, 0, time.UTC)
 
 func getPastConditions(server *apitest.Server, observedAt time.Time) contract.Conditions {
-	return apitest.Decode[contract.Conditions](server.Guest().Get(potomacPath + "&observedAt=" + observedAt.Format(time.RFC3339)))
+	return apitest.Decode[contract.Conditions](
+		server.Guest().Get(potomacPath + "&observedAt=" + observedAt.Format(time.RFC3339)),
+	)
 }
 
 func TestPastTimeGivesThatTimesValues(t *testing.T) {
@@ -30,7 +32,12 @@ func TestPastTimeGivesThatTimesValues(t *testing.T) {
 	server.Clock.Advance(50 * time.Hour)
 	actual := getPastConditions(server, saturdayMorning)
 
-	expect.Equal(t, expected.Water, actual.Water, cmpopts.IgnoreFields(contract.WaterConditions{}, "FetchedAt", "LevelHistory", "LevelTrend"))
+	expect.Equal(
+		t,
+		expected.Water,
+		actual.Water,
+		cmpopts.IgnoreFields(contract.WaterConditions{}, "FetchedAt", "LevelHistory", "LevelTrend"),
+	)
 	expect.Equal(t, expected.Weather.PressureHpa, actual.Weather.PressureHpa)
 }
 
@@ -47,7 +54,9 @@ func TestFutureTimeIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t)
 
-	server.Guest().Get("/conditions?lat=30&lon=-70&observedAt=" + server.Clock.Now().Add(time.Hour).Format(time.RFC3339)).ExpectFieldError("observedAt")
+	server.Guest().
+		Get("/conditions?lat=30&lon=-70&observedAt=" + server.Clock.Now().Add(time.Hour).Format(time.RFC3339)).
+		ExpectFieldError("observedAt")
 }
 
 func TestPointFollowsTheTypeOfItsWater(t *testing.T) {
@@ -55,7 +64,8 @@ func TestPointFollowsTheTypeOfItsWater(t *testing.T) {
 	server := startWithWater(t, contract.WaterTypeLake)
 	addStation(server, "tide_stations", knownStationID, 1)
 
-	response := server.Guest().Get(fmt.Sprintf("/conditions?block=tides&lat=%v&lon=%v&waterId=%s", testLat, testLon, testWaterID))
+	response := server.Guest().
+		Get(fmt.Sprintf("/conditions?block=tides&lat=%v&lon=%v&waterId=%s", testLat, testLon, testWaterID))
 
 	expect.Equal(t, nil, apitest.Decode[contract.Conditions](response).Tides.Station)
 }
@@ -68,5 +78,9 @@ func TestExactCoordinatesReachNeitherProviderNorCache(t *testing.T) {
 	server.Guest().Get(potomacPath)
 
 	expect.Equal(t, 1, server.NWS.CountRequests("/points/38.95,-77.13"))
-	expect.Equal(t, 0, server.NWS.CountRequests("38.949")+server.CountRows("conditions_snapshots WHERE key LIKE '%38.949%'"))
+	expect.Equal(
+		t,
+		0,
+		server.NWS.CountRequests("38.949")+server.CountRows("conditions_snapshots WHERE key LIKE '%38.949%'"),
+	)
 }

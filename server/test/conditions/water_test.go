@@ -99,7 +99,11 @@ func TestEachValueKeepsItsOwnTime(t *testing.T) {
 
 	water := getWater(server, testWaterID)
 
-	expect.Equal(t, []time.Duration{time.Hour, 9 * time.Hour}, []time.Duration{server.Clock.Since(*water.FlowAt), server.Clock.Since(*water.WaterTempAt)})
+	expect.Equal(
+		t,
+		[]time.Duration{time.Hour, 9 * time.Hour},
+		[]time.Duration{server.Clock.Since(*water.FlowAt), server.Clock.Since(*water.WaterTempAt)},
+	)
 }
 
 func TestBayWithoutGaugeTakesTemperatureFromNOAA(t *testing.T) {
@@ -132,10 +136,19 @@ func TestLevelHistoryIsAWeekOfHoursEndingAtTheReading(t *testing.T) {
 	if count := len(water.LevelHistory); count < 7*24 || count > 7*24+1 {
 		t.Fatalf("sample count: expected 168 or 169, actual %d", count)
 	}
-	expect.Equal(t, contract.LevelSample{Time: *water.LevelAt, LevelFt: *water.LevelFt}, water.LevelHistory[len(water.LevelHistory)-1])
+	expect.Equal(
+		t,
+		contract.LevelSample{Time: *water.LevelAt, LevelFt: *water.LevelFt},
+		water.LevelHistory[len(water.LevelHistory)-1],
+	)
 }
 
 func TestUnknownWaterIsNotFound(t *testing.T) {
 	t.Parallel()
-	startWithWater(t, contract.WaterTypeLake).Guest().Get("/waters/unknown/conditions").ExpectStatus(http.StatusNotFound)
+	startWithWater(
+		t,
+		contract.WaterTypeLake,
+	).Guest().
+		Get("/waters/unknown/conditions").
+		ExpectStatus(http.StatusNotFound)
 }

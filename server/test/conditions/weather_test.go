@@ -18,7 +18,11 @@ import (
 func stubAlerts(server *apitest.Server, events ...string) {
 	features := make([]string, len(events))
 	for index, event := range events {
-		features[index] = fmt.Sprintf(`{"properties": {"status": "Actual", "event": %q, "ends": %q}}`, event, server.Clock.Now().Add(time.Hour).Format(time.RFC3339))
+		features[index] = fmt.Sprintf(
+			`{"properties": {"status": "Actual", "event": %q, "ends": %q}}`,
+			event,
+			server.Clock.Now().Add(time.Hour).Format(time.RFC3339),
+		)
 	}
 	server.NWS.StubResponse("/alerts/", http.StatusOK, `{"features": [`+strings.Join(features, ",")+`]}`)
 }
@@ -83,8 +87,11 @@ func TestPressureComesFromNextStation(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			server := startWithWater(t, contract.WaterTypeLake)
-			server.NWS.StubResponse("/stations?", http.StatusOK,
-				`{"features": [{"properties": {"stationIdentifier": "NEAREST"}}, {"properties": {"stationIdentifier": "30.10,-70.00"}}]}`)
+			server.NWS.StubResponse(
+				"/stations?",
+				http.StatusOK,
+				`{"features": [{"properties": {"stationIdentifier": "NEAREST"}}, {"properties": {"stationIdentifier": "30.10,-70.00"}}]}`,
+			)
 			server.NWS.StubResponse("/stations/NEAREST/", status, `{"features": []}`)
 
 			expect.Equal(t, true, getWeather(server, testWaterID).PressureTrend != nil)
@@ -95,7 +102,10 @@ func TestPressureComesFromNextStation(t *testing.T) {
 func TestRedrawnGridIsLookedUpAgain(t *testing.T) {
 	t.Parallel()
 	server := startWithWater(t, contract.WaterTypeLake)
-	server.Exec(`INSERT INTO conditions_snapshots VALUES ('weatherGrid', '30.00,-70.00', '{"HourlyPath": "/old", "DataPath": "/old"}', $1)`, server.Clock.Now())
+	server.Exec(
+		`INSERT INTO conditions_snapshots VALUES ('weatherGrid', '30.00,-70.00', '{"HourlyPath": "/old", "DataPath": "/old"}', $1)`,
+		server.Clock.Now(),
+	)
 
 	expect.Equal(t, true, getWeather(server, testWaterID).AirTempF != nil)
 }

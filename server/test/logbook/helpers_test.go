@@ -18,7 +18,10 @@ func startWithProUser(t *testing.T) (*apitest.Server, apitest.User) {
 }
 
 func insertWater(server *apitest.Server, id string) *string {
-	server.Exec("INSERT INTO waters (id, name, type, state, lat, lon) VALUES ($1, 'Test Lake', 'lake', 'AL', 34.5, -86.1)", id)
+	server.Exec(
+		"INSERT INTO waters (id, name, type, state, lat, lon) VALUES ($1, 'Test Lake', 'lake', 'AL', 34.5, -86.1)",
+		id,
+	)
 	return &id
 }
 

@@ -56,7 +56,10 @@ func TestCommunityCopyOfACatchHasRoundedCoordinates(t *testing.T) {
 	user.SaveTrip(server.NewTrip(1))
 
 	var lat, lon float64
-	expect.NoError(t, server.Pool.QueryRow(t.Context(), "SELECT rounded_lat, rounded_lon FROM catches").Scan(&lat, &lon))
+	expect.NoError(
+		t,
+		server.Pool.QueryRow(t.Context(), "SELECT rounded_lat, rounded_lon FROM catches").Scan(&lat, &lon),
+	)
 
 	expect.Equal(t, []float64{34.54, -86.12}, []float64{lat, lon})
 }

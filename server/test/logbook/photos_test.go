@@ -18,7 +18,9 @@ func TestTripNamesOnlyThePhotosThatAreMissing(t *testing.T) {
 
 	actual := apitest.DecodeProblem(user.Post("/trips", trip)).Errors
 
-	expected := []contract.FieldError{{Field: "catches.1.photoId", Message: "The photo of catch 2 is missing. Add it again or remove it."}}
+	expected := []contract.FieldError{
+		{Field: "catches.1.photoId", Message: "The photo of catch 2 is missing. Add it again or remove it."},
+	}
 	expect.Equal(t, &expected, actual)
 }
 

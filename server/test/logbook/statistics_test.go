@@ -14,13 +14,20 @@ func TestInsightsUseTheStoredConditions(t *testing.T) {
 		trip := server.NewTrip(2)
 		trip.Conditions = newConditions(58.7)
 		trip.Conditions.PressureTrend, trip.Conditions.MoonPhase = new(contract.TrendFalling), new("Full moon")
-		trip.Conditions.Solunar = []contract.TripSolunarWindow{{Kind: contract.SolunarKindMinor, Start: trip.Start, End: trip.End}}
+		trip.Conditions.Solunar = []contract.TripSolunarWindow{
+			{Kind: contract.SolunarKindMinor, Start: trip.Start, End: trip.End},
+		}
 		user.SaveTrip(trip)
 	}
 
 	report := apitest.Decode[contract.Insights](user.Get("/insights")).Report
 
-	actual := []string{report.WaterTemperatures.Best.Key, report.PressureTrends.Best.Key, report.MoonPhases.Best.Key, report.SolunarPeriods.Best.Key}
+	actual := []string{
+		report.WaterTemperatures.Best.Key,
+		report.PressureTrends.Best.Key,
+		report.MoonPhases.Best.Key,
+		report.SolunarPeriods.Best.Key,
+	}
 	expect.Equal(t, []string{"55", "falling", "Full moon", "minor"}, actual)
 }
 

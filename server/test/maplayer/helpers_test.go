@@ -13,7 +13,15 @@ var (
 )
 
 func formatLayerPath(layerName string, region maplayer.Region) string {
-	return fmt.Sprintf("/map/%s?west=%g&south=%g&east=%g&north=%g&zoom=%d", layerName, region.West, region.South, region.East, region.North, region.Zoom)
+	return fmt.Sprintf(
+		"/map/%s?west=%g&south=%g&east=%g&north=%g&zoom=%d",
+		layerName,
+		region.West,
+		region.South,
+		region.East,
+		region.North,
+		region.Zoom,
+	)
 }
 
 func getLayer[Layer any](user apitest.User, layerName string, region maplayer.Region) Layer {

@@ -55,7 +55,11 @@ func TestLargeBoxAtCloseZoomIsStillClustered(t *testing.T) {
 	layer := getLayer[contract.RampLayer](startWithDemoLayers(t), "ramps", region)
 
 	if len(layer.Ramps) > len(demodata.Ramps())/4 {
-		t.Errorf("expected most of %d ramps in clusters, actual %d single ramps", len(demodata.Ramps()), len(layer.Ramps))
+		t.Errorf(
+			"expected most of %d ramps in clusters, actual %d single ramps",
+			len(demodata.Ramps()),
+			len(layer.Ramps),
+		)
 	}
 }
 
@@ -96,7 +100,8 @@ func TestIntricateShorelineIsSimplifiedToFitSizeLimit(t *testing.T) {
 
 	response := server.CreateProUser().Get(formatLayerPath("waterways", guntersvilleRegion))
 
-	if areaCount := len(apitest.Decode[contract.WaterwayLayer](response).Areas); areaCount != 1 || len(response.Body) > maxResponseBytes {
+	if areaCount := len(apitest.Decode[contract.WaterwayLayer](response).Areas); areaCount != 1 ||
+		len(response.Body) > maxResponseBytes {
 		t.Errorf("expected 1 area within %d bytes, actual %d in %d", maxResponseBytes, areaCount, len(response.Body))
 	}
 }
@@ -105,7 +110,8 @@ func TestInvertedBoxIsRefused(t *testing.T) {
 	t.Parallel()
 	user := apitest.Start(t).CreateProUser()
 	for _, layerName := range []string{"ramps", "waterways", "temperatures"} {
-		user.Get(formatLayerPath(layerName, maplayer.Region{West: -80, South: 30, East: -90, North: 40})).ExpectFieldError("east")
+		user.Get(formatLayerPath(layerName, maplayer.Region{West: -80, South: 30, East: -90, North: 40})).
+			ExpectFieldError("east")
 	}
 }
 

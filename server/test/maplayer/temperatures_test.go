@@ -47,9 +47,15 @@ func TestCellRevealsNothingButRoundedPositionAndReading(t *testing.T) {
 
 	actual := getLayer[map[string][]map[string]any](server.CreateProUser(), "temperatures", guntersvilleRegion)
 
-	expect.Equal(t, []map[string]any{{
-		"lat": 34.54, "lon": -86.12, "waterTempF": 60.0, "readingCount": 1.0, "latestReadingAt": trip.Start.Format(time.RFC3339),
-	}}, actual["cells"])
+	expect.Equal(t, []map[string]any{
+		{
+			"lat":             34.54,
+			"lon":             -86.12,
+			"waterTempF":      60.0,
+			"readingCount":    1.0,
+			"latestReadingAt": trip.Start.Format(time.RFC3339),
+		},
+	}, actual["cells"])
 }
 
 func TestSmallBoxDoesNotLocateExactPosition(t *testing.T) {
@@ -57,7 +63,13 @@ func TestSmallBoxDoesNotLocateExactPosition(t *testing.T) {
 	server := apitest.Start(t)
 	trip := newSharedTrip(server, 60, 1)
 	server.CreateProUser().SaveTrip(trip)
-	boxAroundTrip := maplayer.Region{West: trip.Lon - 0.001, South: trip.Lat - 0.001, East: trip.Lon + 0.001, North: trip.Lat + 0.001, Zoom: 18}
+	boxAroundTrip := maplayer.Region{
+		West:  trip.Lon - 0.001,
+		South: trip.Lat - 0.001,
+		East:  trip.Lon + 0.001,
+		North: trip.Lat + 0.001,
+		Zoom:  18,
+	}
 
 	expect.Equal(t, 0, len(listCells(server.CreateProUser(), boxAroundTrip)))
 }
@@ -113,7 +125,10 @@ func TestReadingDisappears(t *testing.T) {
 func newSharedTrip(server *apitest.Server, waterTempF float64, weightsLb ...float64) contract.TripInput {
 	trip := server.NewTrip(weightsLb...)
 	trip.Conditions = &contract.TripConditions{
-		WaterTempF: &waterTempF, Solunar: []contract.TripSolunarWindow{}, GoldenHours: []contract.TripGoldenHour{}, Tides: []contract.TideEvent{},
+		WaterTempF:  &waterTempF,
+		Solunar:     []contract.TripSolunarWindow{},
+		GoldenHours: []contract.TripGoldenHour{},
+		Tides:       []contract.TideEvent{},
 	}
 	for index := range trip.Catches {
 		trip.Catches[index].IsPublic = true

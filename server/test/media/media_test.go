@@ -77,7 +77,11 @@ func TestUserCanUpload1000PhotosADay(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t)
 	user := server.CreateFreeUser()
-	server.Exec("INSERT INTO media SELECT gen_random_uuid(), $1, $2 FROM generate_series(1, 999)", user.ID, server.Clock.Now())
+	server.Exec(
+		"INSERT INTO media SELECT gen_random_uuid(), $1, $2 FROM generate_series(1, 999)",
+		user.ID,
+		server.Clock.Now(),
+	)
 
 	user.UploadFile(uuid.New(), createPNG(t)).ExpectStatus(http.StatusOK)
 	user.UploadFile(uuid.New(), createPNG(t)).ExpectStatus(http.StatusTooManyRequests)
@@ -90,7 +94,12 @@ func TestFormWithoutAFileIsRefused(t *testing.T) {
 	t.Parallel()
 	user := apitest.Start(t).CreateFreeUser()
 
-	response := user.SendBytes(http.MethodPost, "/media?id="+uuid.NewString(), "multipart/form-data; boundary=x", []byte("--x--\r\n"))
+	response := user.SendBytes(
+		http.MethodPost,
+		"/media?id="+uuid.NewString(),
+		"multipart/form-data; boundary=x",
+		[]byte("--x--\r\n"),
+	)
 
 	response.ExpectFieldError("file")
 }

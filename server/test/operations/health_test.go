@@ -31,7 +31,11 @@ func setDatabaseAvailable(t *testing.T, server *apitest.Server, isAvailable bool
 	_, err = connection.Exec(t.Context(), statement)
 	expect.NoError(t, err)
 	if !isAvailable {
-		_, err = connection.Exec(t.Context(), "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1", name)
+		_, err = connection.Exec(
+			t.Context(),
+			"SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1",
+			name,
+		)
 		expect.NoError(t, err)
 	}
 }
@@ -41,7 +45,11 @@ func startWithJobsRunning(t *testing.T) *apitest.Server {
 	t.Helper()
 	server := apitest.StartWithOptions(t, apitest.Options{Log: &apitest.Log{}})
 	server.Guest().Post("/auth/link", contract.SignInLinkInput{Email: "angler@example.com"})
-	expect.WaitUntil(t, "a job has completed", func() bool { return server.CountRows("river_job WHERE state = 'completed'") > 0 })
+	expect.WaitUntil(
+		t,
+		"a job has completed",
+		func() bool { return server.CountRows("river_job WHERE state = 'completed'") > 0 },
+	)
 	return server
 }
 
@@ -54,7 +62,11 @@ func TestReadinessFollowsTheDatabase(t *testing.T) {
 	server.Guest().Get("/readyz").ExpectStatus(http.StatusServiceUnavailable)
 
 	setDatabaseAvailable(t, server, true)
-	expect.WaitUntil(t, "the server is ready", func() bool { return server.Guest().Get("/readyz").Status == http.StatusNoContent })
+	expect.WaitUntil(
+		t,
+		"the server is ready",
+		func() bool { return server.Guest().Get("/readyz").Status == http.StatusNoContent },
+	)
 }
 
 func TestProcessIsHealthyWithoutTheDatabase(t *testing.T) {

@@ -29,7 +29,9 @@ func expectAbsent(t *testing.T, server *apitest.Server, log *apitest.Log, eviden
 
 // startClosingServer returns the URL of a server that closes each connection, which yields an error with the URL.
 func startClosingServer(t *testing.T) string {
-	server := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }))
+	server := httptest.NewServer(
+		http.HandlerFunc(func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }),
+	)
 	t.Cleanup(server.Close)
 	return server.URL
 }
@@ -42,7 +44,9 @@ func TestSignInLogsNoAddressOrToken(t *testing.T) {
 	server.Guest().Post("/auth/link", contract.SignInLinkInput{Email: "private.angler@example.com"})
 	expect.WaitUntil(t, "the mail arrives", func() bool { return len(server.SMTP.ListMessages()) > 0 })
 	linkToken := regexp.MustCompile(`token=(\w+)`).FindStringSubmatch(server.SMTP.ListMessages()[0].Text)[1]
-	session := apitest.Decode[contract.Session](server.Guest().Post("/auth/verify", contract.SignInTokenInput{Token: linkToken}))
+	session := apitest.Decode[contract.Session](
+		server.Guest().Post("/auth/verify", contract.SignInTokenInput{Token: linkToken}),
+	)
 	server.Guest().WithToken(session.Token).Get("/me").ExpectStatus(http.StatusOK)
 
 	expectAbsent(t, server, log, "route=/auth/verify", "private.angler", linkToken, session.Token)
@@ -66,7 +70,10 @@ func TestProviderFaultLogsNoCoordinates(t *testing.T) {
 		t.Run(string(mode), func(t *testing.T) {
 			t.Parallel()
 			log := &apitest.Log{}
-			server := apitest.StartWithOptions(t, apitest.Options{Log: log, Environment: map[string]string{"CONDITIONS_TIMEOUT": "1s"}})
+			server := apitest.StartWithOptions(
+				t,
+				apitest.Options{Log: log, Environment: map[string]string{"CONDITIONS_TIMEOUT": "1s"}},
+			)
 			server.NWS.SetMode(mode)
 
 			server.Guest().Get("/conditions?block=weather&lat=38.95&lon=-77.13")
@@ -79,7 +86,10 @@ func TestProviderFaultLogsNoCoordinates(t *testing.T) {
 func TestProviderConnectionErrorLogsNoCoordinates(t *testing.T) {
 	t.Parallel()
 	log := &apitest.Log{}
-	server := apitest.StartWithOptions(t, apitest.Options{Log: log, Environment: map[string]string{"NWS_BASE_URL": startClosingServer(t)}})
+	server := apitest.StartWithOptions(
+		t,
+		apitest.Options{Log: log, Environment: map[string]string{"NWS_BASE_URL": startClosingServer(t)}},
+	)
 
 	server.Guest().Get("/conditions?block=weather&lat=38.95&lon=-77.13")
 
@@ -89,9 +99,13 @@ func TestProviderConnectionErrorLogsNoCoordinates(t *testing.T) {
 func TestStoreConnectionErrorLogsNoPurchaseToken(t *testing.T) {
 	t.Parallel()
 	log := &apitest.Log{}
-	server := apitest.StartWithOptions(t, apitest.Options{Log: log, Environment: map[string]string{"GOOGLE_PLAY_BASE_URL": startClosingServer(t)}})
+	server := apitest.StartWithOptions(
+		t,
+		apitest.Options{Log: log, Environment: map[string]string{"GOOGLE_PLAY_BASE_URL": startClosingServer(t)}},
+	)
 
-	server.CreateFreeUser().Post("/billing/receipts", contract.Receipt{Store: contract.StoreGooglePlay, Token: "private-purchase"})
+	server.CreateFreeUser().
+		Post("/billing/receipts", contract.Receipt{Store: contract.StoreGooglePlay, Token: "private-purchase"})
 
 	expectAbsent(t, server, log, "get Google Play subscription", "private-purchase")
 }

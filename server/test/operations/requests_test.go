@@ -51,12 +51,16 @@ func TestIdempotencyKeyOfAnotherUserRevealsNothing(t *testing.T) {
 
 func TestBodyThatIsNotJSONIsMalformed(t *testing.T) {
 	t.Parallel()
-	apitest.Start(t).Guest().SendBytes(http.MethodPost, "/auth/link", "application/json", []byte("{")).ExpectStatus(http.StatusBadRequest)
+	apitest.Start(t).
+		Guest().
+		SendBytes(http.MethodPost, "/auth/link", "application/json", []byte("{")).
+		ExpectStatus(http.StatusBadRequest)
 }
 
 func TestForwardedAddressIsIgnoredWithoutTrustedProxy(t *testing.T) {
 	t.Parallel()
-	guest := apitest.StartWithOptions(t, apitest.Options{Environment: map[string]string{"REQUESTS_PER_MINUTE_PER_IP": "1"}}).Guest()
+	guest := apitest.StartWithOptions(t, apitest.Options{Environment: map[string]string{"REQUESTS_PER_MINUTE_PER_IP": "1"}}).
+		Guest()
 	guest.WithHeader("X-Forwarded-For", "192.0.2.1").Get("/healthz").ExpectStatus(http.StatusNoContent)
 
 	guest.WithHeader("X-Forwarded-For", "192.0.2.2").Get("/healthz").ExpectStatus(http.StatusTooManyRequests)

@@ -71,7 +71,12 @@ func TestReportIsMailedToOperator(t *testing.T) {
 	c := startCommunity(t)
 	catchID := c.shareCatch(c.author, "Buy cheap lures", time.Hour).Catches[0].ID
 
-	report := contract.ReportInput{AnglerID: c.author.ID, CatchID: &catchID, Reason: contract.ReportReasonSpam, Details: "<b>Advert</b>"}
+	report := contract.ReportInput{
+		AnglerID: c.author.ID,
+		CatchID:  &catchID,
+		Reason:   contract.ReportReasonSpam,
+		Details:  "<b>Advert</b>",
+	}
 	c.viewer.Post("/reports", report).ExpectStatus(http.StatusNoContent)
 
 	expect.WaitUntil(t, "the mail arrives", func() bool { return len(c.SMTP.ListMessages()) == 1 })

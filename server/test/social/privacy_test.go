@@ -72,7 +72,10 @@ func TestPrivateCatchTakesNoReaction(t *testing.T) {
 	trip.Catches[0].IsPublic = false
 	c.author.SaveTrip(trip)
 
-	response := c.viewer.Put("/catches/"+trip.Catches[0].ID.String()+"/reaction", contract.ReactionInput{Kind: contract.ReactionKindLike})
+	response := c.viewer.Put(
+		"/catches/"+trip.Catches[0].ID.String()+"/reaction",
+		contract.ReactionInput{Kind: contract.ReactionKindLike},
+	)
 
 	response.ExpectStatus(http.StatusNotFound)
 }

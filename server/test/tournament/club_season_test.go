@@ -57,16 +57,30 @@ func TestClubSeasonReproducesThePublishedResults(t *testing.T) {
 
 func createClubSeason(host tournamenttest.Host, standings []csvRecord) tournamenttest.Season {
 	rules := contract.ClubRules{
-		AllowsBags: true, AllowsPenalties: true, DeadFishPenaltyLb: 0.5,
-		TieBreaks:   []contract.TieBreak{contract.TieBreakLiveFish, contract.TieBreakTotalFish, contract.TieBreakBigFish},
-		PointsTable: []int{100, 96, 93, 91},
-		NoCatchMode: contract.NoCatchModeBelowLast, NoCatchPoints: 25,
+		AllowsBags:        true,
+		AllowsPenalties:   true,
+		DeadFishPenaltyLb: 0.5,
+		TieBreaks: []contract.TieBreak{
+			contract.TieBreakLiveFish,
+			contract.TieBreakTotalFish,
+			contract.TieBreakBigFish,
+		},
+		PointsTable:   []int{100, 96, 93, 91},
+		NoCatchMode:   contract.NoCatchModeBelowLast,
+		NoCatchPoints: 25,
 	}
 	season := host.CreateSeason(nil)
-	host.Put(season.Path, contract.SeriesInput{Name: "Club", Year: 2025, BestEventCount: new(7), ClubRules: &rules}).ExpectStatus(http.StatusOK)
+	host.Put(season.Path, contract.SeriesInput{Name: "Club", Year: 2025, BestEventCount: new(7), ClubRules: &rules}).
+		ExpectStatus(http.StatusOK)
 	for _, standing := range standings {
-		adjustment := contract.PointsAdjustment{Points: int(standing.getNumber("member_points")), Reason: "Member points"}
-		host.Put(season.GetTeamPath(standing["entrant"]), contract.RosterTeamInput{Name: standing["entrant"], Adjustment: &adjustment})
+		adjustment := contract.PointsAdjustment{
+			Points: int(standing.getNumber("member_points")),
+			Reason: "Member points",
+		}
+		host.Put(
+			season.GetTeamPath(standing["entrant"]),
+			contract.RosterTeamInput{Name: standing["entrant"], Adjustment: &adjustment},
+		)
 	}
 	return season
 }
@@ -97,7 +111,10 @@ func replayEvents(season tournamenttest.Season, results []csvRecord) (placeDiffe
 func buildClubSlip(host tournamenttest.Host, result csvRecord) contract.WeighSlip {
 	slip := host.BuildBagSlip(int(result.getNumber("fish_count")), result.getNumber("gross_weight_lb"))
 	if result["day_count"] == "2" {
-		slip = host.BuildBagSlip(slip.Bag.FishCount+int(result.getNumber("day2_fish_count")), result.getNumber("net_weight_lb"))
+		slip = host.BuildBagSlip(
+			slip.Bag.FishCount+int(result.getNumber("day2_fish_count")),
+			result.getNumber("net_weight_lb"),
+		)
 	} else if penalty := result.getNumber("penalty_lb"); penalty == 0.5 {
 		slip.DeadFishCount = 1
 	} else if penalty > 0 {
@@ -125,7 +142,16 @@ func listPlaceDifferences(scoreboard contract.Scoreboard, published []csvRecord)
 	for _, record := range published {
 		// Most guests are published without a place.
 		if place := int(record.getNumber("published_rank")); place != 0 && place != places[record["entrant"]] {
-			differences = append(differences, fmt.Sprintf("%s %s: published %d, scored %d", record["event_date"], record["entrant"], place, places[record["entrant"]]))
+			differences = append(
+				differences,
+				fmt.Sprintf(
+					"%s %s: published %d, scored %d",
+					record["event_date"],
+					record["entrant"],
+					place,
+					places[record["entrant"]],
+				),
+			)
 		}
 	}
 	return differences
@@ -150,8 +176,19 @@ func listScoreDifferences(standings contract.Standings, published []csvRecord) (
 			}
 		}
 		slices.SortFunc(scores, func(a, b int) int { return b - a })
-		if total := int(record.getNumber("total_points")); total != standing.Points || !slices.Equal(publishedScores, scores) {
-			differences = append(differences, fmt.Sprintf("%s: published %d %v, scored %d %v", record["entrant"], total, publishedScores, standing.Points, scores))
+		if total := int(record.getNumber("total_points")); total != standing.Points ||
+			!slices.Equal(publishedScores, scores) {
+			differences = append(
+				differences,
+				fmt.Sprintf(
+					"%s: published %d %v, scored %d %v",
+					record["entrant"],
+					total,
+					publishedScores,
+					standing.Points,
+					scores,
+				),
+			)
 		}
 	}
 	return differences

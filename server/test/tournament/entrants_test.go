@@ -85,7 +85,10 @@ func TestRestoredEntrantKeepsItsFish(t *testing.T) {
 	host.Delete("/entrants/" + entrant.ID.String()).ExpectStatus(http.StatusNoContent)
 	expect.Equal(t, nil, listResults(event.GetScoreboard()))
 
-	host.Post(event.Path+"/entrants", contract.EntrantInput{ID: entrant.ID, TeamName: "Reel Deal", UpdatedAt: host.AdvanceClock()})
+	host.Post(
+		event.Path+"/entrants",
+		contract.EntrantInput{ID: entrant.ID, TeamName: "Reel Deal", UpdatedAt: host.AdvanceClock()},
+	)
 
 	expect.Equal(t, []string{"1, Reel Deal, 3, 151"}, listResults(event.GetScoreboard()))
 }
@@ -94,7 +97,10 @@ func TestEntrantIDOfAnotherTournamentIsRefused(t *testing.T) {
 	host := startHost(t)
 	foreign := tournamenttest.NewHost(host.Server).CreateEvent().AddTeam("Reel Deal")
 
-	response := host.Post(host.CreateEvent().Path+"/entrants", contract.EntrantInput{ID: foreign.ID, TeamName: "Mine", UpdatedAt: host.AdvanceClock()})
+	response := host.Post(
+		host.CreateEvent().Path+"/entrants",
+		contract.EntrantInput{ID: foreign.ID, TeamName: "Mine", UpdatedAt: host.AdvanceClock()},
+	)
 
 	response.ExpectStatus(http.StatusConflict)
 }

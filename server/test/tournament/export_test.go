@@ -17,9 +17,13 @@ func TestResultsCSVIsWrittenForExcel(t *testing.T) {
 
 	response := host.Server.Guest().Get(event.Path + "/results.csv")
 
-	expect.Equal(t, "\uFEFFPlace,Team,Boat,Status,Guest,Fish,Big fish (lb),Penalty (lb),Net weight (lb),Bonus,Points\r\n"+
-		"1,\"Peña, \"\"Jr\"\"\",1,Weighed,No,2,3.0625,0.00,5.0625,0,151\r\n"+
-		"2,'=SUM(A1),2,Weighed,No,1,1.50,0.00,1.50,0,149\r\n", string(response.Body))
+	expect.Equal(
+		t,
+		"\uFEFFPlace,Team,Boat,Status,Guest,Fish,Big fish (lb),Penalty (lb),Net weight (lb),Bonus,Points\r\n"+
+			"1,\"Peña, \"\"Jr\"\"\",1,Weighed,No,2,3.0625,0.00,5.0625,0,151\r\n"+
+			"2,'=SUM(A1),2,Weighed,No,1,1.50,0.00,1.50,0,149\r\n",
+		string(response.Body),
+	)
 	expect.Equal(t, "attachment; filename=spring-open-results.csv", response.Header.Get("Content-Disposition"))
 }
 

@@ -40,7 +40,11 @@ func sendWithRetry(ctx context.Context, serverURL, token string, weigh contract.
 	if err != nil {
 		return err
 	}
-	header := http.Header{"Authorization": {"Bearer " + token}, "Content-Type": {"application/json"}, "Idempotency-Key": {uuid.NewString()}}
+	header := http.Header{
+		"Authorization":   {"Bearer " + token},
+		"Content-Type":    {"application/json"},
+		"Idempotency-Key": {uuid.NewString()},
+	}
 	status, err := backoff.Retry(ctx, func() (int, error) {
 		request, err := http.NewRequestWithContext(ctx, http.MethodPost, serverURL+"/weighs", bytes.NewReader(body))
 		if err != nil {
@@ -74,7 +78,12 @@ func streamWeighs(t *testing.T, event tournamenttest.Event, serverURL, token str
 			if index == faultWeighIndex {
 				close(faultSignal)
 			}
-			if err := sendWithRetry(ctx, serverURL, token, event.Host.BuildWeigh(entrant.ID, float64(index+1))); err != nil {
+			if err := sendWithRetry(
+				ctx,
+				serverURL,
+				token,
+				event.Host.BuildWeigh(entrant.ID, float64(index+1)),
+			); err != nil {
 				return err
 			}
 		}
@@ -97,7 +106,10 @@ func expectCompleteStream(t *testing.T, event tournamenttest.Event, viewer tourn
 // startNamedServer starts a second server whose database sessions have the given application_name.
 func startNamedServer(t *testing.T, first *apitest.Server, name string) *apitest.Server {
 	t.Helper()
-	return apitest.StartWithOptions(t, apitest.Options{DatabaseURL: first.DatabaseURL + "&application_name=" + name, Log: &apitest.Log{}})
+	return apitest.StartWithOptions(
+		t,
+		apitest.Options{DatabaseURL: first.DatabaseURL + "&application_name=" + name, Log: &apitest.Log{}},
+	)
 }
 
 func TestKilledServerLosesNoAcknowledgedWeigh(t *testing.T) {

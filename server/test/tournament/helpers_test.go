@@ -35,7 +35,10 @@ func buildClubRules(edit func(*contract.ClubRules)) *contract.ClubRules {
 func listResults(scoreboard contract.Scoreboard) []string {
 	var lines []string
 	for _, result := range scoreboard.Results {
-		lines = append(lines, fmt.Sprintf("%d, %s, %g, %d", result.Place, result.TeamName, result.TotalLb, result.Points))
+		lines = append(
+			lines,
+			fmt.Sprintf("%d, %s, %g, %d", result.Place, result.TeamName, result.TotalLb, result.Points),
+		)
 	}
 	return lines
 }

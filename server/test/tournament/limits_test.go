@@ -51,7 +51,8 @@ func TestRosterIsLimitedTo2000Teams(t *testing.T) {
 	season.AddTeams(buildTeamNames(0, 1000)...)
 	season.AddTeams(buildTeamNames(1000, 1000)...)
 
-	season.Host.Post(season.Path+"/teams", contract.RosterAddition{Names: []string{"One more"}}).ExpectFieldError("name")
+	season.Host.Post(season.Path+"/teams", contract.RosterAddition{Names: []string{"One more"}}).
+		ExpectFieldError("name")
 }
 
 func TestSeriesIsLimitedTo100Events(t *testing.T) {
@@ -78,8 +79,10 @@ func TestTimesBeyondTheCalendarAreRefused(t *testing.T) {
 	host := startHost(t)
 	lastSecond := time.Date(9999, 12, 31, 23, 59, 59, 0, time.FixedZone("", -12*60*60))
 
-	host.Post("/tournaments", host.BuildInput(func(input *contract.TournamentInput) { input.StartAt = lastSecond })).ExpectFieldError("startAt")
-	host.Post("/tournaments", host.BuildInput(func(input *contract.TournamentInput) { input.EndAt = lastSecond })).ExpectFieldError("endAt")
+	host.Post("/tournaments", host.BuildInput(func(input *contract.TournamentInput) { input.StartAt = lastSecond })).
+		ExpectFieldError("startAt")
+	host.Post("/tournaments", host.BuildInput(func(input *contract.TournamentInput) { input.EndAt = lastSecond })).
+		ExpectFieldError("endAt")
 }
 
 func TestEntryTimeBeforeTheCalendarIsClamped(t *testing.T) {

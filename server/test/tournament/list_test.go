@@ -39,7 +39,10 @@ func TestListHidesDraftsFromGuests(t *testing.T) {
 func TestListFiltersByWater(t *testing.T) {
 	host := startHost(t)
 	host.CreateEvent()
-	host.CreateEvent(tournamenttest.WithName("River Open"), func(input *contract.TournamentInput) { input.WaterID = tournamenttest.OtherWaterID })
+	host.CreateEvent(
+		tournamenttest.WithName("River Open"),
+		func(input *contract.TournamentInput) { input.WaterID = tournamenttest.OtherWaterID },
+	)
 
 	expect.Equal(t, []string{"River Open"}, listTournamentNames(host.Client, "waterId="+tournamenttest.OtherWaterID))
 }
@@ -65,7 +68,8 @@ func TestMineListsHostedAndEnteredTournaments(t *testing.T) {
 func TestCursorContinuesEachOrder(t *testing.T) {
 	host := startHost(t)
 	for index, name := range []string{"A", "B", "C"} {
-		host.CreateEvent(tournamenttest.WithName(name), tournamenttest.ShiftStart(time.Duration(index)*time.Minute)).Finalise()
+		host.CreateEvent(tournamenttest.WithName(name), tournamenttest.ShiftStart(time.Duration(index)*time.Minute)).
+			Finalise()
 	}
 
 	for query, expected := range map[string][]string{"limit=2": {"C"}, "limit=2&status=final": {"A"}} {

@@ -19,7 +19,15 @@ func TestSubscriberReceivesTheCurrentScoreboard(t *testing.T) {
 
 	actual := tournamenttest.ConnectViewer(t, host.Server.URL, event.Topic).ReadMessage()
 
-	expect.Equal(t, contract.RealtimeMessage{Type: contract.RealtimeMessageTypeScoreboard, Topic: &event.Topic, Scoreboard: new(event.GetScoreboard())}, actual)
+	expect.Equal(
+		t,
+		contract.RealtimeMessage{
+			Type:       contract.RealtimeMessageTypeScoreboard,
+			Topic:      &event.Topic,
+			Scoreboard: new(event.GetScoreboard()),
+		},
+		actual,
+	)
 }
 
 func TestWeighUpdatesTheStandingsOfAViewer(t *testing.T) {

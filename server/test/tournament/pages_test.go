@@ -30,7 +30,11 @@ func TestLinkPreviewNamesTheLeader(t *testing.T) {
 
 	page := getPage(host, event.ShareURL).ExpectStatus(http.StatusOK)
 
-	expectSubstring(t, `<meta property="og:description" content="Reel Deal leads with 3.13 lb. Test Lake`, string(page.Body))
+	expectSubstring(
+		t,
+		`<meta property="og:description" content="Reel Deal leads with 3.13 lb. Test Lake`,
+		string(page.Body),
+	)
 }
 
 func TestPagesShowMarkupInNamesAsText(t *testing.T) {

@@ -15,7 +15,9 @@ func TestPreviewMarksTeamsThatAreOnTheRoster(t *testing.T) {
 	season := startHost(t).CreateSeason(nil)
 	season.AddTeams("McCoy Boys")
 
-	actual := apitest.Decode[contract.RosterPreview](season.Host.Post(season.Path+"/teams/preview", contract.RosterPaste{Text: "Team\nMCCOY BOYS\nGrass Rats"}))
+	actual := apitest.Decode[contract.RosterPreview](
+		season.Host.Post(season.Path+"/teams/preview", contract.RosterPaste{Text: "Team\nMCCOY BOYS\nGrass Rats"}),
+	)
 
 	expect.Equal(t, contract.RosterPreview{
 		Teams:        []contract.RosterPreviewTeam{{Name: "McCoy Boys", IsOnRoster: true}, {Name: "Grass Rats"}},
@@ -28,7 +30,10 @@ func TestEnteringRosterTeamsSkipsThoseAlreadyEntered(t *testing.T) {
 	teams, event := season.AddTeams("A", "B"), season.CreateEvent()
 	event.AddTeam("A", 3)
 
-	season.Host.Post(event.Path+"/entrants/roster", contract.RosterSelection{TeamIds: []uuid.UUID{teams[0].ID, teams[1].ID}})
+	season.Host.Post(
+		event.Path+"/entrants/roster",
+		contract.RosterSelection{TeamIds: []uuid.UUID{teams[0].ID, teams[1].ID}},
+	)
 
 	expect.Equal(t, []string{"1, A, 3, 151", "2, B, 0, 0"}, listResults(event.GetScoreboard()))
 }
@@ -50,7 +55,10 @@ func TestRenamingAnEntrantToARosterNameMovesItToThatTeam(t *testing.T) {
 	event := season.CreateEvent()
 	entrant := event.AddTeam("Real Deal", 3)
 
-	season.Host.Post(event.Path+"/entrants", contract.EntrantInput{ID: entrant.ID, TeamName: "Reel Deal", UpdatedAt: season.Host.AdvanceClock()})
+	season.Host.Post(
+		event.Path+"/entrants",
+		contract.EntrantInput{ID: entrant.ID, TeamName: "Reel Deal", UpdatedAt: season.Host.AdvanceClock()},
+	)
 
 	expect.Equal(t, []string{"1, Reel Deal, 302"}, listStandings(season.GetStandings()))
 }
@@ -66,7 +74,10 @@ func TestAdjustmentAddsToTheSeasonPoints(t *testing.T) {
 	season := startHost(t).CreateSeason(nil)
 	season.CreateEvent().AddTeam("A", 3)
 
-	season.Host.Put(season.GetTeamPath("A"), contract.RosterTeamInput{Name: "A", Adjustment: &contract.PointsAdjustment{Points: 20, Reason: "Meetings"}})
+	season.Host.Put(
+		season.GetTeamPath("A"),
+		contract.RosterTeamInput{Name: "A", Adjustment: &contract.PointsAdjustment{Points: 20, Reason: "Meetings"}},
+	)
 
 	expect.Equal(t, []string{"1, A, 171"}, listStandings(season.GetStandings()))
 }
@@ -96,9 +107,16 @@ func TestMergeJoinsTheScoresAndAdjustmentsOfTwoTeams(t *testing.T) {
 	target := season.CreateEvent().AddTeam("Reel Deal", 3)
 	season.CreateEvent().AddTeam("Real Deal", 3)
 	sourcePath := season.GetTeamPath("Real Deal")
-	season.Host.Put(sourcePath, contract.RosterTeamInput{Name: "Real Deal", Adjustment: &contract.PointsAdjustment{Points: 8, Reason: "Meetings"}})
+	season.Host.Put(
+		sourcePath,
+		contract.RosterTeamInput{
+			Name:       "Real Deal",
+			Adjustment: &contract.PointsAdjustment{Points: 8, Reason: "Meetings"},
+		},
+	)
 
-	season.Host.Post(sourcePath+"/merge", contract.RosterMerge{TargetTeamID: *target.TeamID}).ExpectStatus(http.StatusOK)
+	season.Host.Post(sourcePath+"/merge", contract.RosterMerge{TargetTeamID: *target.TeamID}).
+		ExpectStatus(http.StatusOK)
 
 	expect.Equal(t, []string{"1, Reel Deal, 310"}, listStandings(season.GetStandings()))
 }
@@ -109,7 +127,8 @@ func TestTeamsThatFishedTheSameEventCannotBeMerged(t *testing.T) {
 	target := event.AddTeam("A")
 	event.AddTeam("B")
 
-	season.Host.Post(season.GetTeamPath("B")+"/merge", contract.RosterMerge{TargetTeamID: *target.TeamID}).ExpectStatus(http.StatusConflict)
+	season.Host.Post(season.GetTeamPath("B")+"/merge", contract.RosterMerge{TargetTeamID: *target.TeamID}).
+		ExpectStatus(http.StatusConflict)
 }
 
 func TestOnlyATeamWithoutEntriesCanBeRemoved(t *testing.T) {

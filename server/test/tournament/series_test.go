@@ -38,7 +38,11 @@ func TestUserCannotJoinAsAnotherUsersTeam(t *testing.T) {
 	season := host.CreateSeason(nil)
 	joinEvent(host.Server.CreateFreeUser(), season.CreateEvent(startTomorrow), "Dawn Patrol")
 
-	joinEvent(host.Server.CreateFreeUser(), season.CreateEvent(startTomorrow), "Dawn Patrol").ExpectFieldError("teamName")
+	joinEvent(
+		host.Server.CreateFreeUser(),
+		season.CreateEvent(startTomorrow),
+		"Dawn Patrol",
+	).ExpectFieldError("teamName")
 }
 
 func TestStandingsLeaveOutDraftsAndUpcomingEvents(t *testing.T) {
@@ -58,7 +62,10 @@ func TestEditingASeriesRescoresOnlyEventsThatAreNotFinal(t *testing.T) {
 	live.AddTeam("A", 3)
 	final.Finalise()
 
-	host.Put(season.Path, contract.SeriesInput{Name: season.Name, Year: season.Year, ClubRules: buildClubRules(awardHundredPoints)})
+	host.Put(
+		season.Path,
+		contract.SeriesInput{Name: season.Name, Year: season.Year, ClubRules: buildClubRules(awardHundredPoints)},
+	)
 
 	expect.Equal(t, []string{"1, A, 3, 151"}, listResults(final.GetScoreboard()))
 	expect.Equal(t, []string{"1, A, 3, 100"}, listResults(live.GetScoreboard()))
@@ -114,7 +121,12 @@ func TestEntrantRestoredAfterAMoveJoinsTheNewRoster(t *testing.T) {
 	host.Delete("/entrants/" + entrant.ID.String())
 	host.Put(event.Path, host.BuildInput(tournamenttest.WithSeason(target)))
 
-	restored := apitest.Decode[contract.Entrant](host.Post(event.Path+"/entrants", contract.EntrantInput{ID: entrant.ID, TeamName: "A", UpdatedAt: host.AdvanceClock()}))
+	restored := apitest.Decode[contract.Entrant](
+		host.Post(
+			event.Path+"/entrants",
+			contract.EntrantInput{ID: entrant.ID, TeamName: "A", UpdatedAt: host.AdvanceClock()},
+		),
+	)
 
 	expect.Equal(t, target.GetStandings().Results[0].TeamID, *restored.TeamID)
 	expect.Equal(t, false, *restored.TeamID == uuid.Nil)

@@ -74,7 +74,9 @@ func TestImpossibleBagNamesItsField(t *testing.T) {
 
 func TestHeaviestFishEventNeedsTheBigFishOfABag(t *testing.T) {
 	host := startHost(t)
-	event := host.CreateEvent(func(input *contract.TournamentInput) { input.Format = contract.TournamentFormatBigFishOnly })
+	event := host.CreateEvent(
+		func(input *contract.TournamentInput) { input.Format = contract.TournamentFormatBigFishOnly },
+	)
 
 	host.SaveSlip(event.AddTeam("A").ID, host.BuildBagSlip(3, 10)).ExpectFieldError("bag.bigFishLb")
 }
@@ -109,7 +111,9 @@ func TestFormatCannotBecomeHeaviestFishWhileABagHasNoBigFish(t *testing.T) {
 	host := startHost(t)
 	event := host.CreateEvent()
 	host.SaveSlip(event.AddTeam("A").ID, host.BuildBagSlip(5, 12))
-	input := host.BuildInput(func(input *contract.TournamentInput) { input.Format = contract.TournamentFormatBigFishOnly })
+	input := host.BuildInput(
+		func(input *contract.TournamentInput) { input.Format = contract.TournamentFormatBigFishOnly },
+	)
 
 	host.Put(event.Path, input).ExpectFieldError("format")
 }

@@ -23,7 +23,11 @@ func TestBigFishBonusCanGiveThirdPlaceTheMostPoints(t *testing.T) {
 	scoreboard := event.GetScoreboard()
 
 	expect.Equal(t, []string{"1, A, 12.4, 151", "2, B, 10.1, 149", "3, C, 9.8, 153"}, listResults(scoreboard))
-	expect.Equal(t, &contract.BigFish{EntrantID: bigFish.EntrantID, TeamName: "C", WeightLb: 9.8, BonusPoints: 5}, scoreboard.BigFish)
+	expect.Equal(
+		t,
+		&contract.BigFish{EntrantID: bigFish.EntrantID, TeamName: "C", WeightLb: 9.8, BonusPoints: 5},
+		scoreboard.BigFish,
+	)
 }
 
 func TestTieForSecondSkipsThird(t *testing.T) {
@@ -33,7 +37,11 @@ func TestTieForSecondSkipsThird(t *testing.T) {
 	event.AddTeam("C", 10)
 	event.AddTeam("D", 8)
 
-	expect.Equal(t, []string{"1, A, 12, 151", "2, B, 10, 149", "2, C, 10, 149", "4, D, 8, 147"}, listResults(event.GetScoreboard()))
+	expect.Equal(
+		t,
+		[]string{"1, A, 12, 151", "2, B, 10, 149", "2, C, 10, 149", "4, D, 8, 147"},
+		listResults(event.GetScoreboard()),
+	)
 }
 
 func TestSummedWeightTiesWithASingleFishSavedBeforeOrAfter(t *testing.T) {
@@ -46,7 +54,9 @@ func TestSummedWeightTiesWithASingleFishSavedBeforeOrAfter(t *testing.T) {
 }
 
 func TestHeaviestFishEventKeepsTheHeavierEarlierFish(t *testing.T) {
-	event := startHost(t).CreateEvent(func(input *contract.TournamentInput) { input.Format = contract.TournamentFormatBigFishOnly })
+	event := startHost(t).CreateEvent(func(input *contract.TournamentInput) {
+		input.Format = contract.TournamentFormatBigFishOnly
+	})
 	event.AddTeam("A", 5.10, 3.20)
 
 	expect.Equal(t, []string{"1, A, 5.1, 151"}, listResults(event.GetScoreboard()))
@@ -61,7 +71,11 @@ func TestFourTeamsWithoutFishShareTenthAfterNineWithFish(t *testing.T) {
 		event.AddTeam(fmt.Sprint("Team ", index), float64(index+1))
 	}
 
-	expect.Equal(t, []string{"10, W, 0, 0", "10, X, 0, 0", "10, Y, 0, 0", "10, Z, 0, 0"}, listResults(event.GetScoreboard())[9:])
+	expect.Equal(
+		t,
+		[]string{"10, W, 0, 0", "10, X, 0, 0", "10, Y, 0, 0", "10, Z, 0, 0"},
+		listResults(event.GetScoreboard())[9:],
+	)
 }
 
 func TestFishBeyondTheLimitAreCulled(t *testing.T) {
@@ -95,7 +109,8 @@ func TestDeletedWeighStaysDeletedWhenAnEarlierSaveArrives(t *testing.T) {
 	host := startHost(t)
 	event := host.CreateEvent()
 	weigh := host.SaveWeigh(host.BuildWeigh(event.AddTeam("A").ID, 3))
-	host.Delete("/weighs/" + weigh.ID.String() + formatDeletionQuery(host.AdvanceClock())).ExpectStatus(http.StatusNoContent)
+	host.Delete("/weighs/" + weigh.ID.String() + formatDeletionQuery(host.AdvanceClock())).
+		ExpectStatus(http.StatusNoContent)
 
 	host.SaveWeigh(weigh)
 

@@ -57,8 +57,13 @@ func WithName(name string) Option {
 func (h Host) BuildInput(options ...Option) contract.TournamentInput {
 	start := h.Server.Clock.Now().Add(-time.Hour)
 	input := contract.TournamentInput{
-		Name: "Spring Open", WaterID: WaterID, Date: types.Date{Time: start}, StartAt: start, EndAt: start.Add(9 * time.Hour),
-		Format: contract.TournamentFormatTotalWeight, MaxFish: 5,
+		Name:    "Spring Open",
+		WaterID: WaterID,
+		Date:    types.Date{Time: start},
+		StartAt: start,
+		EndAt:   start.Add(9 * time.Hour),
+		Format:  contract.TournamentFormatTotalWeight,
+		MaxFish: 5,
 	}
 	for _, apply := range options {
 		apply(&input)
@@ -69,7 +74,12 @@ func (h Host) BuildInput(options ...Option) contract.TournamentInput {
 // CreateDraft creates a tournament.
 func (h Host) CreateDraft(options ...Option) Event {
 	created := apitest.Decode[contract.Tournament](h.Post("/tournaments", h.BuildInput(options...)))
-	return Event{Tournament: created, Host: h, Path: "/tournaments/" + created.ID.String(), Topic: "tournament:" + created.ID.String()}
+	return Event{
+		Tournament: created,
+		Host:       h,
+		Path:       "/tournaments/" + created.ID.String(),
+		Topic:      "tournament:" + created.ID.String(),
+	}
 }
 
 // CreateEvent creates and publishes a tournament.
@@ -81,8 +91,15 @@ func (h Host) CreateEvent(options ...Option) Event {
 
 // CreateSeason creates a series; rules may be nil.
 func (h Host) CreateSeason(rules *contract.ClubRules) Season {
-	created := apitest.Decode[contract.Series](h.Post("/series", contract.SeriesInput{Name: "River Trail", Year: 2027, ClubRules: rules}))
-	return Season{Series: created, Host: h, Path: "/series/" + created.ID.String(), Topic: "series:" + created.ID.String()}
+	created := apitest.Decode[contract.Series](
+		h.Post("/series", contract.SeriesInput{Name: "River Trail", Year: 2027, ClubRules: rules}),
+	)
+	return Season{
+		Series: created,
+		Host:   h,
+		Path:   "/series/" + created.ID.String(),
+		Topic:  "series:" + created.ID.String(),
+	}
 }
 
 // BuildWeigh returns a new fish. It advances the clock, so that each write is later than the one before.

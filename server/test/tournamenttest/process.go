@@ -34,7 +34,8 @@ func StartProcess(t testing.TB, server *apitest.Server) *Process {
 		process.environment = append(process.environment, name+"="+value)
 	}
 	process.environment = append(process.environment, "PORT="+port, "METRICS_ADDRESS="+metricsAddress)
-	if output, err := exec.Command("go", "build", "-o", process.binaryPath, "weighpoint/server/cmd/weighpoint").CombinedOutput(); err != nil {
+	if output, err := exec.Command("go", "build", "-o", process.binaryPath, "weighpoint/server/cmd/weighpoint").
+		CombinedOutput(); err != nil {
 		t.Fatalf("build the server: %v\n%s", err, output)
 	}
 	process.Start()

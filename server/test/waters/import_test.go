@@ -17,13 +17,24 @@ import (
 	"weighpoint/server/test/expect"
 )
 
-var otterLake = demodata.Water{FeatureID: 1, Name: "Otter Lake", Class: "Lake", States: []string{"ME"}, Lat: 45, Lon: -69}
+var otterLake = demodata.Water{
+	FeatureID: 1,
+	Name:      "Otter Lake",
+	Class:     "Lake",
+	States:    []string{"ME"},
+	Lat:       45,
+	Lon:       -69,
+}
 
 func TestScheduledJobImportsOnFirstStart(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartWithOptions(t, apitest.Options{Environment: map[string]string{"RUN_SCHEDULED_JOBS": "true"}})
 
-	expect.WaitUntil(t, "every dataset is imported", func() bool { return len(listImportedSince(t, server, time.Time{})) == len(importer.DatasetNames) })
+	expect.WaitUntil(
+		t,
+		"every dataset is imported",
+		func() bool { return len(listImportedSince(t, server, time.Time{})) == len(importer.DatasetNames) },
+	)
 }
 
 func TestScheduledJobImportsOnlyExpiredDatasets(t *testing.T) {
@@ -79,7 +90,10 @@ func TestFailedWriteKeepsOldRamps(t *testing.T) {
 	server.ImportDatasets(importer.Ramps)
 	dataImporter := *server.Importer
 	dataImporter.Sources.Ramps = filepath.Join(t.TempDir(), "ramps.csv")
-	repeatedRows := "OID_,State,Latitude,Longitude,AccessName,OriginalWB,Type,HUC12_Name\n" + strings.Repeat("7,Maine,45,-69,A,B,Public,C\n", 2)
+	repeatedRows := "OID_,State,Latitude,Longitude,AccessName,OriginalWB,Type,HUC12_Name\n" + strings.Repeat(
+		"7,Maine,45,-69,A,B,Public,C\n",
+		2,
+	)
 	expect.NoError(t, os.WriteFile(dataImporter.Sources.Ramps, []byte(repeatedRows), 0o600))
 
 	expectErrorText(t, dataImporter.Import(t.Context(), importer.Ramps), "copy into ramps")
@@ -124,7 +138,9 @@ func TestRenamedWaterIsFoundByNewName(t *testing.T) {
 }
 
 func importWaters(t *testing.T, server *apitest.Server, waters ...demodata.Water) error {
-	publisher := httptest.NewServer(geodatafake.NewHandler(func() geodatafake.Data { return geodatafake.Data{Waters: waters} }))
+	publisher := httptest.NewServer(
+		geodatafake.NewHandler(func() geodatafake.Data { return geodatafake.Data{Waters: waters} }),
+	)
 	defer publisher.Close()
 	dataImporter := *server.Importer
 	dataImporter.Sources.GNIS = publisher.URL + geodatafake.GNISPath
@@ -133,7 +149,8 @@ func importWaters(t *testing.T, server *apitest.Server, waters ...demodata.Water
 
 func listImportedSince(t *testing.T, server *apitest.Server, since time.Time) []string {
 	var names []string
-	err := server.Pool.QueryRow(t.Context(), "SELECT array_agg(dataset) FROM reference_imports WHERE imported_at >= $1", since).Scan(&names)
+	err := server.Pool.QueryRow(t.Context(), "SELECT array_agg(dataset) FROM reference_imports WHERE imported_at >= $1", since).
+		Scan(&names)
 	expect.NoError(t, err)
 	return names
 }

@@ -39,7 +39,11 @@ func TestNationalCatalogue(t *testing.T) {
 
 	t.Run("a water with two ids is listed once", func(t *testing.T) {
 		names := listNames(searchWaters(server.Guest().InTest(t), "toledo bend"))
-		expect.Equal(t, 1, len(slices.DeleteFunc(names, func(name string) bool { return name != "Toledo Bend Reservoir" })))
+		expect.Equal(
+			t,
+			1,
+			len(slices.DeleteFunc(names, func(name string) bool { return name != "Toledo Bend Reservoir" })),
+		)
 	})
 
 	for query, expected := range map[string]contract.WaterType{
@@ -65,7 +69,10 @@ func BenchmarkTypedPrefixes(b *testing.B) {
 					expect.NoError(b, err)
 				}))
 				baselineDurations = append(baselineDurations, measureDuration(func() {
-					server.Exec("SELECT id, name FROM waters WHERE name ILIKE '%' || $1 || '%' ORDER BY name LIMIT 30", prefix)
+					server.Exec(
+						"SELECT id, name FROM waters WHERE name ILIKE '%' || $1 || '%' ORDER BY name LIMIT 30",
+						prefix,
+					)
 				}))
 			}
 		}

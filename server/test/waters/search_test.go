@@ -74,7 +74,11 @@ func TestNearbyWatersAreOrderedByDistance(t *testing.T) {
 	waters := listWaters(startWithDemoWaters(t), "/waters?lat=38.95&lon=-77.13")
 
 	expect.Equal(t, demodata.PotomacReachID, waters[0].ID)
-	expect.Equal(t, true, slices.IsSortedFunc(waters, func(a, b contract.Water) int { return int(10 * (*a.DistanceKm - *b.DistanceKm)) }))
+	expect.Equal(
+		t,
+		true,
+		slices.IsSortedFunc(waters, func(a, b contract.Water) int { return int(10 * (*a.DistanceKm - *b.DistanceKm)) }),
+	)
 }
 
 func TestNoWaterIsNearAnotherContinent(t *testing.T) {
@@ -87,7 +91,13 @@ func TestGetWaterReturnsCatalogueEntry(t *testing.T) {
 	actual := apitest.Decode[contract.Water](startWithDemoWaters(t).Get("/waters/" + demodata.LakeForkID))
 
 	expect.Equal(t, contract.Water{
-		ID: demodata.LakeForkID, Name: "Lake Fork Reservoir", Type: "lake", State: "TX", County: new("Wood"), Lat: 32.8043, Lon: -95.5394,
+		ID:     demodata.LakeForkID,
+		Name:   "Lake Fork Reservoir",
+		Type:   "lake",
+		State:  "TX",
+		County: new("Wood"),
+		Lat:    32.8043,
+		Lon:    -95.5394,
 	}, actual)
 }
 
@@ -103,14 +113,22 @@ func TestRiverListsItsReachesFromUpstream(t *testing.T) {
 	t.Parallel()
 	names := listNames(listWaters(startWithDemoWaters(t), "/waters/"+demodata.PotomacRiverID+"/reaches"))
 
-	expect.Equal(t, []string{"Potomac River at Paw Paw", "Potomac River at Indian Head"}, []string{names[0], names[len(names)-1]})
+	expect.Equal(
+		t,
+		[]string{"Potomac River at Paw Paw", "Potomac River at Indian Head"},
+		[]string{names[0], names[len(names)-1]},
+	)
 }
 
 func TestReachListsReachesOfItsRiver(t *testing.T) {
 	t.Parallel()
 	guest := startWithDemoWaters(t)
 
-	expect.Equal(t, listWaters(guest, "/waters/"+demodata.PotomacRiverID+"/reaches"), listWaters(guest, "/waters/"+demodata.PotomacReachID+"/reaches"))
+	expect.Equal(
+		t,
+		listWaters(guest, "/waters/"+demodata.PotomacRiverID+"/reaches"),
+		listWaters(guest, "/waters/"+demodata.PotomacReachID+"/reaches"),
+	)
 }
 
 func TestPopularWatersAreFromDifferentStates(t *testing.T) {

@@ -51,16 +51,27 @@ func (f *Fake) WriteRateLimit(writer http.ResponseWriter) {
 func (f *Fake) serveStations(writer http.ResponseWriter, request *http.Request) {
 	rows := make([]respond.Object, len(f.stations))
 	for index, station := range f.stations {
-		rows[index] = respond.Object{"id": station.ID, "name": station.Name, "state": station.State, "lat": station.Lat, "lng": station.Lon}
+		rows[index] = respond.Object{
+			"id":    station.ID,
+			"name":  station.Name,
+			"state": station.State,
+			"lat":   station.Lat,
+			"lng":   station.Lon,
+		}
 		if request.FormValue("expand") == "sensors" {
-			rows[index]["sensors"] = respond.Object{"sensors": []respond.Object{{"name": "Water Temperature", "status": 1}}}
+			rows[index]["sensors"] = respond.Object{
+				"sensors": []respond.Object{{"name": "Water Temperature", "status": 1}},
+			}
 		}
 	}
 	respond.WithJSON(writer, http.StatusOK, respond.Object{"count": len(rows), "stations": rows})
 }
 
 func (f *Fake) serveData(writer http.ResponseWriter, request *http.Request) {
-	index := slices.IndexFunc(f.stations, func(station coops.Station) bool { return station.ID == request.FormValue("station") })
+	index := slices.IndexFunc(
+		f.stations,
+		func(station coops.Station) bool { return station.ID == request.FormValue("station") },
+	)
 	start, startErr := time.Parse(requestTimeLayout, request.FormValue("begin_date"))
 	end, endErr := time.Parse(requestTimeLayout, request.FormValue("end_date"))
 	switch {
@@ -69,9 +80,17 @@ func (f *Fake) serveData(writer http.ResponseWriter, request *http.Request) {
 	case startErr != nil || endErr != nil || end.Sub(start) > maxInterval:
 		writeError(writer, http.StatusBadRequest, "The date range is not valid.")
 	case request.FormValue("product") == "predictions":
-		respond.WithJSON(writer, http.StatusOK, respond.Object{"predictions": predictTides(f.stations[index], start, end)})
+		respond.WithJSON(
+			writer,
+			http.StatusOK,
+			respond.Object{"predictions": predictTides(f.stations[index], start, end)},
+		)
 	default:
-		respond.WithJSON(writer, http.StatusOK, respond.Object{"data": f.listTemperatures(f.stations[index], start, end)})
+		respond.WithJSON(
+			writer,
+			http.StatusOK,
+			respond.Object{"data": f.listTemperatures(f.stations[index], start, end)},
+		)
 	}
 }
 

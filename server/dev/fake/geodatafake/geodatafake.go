@@ -36,9 +36,12 @@ type Data struct {
 func NewHandler(getData func() Data) http.Handler {
 	mux := http.NewServeMux()
 	for _, state := range usstate.All {
-		mux.HandleFunc(fmt.Sprintf("GET %s/DomesticNames_%s_Text.zip", GNISPath, state.Code), func(w http.ResponseWriter, _ *http.Request) {
-			writeStateArchive(w, state.Code, getData().Waters)
-		})
+		mux.HandleFunc(
+			fmt.Sprintf("GET %s/DomesticNames_%s_Text.zip", GNISPath, state.Code),
+			func(w http.ResponseWriter, _ *http.Request) {
+				writeStateArchive(w, state.Code, getData().Waters)
+			},
+		)
 	}
 	mux.HandleFunc("GET "+RampsPath, func(w http.ResponseWriter, _ *http.Request) { writeRamps(w, getData().Ramps) })
 	mux.HandleFunc("GET "+WaterbodyPath+"/12/query", func(w http.ResponseWriter, r *http.Request) {
@@ -61,7 +64,10 @@ func writeStateArchive(w http.ResponseWriter, stateCode string, waters []demodat
 		http.Error(w, err.Error(), http.StatusInternalServerError)
 		return
 	}
-	fmt.Fprint(member, "\ufefffeature_id|feature_name|feature_class|state_name|county_name|prim_lat_dec|prim_long_dec|source_lat_dec|source_long_dec\r\n")
+	fmt.Fprint(
+		member,
+		"\ufefffeature_id|feature_name|feature_class|state_name|county_name|prim_lat_dec|prim_long_dec|source_lat_dec|source_long_dec\r\n",
+	)
 	for _, water := range waters {
 		if slices.Contains(water.States, stateCode) {
 			fmt.Fprintf(member, "%d|%s|%s|%s|%s|%g|%g|%g|%g\r\n", water.FeatureID, water.Name, water.Class,
@@ -74,16 +80,36 @@ func writeRamps(w http.ResponseWriter, ramps []demodata.Ramp) {
 	rows := [][]string{{"OID_", "State", "Latitude", "Longitude", "AccessName", "OriginalWB", "Type", "HUC12_Name"}}
 	for index, ramp := range ramps {
 		rows = append(rows, []string{
-			strconv.Itoa(index), getStateName(ramp.State), fmt.Sprint(ramp.Lat), fmt.Sprint(ramp.Lon), ramp.Name, ramp.WaterName, "Public", "",
+			strconv.Itoa(index),
+			getStateName(ramp.State),
+			fmt.Sprint(ramp.Lat),
+			fmt.Sprint(ramp.Lon),
+			ramp.Name,
+			ramp.WaterName,
+			"Public",
+			"",
 		})
 	}
 	_ = csv.NewWriter(w).WriteAll(rows)
 }
 
 // writeWaterways answers with the lines (dimensionCount 1) or areas (2) that touch the requested envelope.
-func writeWaterways(w http.ResponseWriter, r *http.Request, idField string, dimensionCount int, waterways []demodata.Waterway) {
+func writeWaterways(
+	w http.ResponseWriter,
+	r *http.Request,
+	idField string,
+	dimensionCount int,
+	waterways []demodata.Waterway,
+) {
 	var envelope orb.Bound
-	_, err := fmt.Sscanf(r.FormValue("geometry"), "%g,%g,%g,%g", &envelope.Min[0], &envelope.Min[1], &envelope.Max[0], &envelope.Max[1])
+	_, err := fmt.Sscanf(
+		r.FormValue("geometry"),
+		"%g,%g,%g,%g",
+		&envelope.Min[0],
+		&envelope.Min[1],
+		&envelope.Max[0],
+		&envelope.Max[1],
+	)
 	if err != nil {
 		fmt.Fprint(w, `{"error":{"code":400,"message":"Invalid geometry"}}`)
 		return

@@ -61,9 +61,14 @@ func New() *Fake {
 
 // FormatServiceAccountKey returns the key file for a Fake served at baseURL.
 func FormatServiceAccountKey(baseURL string) (string, error) {
-	privateKey := pem.EncodeToMemory(&pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(getAccountKey())})
+	privateKey := pem.EncodeToMemory(
+		&pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(getAccountKey())},
+	)
 	keyFile, err := json.Marshal(respond.Object{
-		"type": "service_account", "client_email": "billing@weighpoint.example", "private_key": string(privateKey), "token_uri": baseURL + "/token",
+		"type":         "service_account",
+		"client_email": "billing@weighpoint.example",
+		"private_key":  string(privateKey),
+		"token_uri":    baseURL + "/token",
 	})
 	return string(keyFile), err
 }
@@ -94,12 +99,20 @@ func (f *Fake) WriteRateLimit(writer http.ResponseWriter) {
 
 func serveAccessToken(writer http.ResponseWriter, request *http.Request) {
 	claims := jwt.MapClaims{}
-	_, err := jwt.ParseWithClaims(request.FormValue("assertion"), claims, func(*jwt.Token) (any, error) { return getAccountKey().Public(), nil })
+	_, err := jwt.ParseWithClaims(
+		request.FormValue("assertion"),
+		claims,
+		func(*jwt.Token) (any, error) { return getAccountKey().Public(), nil },
+	)
 	if err != nil || claims["scope"] != "https://www.googleapis.com/auth/androidpublisher" {
 		respond.WithJSON(writer, http.StatusBadRequest, respond.Object{"error": "invalid_grant"})
 		return
 	}
-	respond.WithJSON(writer, http.StatusOK, respond.Object{"access_token": accessToken, "token_type": "Bearer", "expires_in": 3600})
+	respond.WithJSON(
+		writer,
+		http.StatusOK,
+		respond.Object{"access_token": accessToken, "token_type": "Bearer", "expires_in": 3600},
+	)
 }
 
 func (f *Fake) serveSubscription(writer http.ResponseWriter, request *http.Request) {
@@ -155,5 +168,9 @@ func (f *Fake) findSubscription(writer http.ResponseWriter, request *http.Reques
 }
 
 func writeError(writer http.ResponseWriter, status int) {
-	respond.WithJSON(writer, status, respond.Object{"error": respond.Object{"code": status, "message": http.StatusText(status)}})
+	respond.WithJSON(
+		writer,
+		status,
+		respond.Object{"error": respond.Object{"code": status, "message": http.StatusText(status)}},
+	)
 }

@@ -39,7 +39,12 @@ func New(isMarine func(lat, lon float64) bool, clock clockwork.Clock) *Fake {
 	} {
 		fake.HandleFunc(pattern, func(writer http.ResponseWriter, request *http.Request) {
 			var cell cell
-			if _, err := fmt.Sscanf(request.PathValue("point")+request.FormValue("point"), "%f,%f", &cell.lat, &cell.lon); err != nil {
+			if _, err := fmt.Sscanf(
+				request.PathValue("point")+request.FormValue("point"),
+				"%f,%f",
+				&cell.lat,
+				&cell.lon,
+			); err != nil {
 				writeProblem(writer, http.StatusBadRequest, "InvalidParameter")
 				return
 			}
@@ -102,7 +107,13 @@ func (f *Fake) serveGridData(writer http.ResponseWriter, _ *http.Request, cell c
 	buildLayer := func(unit string, selectValue func(weather) float64) respond.Object {
 		var values []respond.Object
 		for _, start := range f.listForecastHours() {
-			values = append(values, respond.Object{"validTime": start.Format(time.RFC3339) + "/PT1H", "value": selectValue(cell.sampleWeather(start))})
+			values = append(
+				values,
+				respond.Object{
+					"validTime": start.Format(time.RFC3339) + "/PT1H",
+					"value":     selectValue(cell.sampleWeather(start)),
+				},
+			)
 		}
 		return respond.Object{"uom": "wmoUnit:" + unit, "values": values}
 	}
@@ -160,15 +171,21 @@ func (f *Fake) serveAlerts(writer http.ResponseWriter, _ *http.Request, cell cel
 	if f.isMarine(cell.lat, cell.lon) {
 		event = "Small Craft Advisory"
 	}
-	writeFeatures(writer, []respond.Object{{
-		"id":          "urn:dev:" + cell.formatID(),
-		"event":       event,
-		"status":      "Actual",
-		"messageType": "Alert",
-		"ends":        hour.Add(6 * time.Hour),
-		"description": fmt.Sprintf("* WHAT...%s winds near %.0f mph with\nhigher gusts.\n\n* IMPACTS...Rough open water.", weather.formatWindDirection(), weather.windMph),
-		"instruction": "Small boats should stay in\nsheltered water.",
-	}})
+	writeFeatures(writer, []respond.Object{
+		{
+			"id":          "urn:dev:" + cell.formatID(),
+			"event":       event,
+			"status":      "Actual",
+			"messageType": "Alert",
+			"ends":        hour.Add(6 * time.Hour),
+			"description": fmt.Sprintf(
+				"* WHAT...%s winds near %.0f mph with\nhigher gusts.\n\n* IMPACTS...Rough open water.",
+				weather.formatWindDirection(),
+				weather.windMph,
+			),
+			"instruction": "Small boats should stay in\nsheltered water.",
+		},
+	})
 }
 
 func (f *Fake) listForecastHours() []time.Time {
@@ -192,5 +209,13 @@ func writeFeatures(writer http.ResponseWriter, propertiesList []respond.Object) 
 }
 
 func writeProblem(writer http.ResponseWriter, status int, problemType string) {
-	respond.WithJSON(writer, status, respond.Object{"type": "https://api.weather.gov/problems/" + problemType, "title": problemType, "status": status})
+	respond.WithJSON(
+		writer,
+		status,
+		respond.Object{
+			"type":   "https://api.weather.gov/problems/" + problemType,
+			"title":  problemType,
+			"status": status,
+		},
+	)
 }

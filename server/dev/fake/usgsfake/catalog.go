@@ -43,14 +43,23 @@ func ReadNationalSites(referenceData fs.FS) ([]usgs.Site, error) {
 
 	var sites []usgs.Site
 	for _, station := range catalog.Stations {
-		site := usgs.Site{ID: station.ID, Name: station.Name, SiteType: usgs.SiteTypeLake, Lat: station.Lat, Lon: station.Lon}
+		site := usgs.Site{
+			ID:       station.ID,
+			Name:     station.Name,
+			SiteType: usgs.SiteTypeLake,
+			Lat:      station.Lat,
+			Lon:      station.Lon,
+		}
 		for _, series := range station.USGS.Series {
 			if series.Parameter == flowCode {
 				site.SiteType = "ST"
 			}
 			if series.Last >= activeSince {
 				site.Series = append(site.Series, usgs.Series{
-					ID: series.ID, ParameterCode: series.Parameter, IsPrimary: series.Primary, Sublocation: series.Sublocation,
+					ID:            series.ID,
+					ParameterCode: series.Parameter,
+					IsPrimary:     series.Primary,
+					Sublocation:   series.Sublocation,
 				})
 			}
 		}

@@ -34,7 +34,10 @@ func listSeries(site usgs.Site) []series {
 		parameterCodes = append(parameterCodes, gaugeHeightCode, flowCode)
 	}
 	for _, code := range parameterCodes {
-		allSeries = append(allSeries, series{Series: usgs.Series{ID: site.ID + "-" + code, ParameterCode: code, IsPrimary: true}, site: &site})
+		allSeries = append(
+			allSeries,
+			series{Series: usgs.Series{ID: site.ID + "-" + code, ParameterCode: code, IsPrimary: true}, site: &site},
+		)
 	}
 	return allSeries
 }

@@ -40,7 +40,11 @@ func New(sites []usgs.Site, clock clockwork.Clock) *Fake {
 
 // WriteFailure writes a server error.
 func (f *Fake) WriteFailure(writer http.ResponseWriter) {
-	respond.WithJSON(writer, http.StatusInternalServerError, respond.Object{"code": "NoApplicableCode", "description": "Query failed."})
+	respond.WithJSON(
+		writer,
+		http.StatusInternalServerError,
+		respond.Object{"code": "NoApplicableCode", "description": "Query failed."},
+	)
 }
 
 // WriteRateLimit writes the gateway's refusal.
@@ -71,7 +75,11 @@ func (f *Fake) serveHistory(writer http.ResponseWriter, request *http.Request) {
 	start, startErr := time.Parse(time.RFC3339, startText)
 	end, endErr := time.Parse(time.RFC3339, endText)
 	if startErr != nil || endErr != nil || end.Sub(start) > maxInterval {
-		respond.WithJSON(writer, http.StatusBadRequest, respond.Object{"code": "InvalidParameterValue", "description": "Invalid time."})
+		respond.WithJSON(
+			writer,
+			http.StatusBadRequest,
+			respond.Object{"code": "InvalidParameterValue", "description": "Invalid time."},
+		)
 		return
 	}
 	features := []respond.Object{}

@@ -21,7 +21,10 @@ func newTrip(t *testing.T, localStart string, hours int, weightsLb ...float64) i
 
 	trip := insight.Trip{Start: start.UTC(), End: start.UTC().Add(time.Duration(hours) * time.Hour), Location: location}
 	for _, weightLb := range weightsLb {
-		trip.Catches = append(trip.Catches, insight.Catch{Species: "Walleye", Weight: weight.FromPounds(weightLb), CaughtAt: trip.Start})
+		trip.Catches = append(
+			trip.Catches,
+			insight.Catch{Species: "Walleye", Weight: weight.FromPounds(weightLb), CaughtAt: trip.Start},
+		)
 	}
 	return trip
 }
@@ -79,15 +82,34 @@ func TestNewYearsEveCountsInItsLocalMonthAndYear(t *testing.T) {
 
 func TestBlankTripCountsInHoursFished(t *testing.T) {
 	t.Parallel()
-	report := computeReport(t, "", newTrip(t, "2026-05-01 06:00", 1, 2), newTrip(t, "2026-05-02 06:00", 1, 3), newTrip(t, "2026-05-03 06:00", 2))
+	report := computeReport(
+		t,
+		"",
+		newTrip(t, "2026-05-01 06:00", 1, 2),
+		newTrip(t, "2026-05-02 06:00", 1, 3),
+		newTrip(t, "2026-05-03 06:00", 2),
+	)
 
-	expected := contract.InsightGroup{Key: "total", TripCount: 3, CatchCount: 2, HoursFished: 4, CatchesPerHour: new(0.5), AverageWeightLb: new(2.5)}
+	expected := contract.InsightGroup{
+		Key:             "total",
+		TripCount:       3,
+		CatchCount:      2,
+		HoursFished:     4,
+		CatchesPerHour:  new(0.5),
+		AverageWeightLb: new(2.5),
+	}
 	expect.Equal(t, expected, report.Total)
 }
 
 func TestPersonalBestIgnoresABlankTrip(t *testing.T) {
 	t.Parallel()
-	report := computeReport(t, "", newTrip(t, "2026-05-01 06:00", 1, 2), newTrip(t, "2026-05-02 06:00", 1, 3), newTrip(t, "2026-05-03 06:00", 2))
+	report := computeReport(
+		t,
+		"",
+		newTrip(t, "2026-05-01 06:00", 1, 2),
+		newTrip(t, "2026-05-02 06:00", 1, 3),
+		newTrip(t, "2026-05-03 06:00", 2),
+	)
 
 	expect.Equal(t, 3.0, report.PersonalBests[0].WeightLb)
 }
@@ -115,7 +137,12 @@ func TestNightOfTheClockChangeHasAnExtraHour(t *testing.T) {
 
 func TestBestTimeHasTheHighestRateRatherThanTheMostFish(t *testing.T) {
 	t.Parallel()
-	report := computeReport(t, "", newTrip(t, "2026-05-01 05:00", 3, repeatFish(6)...), newTrip(t, "2026-05-01 17:00", 1, repeatFish(5)...))
+	report := computeReport(
+		t,
+		"",
+		newTrip(t, "2026-05-01 05:00", 3, repeatFish(6)...),
+		newTrip(t, "2026-05-01 17:00", 1, repeatFish(5)...),
+	)
 
 	expect.Equal(t, "dusk", report.TimesOfDay.Best.Key)
 	expect.Equal(t, new(2.0), report.TimesOfDay.Best.OtherCatchesPerHour)
@@ -131,7 +158,12 @@ func TestFourFishSupportNoClaim(t *testing.T) {
 
 func TestGroupThatFishesWorseThanTheRestIsNotBest(t *testing.T) {
 	t.Parallel()
-	report := computeReport(t, "", newTrip(t, "2026-05-01 05:00", 3, repeatFish(5)...), newTrip(t, "2026-05-01 17:00", 1, repeatFish(4)...))
+	report := computeReport(
+		t,
+		"",
+		newTrip(t, "2026-05-01 05:00", 3, repeatFish(5)...),
+		newTrip(t, "2026-05-01 17:00", 1, repeatFish(4)...),
+	)
 
 	expect.Equal(t, nil, report.TimesOfDay.Best)
 }
@@ -140,11 +172,19 @@ func TestMajorWindowTakesTheHoursThatItSharesWithAMinor(t *testing.T) {
 	t.Parallel()
 	trip := newTrip(t, "2026-05-01 06:00", 4)
 	trip.Conditions.Solunar = []contract.TripSolunarWindow{
-		{Kind: contract.SolunarKindMinor, Start: trip.Start.Add(30 * time.Minute), End: trip.Start.Add(90 * time.Minute)},
+		{
+			Kind:  contract.SolunarKindMinor,
+			Start: trip.Start.Add(30 * time.Minute),
+			End:   trip.Start.Add(90 * time.Minute),
+		},
 		{Kind: contract.SolunarKindMajor, Start: trip.Start.Add(-time.Hour), End: trip.Start.Add(time.Hour)},
 	}
 
-	expect.Equal(t, map[string]float64{"major": 1, "minor": 0.5, "outside": 2.5}, getHours(computeReport(t, "", trip).SolunarPeriods))
+	expect.Equal(
+		t,
+		map[string]float64{"major": 1, "minor": 0.5, "outside": 2.5},
+		getHours(computeReport(t, "", trip).SolunarPeriods),
+	)
 }
 
 func TestTripWithoutConditionsJoinsNoConditionGroup(t *testing.T) {
@@ -176,7 +216,11 @@ func TestSpeciesFilterKeepsEveryHourFished(t *testing.T) {
 
 func TestFilterChoicesIgnoreTheFilter(t *testing.T) {
 	t.Parallel()
-	trips := []insight.Trip{newTrip(t, "2025-05-01 06:00", 1, 2), newTrip(t, "2026-05-01 06:00", 1), newTrip(t, "2026-06-01 06:00", 1)}
+	trips := []insight.Trip{
+		newTrip(t, "2025-05-01 06:00", 1, 2),
+		newTrip(t, "2026-05-01 06:00", 1),
+		newTrip(t, "2026-06-01 06:00", 1),
+	}
 
 	insights := insight.Compute(trips, insight.Filter{Year: 2026, Species: "Crappie"})
 

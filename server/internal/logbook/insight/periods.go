@@ -16,7 +16,14 @@ var (
 	monthKeys     = []string{"1", "2", "3", "4", "5", "6", "7", "8", "9", "10", "11", "12"}
 	// The app's names, in the order of the lunar cycle.
 	moonPhaseKeys = []string{
-		"New moon", "Waxing crescent", "First quarter", "Waxing gibbous", "Full moon", "Waning gibbous", "Last quarter", "Waning crescent",
+		"New moon",
+		"Waxing crescent",
+		"First quarter",
+		"Waxing gibbous",
+		"Full moon",
+		"Waning gibbous",
+		"Last quarter",
+		"Waning crescent",
 	}
 )
 
@@ -76,7 +83,10 @@ func splitByWindows(trip *Trip) iter.Seq2[time.Time, time.Duration] {
 	for _, window := range trip.Conditions.Solunar {
 		edges = append(edges, window.Start, window.End)
 	}
-	edges = slices.DeleteFunc(edges, func(edge time.Time) bool { return edge.Before(trip.Start) || edge.After(trip.End) })
+	edges = slices.DeleteFunc(
+		edges,
+		func(edge time.Time) bool { return edge.Before(trip.Start) || edge.After(trip.End) },
+	)
 	slices.SortFunc(edges, time.Time.Compare)
 	edges = slices.CompactFunc(edges, time.Time.Equal)
 

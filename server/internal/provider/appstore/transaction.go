@@ -71,9 +71,10 @@ func (v *Verifier) VerifyTransaction(jws string) (Transaction, error) {
 		IsSubscription: payload.Type == subscriptionType,
 		AccountToken:   payload.AppAccountToken,
 		PurchasedAt:    time.UnixMilli(payload.PurchaseDate).UTC(),
-		EndsAt:         time.UnixMilli(min(payload.ExpiresDate, cmp.Or(payload.RevocationDate, payload.ExpiresDate))).UTC(),
-		IsRevoked:      payload.RevocationDate != 0,
-		SignedAt:       payload.getSignedAt(),
+		EndsAt: time.UnixMilli(min(payload.ExpiresDate, cmp.Or(payload.RevocationDate, payload.ExpiresDate))).
+			UTC(),
+		IsRevoked: payload.RevocationDate != 0,
+		SignedAt:  payload.getSignedAt(),
 	}, nil
 }
 
@@ -105,7 +106,9 @@ func (v *Verifier) VerifyNotification(jws string) (*Transaction, error) {
 			return nil, fmt.Errorf("verify renewal info: %w", err)
 		}
 	}
-	if graceEnd := time.UnixMilli(renewal.GracePeriodExpiresDate).UTC(); !transaction.IsRevoked && graceEnd.After(transaction.EndsAt) {
+	if graceEnd := time.UnixMilli(renewal.GracePeriodExpiresDate).
+		UTC(); !transaction.IsRevoked &&
+		graceEnd.After(transaction.EndsAt) {
 		transaction.EndsAt = graceEnd
 	}
 	return &transaction, nil

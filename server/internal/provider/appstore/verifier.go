@@ -27,7 +27,7 @@ const chainLength = 3 // leaf, intermediate, root
 type Config struct {
 	// RootCertificate is Apple Root CA - G3 as base64 DER. Empty disables the store.
 	RootCertificate string `env:"APP_STORE_ROOT_CERTIFICATE"`
-	BundleID        string `env:"APP_STORE_BUNDLE_ID" envDefault:"com.weighpoint.app"`
+	BundleID        string `env:"APP_STORE_BUNDLE_ID"        envDefault:"com.weighpoint.app"`
 	// AppleID is the app's number in App Store Connect.
 	AppleID int64 `env:"APP_STORE_APPLE_ID"`
 	// AcceptsSandbox admits the free purchases of App Review and TestFlight.
@@ -76,7 +76,12 @@ func (v *Verifier) verifySignature(jws string, claims signedClaims) error {
 		}
 		return leaf.PublicKey, nil
 	}
-	_, err := jwt.ParseWithClaims(jws, claims, getPublicKey, jwt.WithValidMethods([]string{jwt.SigningMethodES256.Alg()}))
+	_, err := jwt.ParseWithClaims(
+		jws,
+		claims,
+		getPublicKey,
+		jwt.WithValidMethods([]string{jwt.SigningMethodES256.Alg()}),
+	)
 	return err
 }
 
@@ -98,7 +103,10 @@ func (v *Verifier) verifyChain(header any, signedAt time.Time) (*x509.Certificat
 	intermediates := x509.NewCertPool()
 	intermediates.AddCert(intermediate)
 	chains, err := leaf.Verify(x509.VerifyOptions{
-		Roots: v.roots, Intermediates: intermediates, CurrentTime: signedAt, KeyUsages: []x509.ExtKeyUsage{x509.ExtKeyUsageAny},
+		Roots:         v.roots,
+		Intermediates: intermediates,
+		CurrentTime:   signedAt,
+		KeyUsages:     []x509.ExtKeyUsage{x509.ExtKeyUsageAny},
 	})
 	if err != nil {
 		return nil, fmt.Errorf("verify x5c: %w", err)
@@ -130,5 +138,8 @@ func parseCertificate(encoded any) (*x509.Certificate, error) {
 }
 
 func hasExtension(certificate *x509.Certificate, id asn1.ObjectIdentifier) bool {
-	return slices.ContainsFunc(certificate.Extensions, func(extension pkix.Extension) bool { return extension.Id.Equal(id) })
+	return slices.ContainsFunc(
+		certificate.Extensions,
+		func(extension pkix.Extension) bool { return extension.Id.Equal(id) },
+	)
 }

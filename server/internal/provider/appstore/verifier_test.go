@@ -87,13 +87,17 @@ func TestChainNeedsThreeCertificates(t *testing.T) {
 func TestCertificatesMustBeValidAtSignedDate(t *testing.T) {
 	signer := appstorefake.NewSigner(now)
 
-	_, err := createVerifier(t, signer.GetConfig()).VerifyTransaction(signer.Sign(createTransaction(), now.AddDate(21, 0, 0)))
+	_, err := createVerifier(
+		t,
+		signer.GetConfig(),
+	).VerifyTransaction(signer.Sign(createTransaction(), now.AddDate(21, 0, 0)))
 
 	expectRefusal(t, "expired", err)
 }
 
 func TestUnsignedTransactionIsRefused(t *testing.T) {
-	jws, err := jwt.NewWithClaims(jwt.SigningMethodNone, createTransaction()).SignedString(jwt.UnsafeAllowNoneSignatureType)
+	jws, err := jwt.NewWithClaims(jwt.SigningMethodNone, createTransaction()).
+		SignedString(jwt.UnsafeAllowNoneSignatureType)
 	expect.NoError(t, err)
 
 	_, err = createVerifier(t, appstorefake.NewSigner(now).GetConfig()).VerifyTransaction(jws)
@@ -130,7 +134,10 @@ func TestProductionNotificationMustNameThisApp(t *testing.T) {
 	config := signer.GetConfig()
 	config.AppleID++
 
-	_, err := createVerifier(t, config).VerifyNotification(signer.SignNotification("DID_RENEW", createTransaction(), appstorefake.Claims{}, now))
+	_, err := createVerifier(
+		t,
+		config,
+	).VerifyNotification(signer.SignNotification("DID_RENEW", createTransaction(), appstorefake.Claims{}, now))
 
 	expectRefusal(t, "appAppleId", err)
 }

@@ -47,7 +47,17 @@ func parseRamps(content []byte) ([]Ramp, error) {
 	if err != nil {
 		return nil, fmt.Errorf("line 1: %w", err)
 	}
-	columns, err := datafile.ParseHeader(header, "OID_", "State", "Latitude", "Longitude", "AccessName", "OriginalWB", "Type", "HUC12_Name")
+	columns, err := datafile.ParseHeader(
+		header,
+		"OID_",
+		"State",
+		"Latitude",
+		"Longitude",
+		"AccessName",
+		"OriginalWB",
+		"Type",
+		"HUC12_Name",
+	)
 	if err != nil {
 		return nil, fmt.Errorf("line 1: %w", err)
 	}

@@ -18,9 +18,15 @@ func TestRampIsNormalized(t *testing.T) {
 	ramps, err := parseRamps([]byte(header + rampRow))
 
 	expect.NoError(t, err)
-	expect.Equal(t, []Ramp{{
-		Name: "North Access", WaterName: "Mille Lacs Lake", WatershedName: "Mille Lacs", State: "MN", Point: geo.Point{Lat: 46.2, Lon: -93.6},
-	}}, ramps)
+	expect.Equal(t, []Ramp{
+		{
+			Name:          "North Access",
+			WaterName:     "Mille Lacs Lake",
+			WatershedName: "Mille Lacs",
+			State:         "MN",
+			Point:         geo.Point{Lat: 46.2, Lon: -93.6},
+		},
+	}, ramps)
 }
 
 func TestUnquotedNameMayHoldQuotes(t *testing.T) {

@@ -35,7 +35,11 @@ func TestRecordedTides(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			tides, err := startSampleClient(t, http.StatusOK, name).ListTides(t.Context(), "1", anyTime, anyTime)
 			expect.NoError(t, err)
-			expect.Equal(t, expected, summary{len(tides), tides[0].Time.Format(time.DateTime), tides[0].IsHigh, tides[0].HeightFt})
+			expect.Equal(
+				t,
+				expected,
+				summary{len(tides), tides[0].Time.Format(time.DateTime), tides[0].IsHigh, tides[0].HeightFt},
+			)
 		})
 	}
 }
@@ -60,7 +64,11 @@ func TestRecordedTemperatures(t *testing.T) {
 		"error_200_no_data.json":                   nil,
 	} {
 		t.Run(name, func(t *testing.T) {
-			temperatures, err := startSampleClient(t, http.StatusOK, name).ListTemperatures(t.Context(), "1", anyTime, anyTime)
+			temperatures, err := startSampleClient(
+				t,
+				http.StatusOK,
+				name,
+			).ListTemperatures(t.Context(), "1", anyTime, anyTime)
 			expect.NoError(t, err)
 			var actual []float64
 			for _, temperature := range temperatures {
@@ -82,7 +90,9 @@ func TestRecordedStationLists(t *testing.T) {
 }
 
 func TestRecordedNationalStationList(t *testing.T) {
-	reader, err := gzip.NewReader(strings.NewReader(providertest.ReadSample(t, "coops/stations_tidepredictions_full_2023.json.gz")))
+	reader, err := gzip.NewReader(
+		strings.NewReader(providertest.ReadSample(t, "coops/stations_tidepredictions_full_2023.json.gz")),
+	)
 	expect.NoError(t, err)
 	rows, err := io.ReadAll(reader)
 	expect.NoError(t, err)
@@ -91,11 +101,19 @@ func TestRecordedNationalStationList(t *testing.T) {
 
 	expect.NoError(t, err)
 	expect.Equal(t, 3322, len(stations))
-	expect.Equal(t, coops.Station{ID: "1610367", Name: "Nonopapa, Niihau Island", State: "HI", Lat: 21.87, Lon: -160.235}, stations[0])
+	expect.Equal(
+		t,
+		coops.Station{ID: "1610367", Name: "Nonopapa, Niihau Island", State: "HI", Lat: 21.87, Lon: -160.235},
+		stations[0],
+	)
 }
 
 func TestRecordedTemperatureStationsNeedAnActiveSensor(t *testing.T) {
-	stations, err := startSampleClient(t, http.StatusOK, "stations_watertemp_sensors.json").ListTemperatureStations(t.Context())
+	stations, err := startSampleClient(
+		t,
+		http.StatusOK,
+		"stations_watertemp_sensors.json",
+	).ListTemperatureStations(t.Context())
 
 	expect.NoError(t, err)
 	var actualIDs []string

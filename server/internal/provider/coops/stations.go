@@ -66,7 +66,10 @@ func (c *Client) listStations(ctx context.Context, query string, isIncluded func
 	var stations []Station
 	for _, row := range body.Stations {
 		if isIncluded(row) {
-			stations = append(stations, Station{ID: row.ID, Name: row.Name, State: row.State, Lat: row.Lat, Lon: row.Lon})
+			stations = append(
+				stations,
+				Station{ID: row.ID, Name: row.Name, State: row.State, Lat: row.Lat, Lon: row.Lon},
+			)
 		}
 	}
 	return stations, nil

@@ -77,7 +77,13 @@ func parseRow(columns datafile.Columns, fields []string) (row, error) {
 		return row{}, errors.New("feature_name is empty")
 	}
 	return row{
-		Feature:   Feature{ID: id, Name: name, Class: columns.GetText(fields, "feature_class"), Point: point, Source: source},
+		Feature: Feature{
+			ID:     id,
+			Name:   name,
+			Class:  columns.GetText(fields, "feature_class"),
+			Point:  point,
+			Source: source,
+		},
 		stateName: columns.GetText(fields, "state_name"),
 		county:    columns.GetText(fields, "county_name"),
 	}, nil

@@ -19,11 +19,16 @@ const (
 func TestColumnsAreResolvedByName(t *testing.T) {
 	rows, err := parseRows(strings.NewReader(
 		"feature_code|source_long_dec|source_lat_dec|prim_long_dec|prim_lat_dec|county_name|state_name|feature_class|feature_name|feature_id\n" +
-			"|-71|44|-70.7|43.5|York|Maine|Stream|Saco River|7\n"))
+			"|-71|44|-70.7|43.5|York|Maine|Stream|Saco River|7\n",
+	))
 
 	expect.NoError(t, err)
 	expect.Equal(t, Feature{
-		ID: 7, Name: "Saco River", Class: "Stream", Point: geo.Point{Lat: 43.5, Lon: -70.7}, Source: geo.Point{Lat: 44, Lon: -71},
+		ID:     7,
+		Name:   "Saco River",
+		Class:  "Stream",
+		Point:  geo.Point{Lat: 43.5, Lon: -70.7},
+		Source: geo.Point{Lat: 44, Lon: -71},
 	}, rows[0].Feature)
 }
 

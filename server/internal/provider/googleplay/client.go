@@ -32,8 +32,8 @@ var ErrUnknownToken = errors.New("purchase token is unknown to Google Play")
 type Config struct {
 	// ServiceAccountKey is the content of the service account's JSON key file. Empty disables the store.
 	ServiceAccountKey string `env:"GOOGLE_PLAY_SERVICE_ACCOUNT_KEY"`
-	PackageName       string `env:"ANDROID_PACKAGE_NAME" envDefault:"com.weighpoint.app"`
-	BaseURL           string `env:"GOOGLE_PLAY_BASE_URL" envDefault:"https://androidpublisher.googleapis.com"`
+	PackageName       string `env:"ANDROID_PACKAGE_NAME"            envDefault:"com.weighpoint.app"`
+	BaseURL           string `env:"GOOGLE_PLAY_BASE_URL"            envDefault:"https://androidpublisher.googleapis.com"`
 }
 
 // Client calls the API. It is safe for concurrent use.
@@ -49,15 +49,31 @@ func NewClient(config Config) (*Client, error) {
 		PrivateKey string `json:"private_key"`
 		TokenURL   string `json:"token_uri"`
 	}
-	if err := json.Unmarshal([]byte(config.ServiceAccountKey), &key); err != nil || key.Email == "" || key.PrivateKey == "" || key.TokenURL == "" {
-		return nil, errors.New("GOOGLE_PLAY_SERVICE_ACCOUNT_KEY must be JSON with client_email, private_key and token_uri")
+	if err := json.Unmarshal(
+		[]byte(config.ServiceAccountKey),
+		&key,
+	); err != nil || key.Email == "" || key.PrivateKey == "" ||
+		key.TokenURL == "" {
+		return nil, errors.New(
+			"GOOGLE_PLAY_SERVICE_ACCOUNT_KEY must be JSON with client_email, private_key and token_uri",
+		)
 	}
-	credentials := jwt.Config{Email: key.Email, PrivateKey: []byte(key.PrivateKey), TokenURL: key.TokenURL, Scopes: []string{publisherScope}}
-	httpClient := credentials.Client(context.WithValue(context.Background(), oauth2.HTTPClient, &http.Client{Timeout: requestTimeout}))
+	credentials := jwt.Config{
+		Email:      key.Email,
+		PrivateKey: []byte(key.PrivateKey),
+		TokenURL:   key.TokenURL,
+		Scopes:     []string{publisherScope},
+	}
+	httpClient := credentials.Client(
+		context.WithValue(context.Background(), oauth2.HTTPClient, &http.Client{Timeout: requestTimeout}),
+	)
 	httpClient.Timeout = requestTimeout
 	return &Client{
-		purchasesURL: strings.TrimSuffix(config.BaseURL, "/") + "/androidpublisher/v3/applications/" + url.PathEscape(config.PackageName) + "/purchases",
-		httpClient:   httpClient,
+		purchasesURL: strings.TrimSuffix(
+			config.BaseURL,
+			"/",
+		) + "/androidpublisher/v3/applications/" + url.PathEscape(config.PackageName) + "/purchases",
+		httpClient: httpClient,
 	}, nil
 }
 

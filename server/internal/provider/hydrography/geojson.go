@@ -98,7 +98,10 @@ func convertFeatures(features []feature) []Waterway {
 		}
 	}
 	slices.SortStableFunc(features, func(a, b feature) int {
-		return cmp.Or(cmp.Compare(a.Properties.LevelPath, b.Properties.LevelPath), cmp.Compare(b.Properties.HydroSequence, a.Properties.HydroSequence))
+		return cmp.Or(
+			cmp.Compare(a.Properties.LevelPath, b.Properties.LevelPath),
+			cmp.Compare(b.Properties.HydroSequence, a.Properties.HydroSequence),
+		)
 	})
 
 	var waterways []Waterway

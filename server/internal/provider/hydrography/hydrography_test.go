@@ -58,7 +58,13 @@ func TestFetchFollowsPagesAndKeepsEachFeatureOnce(t *testing.T) {
 	}))
 	defer service.Close()
 
-	waterways, err := Services{WaterbodyURL: service.URL, FlowlineURL: service.URL}.Fetch(t.Context(), make([]geo.Box, 2))
+	waterways, err := Services{
+		WaterbodyURL: service.URL,
+		FlowlineURL:  service.URL,
+	}.Fetch(
+		t.Context(),
+		make([]geo.Box, 2),
+	)
 
 	expect.NoError(t, err)
 	expect.Equal(t, 2, len(waterways))

@@ -45,7 +45,8 @@ func (c *Client) ListAlerts(ctx context.Context, lat, lon float64) ([]Alert, err
 	}
 	var alerts []Alert
 	for _, row := range rows {
-		if row.Status != "Actual" || row.MessageType == "Cancel" || slices.ContainsFunc(row.Parameters.VTEC, endedEventPattern.MatchString) {
+		if row.Status != "Actual" || row.MessageType == "Cancel" ||
+			slices.ContainsFunc(row.Parameters.VTEC, endedEventPattern.MatchString) {
 			continue
 		}
 		alerts = append(alerts, Alert{

@@ -24,7 +24,10 @@ var (
 func startClient(t *testing.T, responses ...response) (*nws.Client, *providertest.Server) {
 	t.Helper()
 	server := providertest.Start(t, responses...)
-	return nws.NewClient(nws.Config{BaseURL: server.URL, UserAgent: "Weighpoint test"}, clockwork.NewFakeClock()), server
+	return nws.NewClient(
+		nws.Config{BaseURL: server.URL, UserAgent: "Weighpoint test"},
+		clockwork.NewFakeClock(),
+	), server
 }
 
 func formatHourlyForecast(updateTime, fields string) response {
@@ -42,7 +45,10 @@ func TestPointHasNoTrailingZeros(t *testing.T) {
 }
 
 func TestHourlyPeriodWithoutValuesIsUnknown(t *testing.T) {
-	client, _ := startClient(t, formatHourlyForecast("2027-05-01T10:00:00Z", `"temperature": null, "windSpeed": "", "shortForecast": "Sunny"`))
+	client, _ := startClient(
+		t,
+		formatHourlyForecast("2027-05-01T10:00:00Z", `"temperature": null, "windSpeed": "", "shortForecast": "Sunny"`),
+	)
 
 	actual, err := client.GetForecast(t.Context(), landGrid, noon)
 
@@ -69,7 +75,10 @@ func TestGridIntervalCanSpanDays(t *testing.T) {
 }
 
 func TestUnknownGridAsksForNewLookup(t *testing.T) {
-	client, _ := startClient(t, response{Status: http.StatusNotFound, Body: `{"type": "https://api.weather.gov/problems/InvalidGridpoint"}`})
+	client, _ := startClient(
+		t,
+		response{Status: http.StatusNotFound, Body: `{"type": "https://api.weather.gov/problems/InvalidGridpoint"}`},
+	)
 
 	_, err := client.GetForecast(t.Context(), landGrid, noon)
 
@@ -77,7 +86,12 @@ func TestUnknownGridAsksForNewLookup(t *testing.T) {
 }
 
 func TestRejectedObservationValueIsUnknown(t *testing.T) {
-	client, _ := startClient(t, response{Body: `{"features": [{"properties": {"barometricPressure": {"value": 5000, "qualityControl": "X"}}}]}`})
+	client, _ := startClient(
+		t,
+		response{
+			Body: `{"features": [{"properties": {"barometricPressure": {"value": 5000, "qualityControl": "X"}}}]}`,
+		},
+	)
 
 	observations, err := client.ListObservations(t.Context(), "KAAA", noon, noon)
 
@@ -86,7 +100,12 @@ func TestRejectedObservationValueIsUnknown(t *testing.T) {
 }
 
 func TestAlertTextIsUnwrapped(t *testing.T) {
-	client, _ := startClient(t, response{Body: `{"features": [{"properties": {"status": "Actual", "description": "Strong\nwind.\n\nHigh\nwaves."}}]}`})
+	client, _ := startClient(
+		t,
+		response{
+			Body: `{"features": [{"properties": {"status": "Actual", "description": "Strong\nwind.\n\nHigh\nwaves."}}]}`,
+		},
+	)
 
 	alerts, err := client.ListAlerts(t.Context(), 34.5, -86)
 

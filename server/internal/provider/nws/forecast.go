@@ -83,7 +83,12 @@ func (c *Client) getHourlyForecast(ctx context.Context, grid Grid, forecastTime 
 }
 
 func (p hourlyPeriod) convertToWeather() Weather {
-	weather := convertMetricWeather(decodeAs[quantity](p.Temperature).Value, decodeAs[quantity](p.WindSpeed).Value, nil, p.ShortForecast)
+	weather := convertMetricWeather(
+		decodeAs[quantity](p.Temperature).Value,
+		decodeAs[quantity](p.WindSpeed).Value,
+		nil,
+		p.ShortForecast,
+	)
 	weather.WindDirection = p.WindDirection
 	if weather.AirTempF == nil {
 		weather.AirTempF = provider.ParseNumber(string(p.Temperature))

@@ -44,8 +44,16 @@ type observationProperties struct {
 // ListObservations returns the reports of stationID from start to end, newest first. It reads one
 // page of 500: the next link is present on the last page too, and drops the filters.
 func (c *Client) ListObservations(ctx context.Context, stationID string, start, end time.Time) ([]Observation, error) {
-	query := url.Values{"start": {start.UTC().Format(time.RFC3339)}, "end": {end.UTC().Format(time.RFC3339)}, "limit": {"500"}}
-	rows, err := listFeatures[observationProperties](ctx, c, "/stations/"+url.PathEscape(stationID)+"/observations?"+query.Encode())
+	query := url.Values{
+		"start": {start.UTC().Format(time.RFC3339)},
+		"end":   {end.UTC().Format(time.RFC3339)},
+		"limit": {"500"},
+	}
+	rows, err := listFeatures[observationProperties](
+		ctx,
+		c,
+		"/stations/"+url.PathEscape(stationID)+"/observations?"+query.Encode(),
+	)
 	if err != nil {
 		return nil, fmt.Errorf("list NWS observations: %w", err)
 	}
@@ -54,7 +62,10 @@ func (c *Client) ListObservations(ctx context.Context, stationID string, start, 
 		observations[index] = Observation{
 			Time: row.Timestamp.UTC(),
 			Weather: convertMetricWeather(
-				row.Temperature.getCheckedValue(), row.WindSpeed.getCheckedValue(), row.WindDirection.getCheckedValue(), row.TextDescription,
+				row.Temperature.getCheckedValue(),
+				row.WindSpeed.getCheckedValue(),
+				row.WindDirection.getCheckedValue(),
+				row.TextDescription,
 			),
 		}
 		if pascals := row.PressurePa.getCheckedValue(); pascals != nil {

@@ -62,12 +62,20 @@ func TestRecordedHourlyForecasts(t *testing.T) {
 }
 
 func TestRecordedMarineRefusalLeadsToGridData(t *testing.T) {
-	client, _ := startClient(t, readSample(t, 404, "error_404_marine_forecast"), readSample(t, 200, "gridpoint_coastal_with_waves"))
+	client, _ := startClient(
+		t,
+		readSample(t, 404, "error_404_marine_forecast"),
+		readSample(t, 200, "gridpoint_coastal_with_waves"),
+	)
 
 	actual, err := client.GetForecast(t.Context(), landGrid, parseTime(t, "2026-12-04T12:30:00Z"))
 
 	expect.NoError(t, err)
-	expect.Equal(t, nws.Weather{AirTempF: new(82.0), WindMph: new(15.0), WindDirection: "E", Sky: "scattered rain showers"}, actual)
+	expect.Equal(
+		t,
+		nws.Weather{AirTempF: new(82.0), WindMph: new(15.0), WindDirection: "E", Sky: "scattered rain showers"},
+		actual,
+	)
 }
 
 func TestRecordedExpiredGridIsAnError(t *testing.T) {

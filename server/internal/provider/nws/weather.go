@@ -8,7 +8,24 @@ import (
 
 const kilometersPerMile = 1.609344
 
-var compassPoints = [...]string{"N", "NNE", "NE", "ENE", "E", "ESE", "SE", "SSE", "S", "SSW", "SW", "WSW", "W", "WNW", "NW", "NNW"}
+var compassPoints = [...]string{
+	"N",
+	"NNE",
+	"NE",
+	"ENE",
+	"E",
+	"ESE",
+	"SE",
+	"SSE",
+	"S",
+	"SSW",
+	"SW",
+	"WSW",
+	"W",
+	"WNW",
+	"NW",
+	"NNW",
+}
 
 // Weather is the state of the air at one time. An unknown value is nil or empty.
 type Weather struct {

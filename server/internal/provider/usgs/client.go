@@ -48,9 +48,11 @@ func NewClient(config Config, clock clockwork.Clock) *Client {
 		header.Set("X-Api-Key", config.APIKey)
 	}
 	return &Client{
-		baseURL:   strings.TrimSuffix(config.BaseURL, "/"),
-		clock:     clock,
-		requester: provider.NewRequester(provider.RequesterConfig{Header: header, DefaultPause: 5 * time.Minute, Clock: clock}),
+		baseURL: strings.TrimSuffix(config.BaseURL, "/"),
+		clock:   clock,
+		requester: provider.NewRequester(
+			provider.RequesterConfig{Header: header, DefaultPause: 5 * time.Minute, Clock: clock},
+		),
 	}
 }
 
@@ -72,7 +74,12 @@ type link struct {
 }
 
 // listFeatures reads every page of a collection.
-func listFeatures[Properties any](ctx context.Context, c *Client, collection string, query url.Values) ([]feature[Properties], error) {
+func listFeatures[Properties any](
+	ctx context.Context,
+	c *Client,
+	collection string,
+	query url.Values,
+) ([]feature[Properties], error) {
 	query.Set("f", "json")
 	query.Set("limit", pageSize)
 

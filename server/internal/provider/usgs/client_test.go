@@ -28,7 +28,12 @@ func listReadings(t *testing.T, responses ...response) ([]usgs.Reading, error) {
 }
 
 func formatPage(nextQuery string) response {
-	return response{Body: fmt.Sprintf(`{"features": [{"properties": {"value": "1"}}], "links": [{"rel": "next", "href": "/items?%s"}]}`, nextQuery)}
+	return response{
+		Body: fmt.Sprintf(
+			`{"features": [{"properties": {"value": "1"}}], "links": [{"rel": "next", "href": "/items?%s"}]}`,
+			nextQuery,
+		),
+	}
 }
 
 func TestReadingValues(t *testing.T) {
@@ -43,7 +48,10 @@ func TestReadingValues(t *testing.T) {
 		{"a discontinued series is dropped", `"parameter_code": "00065", "value": null, "qualifier": ["DISCONTINUED"]`, []usgs.Reading{}},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
-			actual, err := listReadings(t, response{Body: `{"features": [{"properties": {` + testCase.properties + `}}]}`})
+			actual, err := listReadings(
+				t,
+				response{Body: `{"features": [{"properties": {` + testCase.properties + `}}]}`},
+			)
 			expect.NoError(t, err)
 			expect.Equal(t, testCase.expected, actual)
 		})
@@ -70,7 +78,11 @@ func TestLaterPagesCarryCursorAndKey(t *testing.T) {
 
 	expect.NoError(t, err)
 	request := server.ListRequests()[1]
-	expect.Equal(t, []string{"a", "test-key"}, []string{request.URL.Query().Get("cursor"), request.Header.Get("X-Api-Key")})
+	expect.Equal(
+		t,
+		[]string{"a", "test-key"},
+		[]string{request.URL.Query().Get("cursor"), request.Header.Get("X-Api-Key")},
+	)
 }
 
 func TestJSONWithoutFeaturesIsAnError(t *testing.T) {
@@ -90,7 +102,12 @@ func TestLastQuarterOfQuotaIsNotSpare(t *testing.T) {
 }
 
 func TestSitesOmitWells(t *testing.T) {
-	client, _ := startClient(t, response{Body: `{"features": [{"properties": {"site_type_code": "GW"}, "geometry": {"coordinates": [-90, 40]}}]}`})
+	client, _ := startClient(
+		t,
+		response{
+			Body: `{"features": [{"properties": {"site_type_code": "GW"}, "geometry": {"coordinates": [-90, 40]}}]}`,
+		},
+	)
 
 	sites, err := client.ListSites(t.Context())
 

@@ -51,7 +51,13 @@ func TestRecordedReadings(t *testing.T) {
 }
 
 func TestRecordedPagingCycleEnds(t *testing.T) {
-	readings, err := listReadings(t, readSample(t, "paging_1"), readSample(t, "paging_2"), readSample(t, "paging_3"), readSample(t, "paging_4"))
+	readings, err := listReadings(
+		t,
+		readSample(t, "paging_1"),
+		readSample(t, "paging_2"),
+		readSample(t, "paging_3"),
+		readSample(t, "paging_4"),
+	)
 
 	expect.NoError(t, err)
 	expect.Equal(t, 6, len(readings))
@@ -78,8 +84,16 @@ func TestRecordedSiteFields(t *testing.T) {
 	sites, err := client.ListSites(t.Context())
 
 	expect.NoError(t, err)
-	expect.Equal(t, []any{"USGS-0204289402", 36.8835444444444, -76.3806361111111}, []any{sites[0].ID, sites[0].Lat, sites[0].Lon})
-	expect.Equal(t, usgs.Series{ID: "02d8b2a80bec4b09840092611dd2e94f", ParameterCode: "00065", IsPrimary: true}, sites[0].Series[0])
+	expect.Equal(
+		t,
+		[]any{"USGS-0204289402", 36.8835444444444, -76.3806361111111},
+		[]any{sites[0].ID, sites[0].Lat, sites[0].Lon},
+	)
+	expect.Equal(
+		t,
+		usgs.Series{ID: "02d8b2a80bec4b09840092611dd2e94f", ParameterCode: "00065", IsPrimary: true},
+		sites[0].Series[0],
+	)
 }
 
 func TestRecordedErrors(t *testing.T) {

@@ -14,7 +14,8 @@ import (
 // Clean collapses white space, control characters and zero-width spaces to single spaces.
 func Clean(name string) string {
 	isSeparator := func(character rune) bool {
-		return unicode.IsSpace(character) || unicode.IsControl(character) || character == '\u200B' || character == '\uFEFF'
+		return unicode.IsSpace(character) || unicode.IsControl(character) || character == '\u200B' ||
+			character == '\uFEFF'
 	}
 	return strings.Join(strings.FieldsFunc(name, isSeparator), " ")
 }

@@ -97,10 +97,20 @@ func (p *Pages) createHandler(kind realtime.Kind) http.HandlerFunc {
 		w.Header().Set("Cache-Control", "no-cache")
 		view, err := p.loadView(r.Context(), kind, chi.URLParam(r, "id"))
 		if _, isRefusal := errors.AsType[*problem.Error](err); isRefusal {
-			unavailablePage.Render(w, r, http.StatusNotFound, "The link may be incomplete, or the host hasn't published them.")
+			unavailablePage.Render(
+				w,
+				r,
+				http.StatusNotFound,
+				"The link may be incomplete, or the host hasn't published them.",
+			)
 		} else if err != nil {
 			p.logger.ErrorContext(r.Context(), "load result page", "error", err)
-			unavailablePage.Render(w, r, http.StatusServiceUnavailable, "Something went wrong on our side. Reload the page in a moment.")
+			unavailablePage.Render(
+				w,
+				r,
+				http.StatusServiceUnavailable,
+				"Something went wrong on our side. Reload the page in a moment.",
+			)
 		} else {
 			templatesByKind[kind].page.Render(w, r, http.StatusOK, view)
 		}
@@ -124,7 +134,10 @@ func (p *Pages) buildView(ctx context.Context, topic realtime.Topic, message con
 	if message.Error != nil {
 		return nil, problem.NotFound(message.Error.Detail)
 	}
-	shared := sharedView{Topic: topic.String(), ImageURL: p.publicURL.JoinPath(filesPath, "static/preview.png").String()}
+	shared := sharedView{
+		Topic:    topic.String(),
+		ImageURL: p.publicURL.JoinPath(filesPath, "static/preview.png").String(),
+	}
 	if topic.Kind == realtime.Series {
 		series, err := p.service.GetSeries(ctx, uuid.Nil, topic.ID)
 		return standingsView{sharedView: shared, Series: series, Standings: *message.Standings}, err

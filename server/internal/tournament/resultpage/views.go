@@ -94,8 +94,12 @@ func (v standingsView) FormatSummary() string {
 	if leader == nil {
 		return fmt.Sprintf("The %d season: %s.", v.Year, tournament.FormatCount(v.EventCount, "event"))
 	}
-	return fmt.Sprintf("%s tops the standings with %s after %s.",
-		leader.TeamName, tournament.FormatCount(leader.Points, "point"), tournament.FormatCount(len(v.Standings.Events), "event"))
+	return fmt.Sprintf(
+		"%s tops the standings with %s after %s.",
+		leader.TeamName,
+		tournament.FormatCount(leader.Points, "point"),
+		tournament.FormatCount(len(v.Standings.Events), "event"),
+	)
 }
 
 func formatPlace(place int, isTied bool) string {

@@ -64,7 +64,9 @@ func detectLayout(rows []row) (layout, error) {
 	columnIndexes := findTextColumns(rows[titleRowCount:])
 	if len(columnIndexes) > 1 {
 		return layout{}, newError(fmt.Sprintf(
-			"There are %d columns of text and no header. Put “Team” above the names, or paste only that column.", len(columnIndexes)))
+			"There are %d columns of text and no header. Put “Team” above the names, or paste only that column.",
+			len(columnIndexes),
+		))
 	}
 	if len(columnIndexes) == 0 {
 		return layout{}, errNoNames
@@ -95,7 +97,8 @@ func matchHeader(r row) (layout, bool) {
 func countTitleRows(rows []row) int {
 	firstWideIndex := slices.IndexFunc(rows, func(r row) bool { return len(r.getFilledCells()) > 1 })
 	isBareLine := func(r row) bool { return len(r.cells) == 1 }
-	if firstWideIndex > 0 && firstWideIndex <= maxHeaderIndex && !slices.ContainsFunc(rows[firstWideIndex:], isBareLine) &&
+	if firstWideIndex > 0 && firstWideIndex <= maxHeaderIndex &&
+		!slices.ContainsFunc(rows[firstWideIndex:], isBareLine) &&
 		isBareLine(rows[firstWideIndex-1]) {
 		return firstWideIndex
 	}
@@ -103,7 +106,8 @@ func countTitleRows(rows []row) int {
 		return 0
 	}
 	// A blank line sets a title apart only if the names themselves are not double-spaced.
-	isSetApart := len(rows) > 3 && rows[1].lineNumber-rows[0].lineNumber > 1 && rows[len(rows)-1].lineNumber-rows[1].lineNumber == len(rows)-2
+	isSetApart := len(rows) > 3 && rows[1].lineNumber-rows[0].lineNumber > 1 &&
+		rows[len(rows)-1].lineNumber-rows[1].lineNumber == len(rows)-2
 	if isSetApart || titlePattern.MatchString(names.Clean(rows[0].getFilledCells()[0])) {
 		return 1
 	}

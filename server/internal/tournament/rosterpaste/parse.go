@@ -58,7 +58,10 @@ func Parse(text string) (Roster, error) {
 		name := normalizeCase(listMarkerPattern.ReplaceAllString(columns.getName(r), ""))
 		if reason := getSkipReason(columns, index, r, seenKeys[names.GetKey(name)]); reason != "" {
 			lineText := names.Clean(strings.Join(r.getFilledCells(), ", "))
-			roster.SkippedLines = append(roster.SkippedLines, contract.SkippedLine{LineNumber: r.lineNumber, Text: lineText, Reason: reason})
+			roster.SkippedLines = append(
+				roster.SkippedLines,
+				contract.SkippedLine{LineNumber: r.lineNumber, Text: lineText, Reason: reason},
+			)
 			continue
 		}
 		if err := checkName(columns, r, name); err != nil {
@@ -71,7 +74,9 @@ func Parse(text string) (Roster, error) {
 		return Roster{}, errNoNames
 	}
 	if len(roster.Names) > maxNameCount {
-		return Roster{}, newError(fmt.Sprintf("That is %d teams. Paste at most %d at a time.", len(roster.Names), maxNameCount))
+		return Roster{}, newError(
+			fmt.Sprintf("That is %d teams. Paste at most %d at a time.", len(roster.Names), maxNameCount),
+		)
 	}
 	return roster, nil
 }
@@ -111,7 +116,9 @@ func getSkipReason(columns layout, rowIndex int, r row, isRepeated bool) string 
 func checkName(columns layout, r row, name string) error {
 	for _, index := range columns.columnIndexes {
 		if strings.Contains(r.getCell(index), "\n") {
-			return newError(fmt.Sprintf("The name on line %d runs into the next line. Check its quotation marks.", r.lineNumber))
+			return newError(
+				fmt.Sprintf("The name on line %d runs into the next line. Check its quotation marks.", r.lineNumber),
+			)
 		}
 	}
 	if utf8.RuneCountInString(name) > maxNameLength {

@@ -108,7 +108,8 @@ func FuzzParseGivesValidNamesOrAFieldError(f *testing.F) {
 		}
 		seenKeys := map[string]bool{}
 		for _, name := range roster.Names {
-			if name == "" || name != names.Clean(name) || utf8.RuneCountInString(name) > 60 || seenKeys[names.GetKey(name)] {
+			if name == "" || name != names.Clean(name) || utf8.RuneCountInString(name) > 60 ||
+				seenKeys[names.GetKey(name)] {
 				t.Errorf("name %q is blank, unclean, too long or repeated", name)
 			}
 			seenKeys[names.GetKey(name)] = true

@@ -76,8 +76,11 @@ func TestWatersOfOneName(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			waters := Build(Sources{
-				Features: []*gnis.Feature{createFeature(1, "Bend Lake", "Lake", 0), createFeature(2, "Bend Lake", "Lake", testCase.distanceKm)},
-				Ramps:    createRamps(testCase.rampCount, "Bend Lake", 0),
+				Features: []*gnis.Feature{
+					createFeature(1, "Bend Lake", "Lake", 0),
+					createFeature(2, "Bend Lake", "Lake", testCase.distanceKm),
+				},
+				Ramps: createRamps(testCase.rampCount, "Bend Lake", 0),
 			})
 			expect.Equal(t, testCase.expectedCount, len(waters))
 		})
@@ -102,7 +105,11 @@ func TestTideStationBesideRampIsReachOfItsBay(t *testing.T) {
 	})
 
 	reach := waters[1]
-	expect.Equal(t, []string{"Tampa Bay at St. Petersburg", "gnis-1", "872"}, []string{reach.Name, reach.ParentID, reach.TideStationID})
+	expect.Equal(
+		t,
+		[]string{"Tampa Bay at St. Petersburg", "gnis-1", "872"},
+		[]string{reach.Name, reach.ParentID, reach.TideStationID},
+	)
 }
 
 func TestGaugeBelongsToRiverThatPassesIt(t *testing.T) {
@@ -118,5 +125,9 @@ func TestGaugeBelongsToRiverThatPassesIt(t *testing.T) {
 }
 
 func TestLakeGaugeIsNoReach(t *testing.T) {
-	expect.Equal(t, 0, len(Build(Sources{Gauges: []Gauge{{ID: "USGS-07", Name: "Long Lake", SiteType: "LK", State: "LA"}}})))
+	expect.Equal(
+		t,
+		0,
+		len(Build(Sources{Gauges: []Gauge{{ID: "USGS-07", Name: "Long Lake", SiteType: "LK", State: "LA"}}})),
+	)
 }

@@ -32,9 +32,19 @@ func buildGaugeReaches(index nameIndex, gauges []Gauge) []*Water {
 		if !slices.Contains(reachSiteTypes, gauge.SiteType) {
 			continue
 		}
-		reach := &Water{ID: buildReachID(gauge.ID), Name: gauge.Name, Type: River, Point: gauge.Point, GaugeSiteID: gauge.ID}
+		reach := &Water{
+			ID:          buildReachID(gauge.ID),
+			Name:        gauge.Name,
+			Type:        River,
+			Point:       gauge.Point,
+			GaugeSiteID: gauge.ID,
+		}
 		state := gauge.State
-		parent := index.findWater(parseSiteName(gauge.Name).water, gauge.Point, func(water *Water) bool { return water.Type == River })
+		parent := index.findWater(
+			parseSiteName(gauge.Name).water,
+			gauge.Point,
+			func(water *Water) bool { return water.Type == River },
+		)
 		if parent != nil {
 			reach.ParentID = parent.ID
 			reach.Prominence = parent.Prominence * reachProminenceShare

@@ -64,7 +64,8 @@ func cutState(text string) (remainder, stateCode string) {
 	text = strings.TrimRight(text, "., ")
 	if index := strings.LastIndex(text, ","); index > 0 {
 		suffix := strings.TrimSpace(strings.ReplaceAll(text[index+1:], ".", ""))
-		if codes := usstate.ListCodesByNamePrefix(suffix); len(codes) == 1 && len(suffix) >= minStateAbbreviationLength {
+		if codes := usstate.ListCodesByNamePrefix(suffix); len(codes) == 1 &&
+			len(suffix) >= minStateAbbreviationLength {
 			return text[:index], codes[0]
 		}
 	}
@@ -93,7 +94,9 @@ func formatWord(word string, isLast bool) string {
 		return generalAbbreviations[key]
 	case slices.Contains(lowerCaseWords, key):
 		return strings.ToLower(word)
-	case word != strings.ToUpper(word), slices.Contains(upperCaseWords, strings.Trim(key, "(),")), strings.ContainsFunc(word, unicode.IsDigit):
+	case word != strings.ToUpper(word),
+		slices.Contains(upperCaseWords, strings.Trim(key, "(),")),
+		strings.ContainsFunc(word, unicode.IsDigit):
 		return word
 	default:
 		return capitalizeWord(word)

@@ -82,7 +82,10 @@ func findNearestRampWater(rampMatches []rampMatch, point geo.Point) *Water {
 	var nearestWater *Water
 	nearestKm := float64(stationRampRadiusKm)
 	for _, match := range rampMatches {
-		if latDistanceKm := (match.point.Lat - point.Lat) * kmPerDegree; max(latDistanceKm, -latDistanceKm) > nearestKm {
+		if latDistanceKm := (match.point.Lat - point.Lat) * kmPerDegree; max(
+			latDistanceKm,
+			-latDistanceKm,
+		) > nearestKm {
 			continue
 		}
 		if distanceKm := match.point.DistanceKm(point); distanceKm < nearestKm {

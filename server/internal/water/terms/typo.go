@@ -27,7 +27,10 @@ func CorrectPhrases(phrases []Phrase, knownVariants []string) []Phrase {
 	for _, phrase := range phrases {
 		for index, word := range phrase.words {
 			phrase.correctedIndex = index
-			phrase.corrections = slices.DeleteFunc(listEdits(word), func(edit string) bool { return !slices.Contains(knownVariants, edit) })
+			phrase.corrections = slices.DeleteFunc(
+				listEdits(word),
+				func(edit string) bool { return !slices.Contains(knownVariants, edit) },
+			)
 			if len(phrase.corrections) > 0 {
 				correctedPhrases = append(correctedPhrases, phrase)
 			}
