@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
 import { colors, radius, spacing } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { toggleLayer, useMapSettingsStore, type LayerName } from '@/store/map';
@@ -18,12 +19,7 @@ export function LayerToggles() {
   const isCompact = useIsCompact();
   const getIcon = (name: LayerName, icon: IconName) => (isLayerShown[name] ? icon : 'eye-off-outline');
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
+    <Row isWrapping style={styles.row}>
       {toggles.map(({ name, label, icon }) => (
         // The chip's tint needs an opaque background over the imagery.
         <View key={name} style={styles.background}>
@@ -36,12 +32,11 @@ export function LayerToggles() {
           />
         </View>
       ))}
-    </ScrollView>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0 },
-  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
   background: { borderRadius: radius.pill, backgroundColor: colors.background },
 });

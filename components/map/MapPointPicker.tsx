@@ -6,6 +6,7 @@ import { StackHeader } from '@/components/ui/Header';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
 import { ToastHost } from '@/components/ui/Toast';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/theme';
 import type { Position } from '@/domain/astronomy';
 import { formatPosition, getLayerRegion, SPOT_ZOOM, type Camera } from '@/domain/mapCamera';
 import { useInitialCamera } from '@/hooks/map/useInitialCamera';
@@ -73,7 +74,7 @@ function PickerMap({
       }
       footer={
         <>
-          <Text variant="secondary" align="center" isTabular>
+          <Text variant="secondary" align="center" isTabular maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {formatPosition(camera.settledCamera)}
           </Text>
           <Button label="Use this point" onPress={selectCenter} />

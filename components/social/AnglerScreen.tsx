@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AnglerAvatar } from '@/components/account/AnglerAvatar';
 import { createWeightStat } from '@/components/account/createWeightStat';
@@ -93,7 +94,7 @@ function AnglerHero({ profile, canFollow }: { profile: AnglerProfile; canFollow:
     <HeroCard color={color}>
       <Column gap="sm" align="center">
         <AnglerAvatar angler={angler} size={72} color={color} />
-        <Column gap="none">
+        <Column gap="none" style={styles.name}>
           <Text role="heading" variant="figure" align="center">
             {angler.displayName}
           </Text>
@@ -114,3 +115,5 @@ function AnglerHero({ profile, canFollow }: { profile: AnglerProfile; canFollow:
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({ name: { alignSelf: 'stretch' } });

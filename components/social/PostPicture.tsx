@@ -22,7 +22,11 @@ export function PostPicture({ post }: { post: Post }) {
       <Contours color={color} />
       {post.photoUrl ? (
         <>
-          <Photo url={post.photoUrl} alt={`Photo of the ${post.species}`} style={StyleSheet.absoluteFill} />
+          <Photo
+            url={post.photoUrl}
+            accessibilityLabel={`Photo of the ${post.species}`}
+            style={StyleSheet.absoluteFill}
+          />
           <LinearGradient
             colors={[getTint('background', 0), getTint('background', 0.9)]}
             locations={[0.45, 0.85]}

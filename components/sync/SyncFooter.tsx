@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/theme';
 import { useSession } from '@/hooks/account/useSession';
 import { useIsSyncDelayed } from '@/hooks/sync/useQueuedWrites';
 import { useWriteQueue } from '@/hooks/sync/useWriteQueue';
@@ -20,7 +21,7 @@ export function SyncFooter() {
   return (
     <>
       {isDelayed && (
-        <Text role="status" variant="secondary" align="center">
+        <Text role="status" variant="secondary" align="center" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {isOnline
             ? "We can't get through right now, and will keep trying."
             : "You're offline. Syncing starts when you're back in signal."}

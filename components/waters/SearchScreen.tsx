@@ -2,10 +2,12 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsLocationDenied } from '@/hooks/useLocation';
 import { useOpenWater } from '@/hooks/waters/useOpenWater';
 
@@ -20,6 +22,7 @@ export function SearchScreen({ isNearby }: { isNearby: boolean }) {
   const goBack = useGoBack();
   const openWater = useOpenWater();
   const isLocationDenied = useIsLocationDenied();
+  const isLargeText = useIsLargeText();
   const searchText = text.trim();
 
   const renderResults = () => {
@@ -52,7 +55,11 @@ export function SearchScreen({ isNearby }: { isNearby: boolean }) {
             autoFocus={!isNearby}
             isFlexible
           />
-          <Button label="Cancel" variant="text" size="small" onPress={goBack} />
+          {isLargeText ? (
+            <IconButton icon="close" label="Cancel" onPress={goBack} />
+          ) : (
+            <Button label="Cancel" variant="text" size="small" onPress={goBack} />
+          )}
         </Row>
       }
     >

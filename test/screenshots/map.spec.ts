@@ -35,7 +35,7 @@ test('map and its sheets', async ({ page, signIn, captureScreen }) => {
     await pressCentralPin(page, pinName);
     await expect(page.getByRole('dialog').getByText(content).first()).toBeVisible();
     await captureScreen(name);
-    await page.mouse.click(20, 100);
+    await page.mouse.click(20, 30);
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 
