@@ -6,7 +6,7 @@ import { Photo } from '@/components/media/Photo';
 import { Contours } from '@/components/ui/Contours';
 import { FishArtwork } from '@/components/ui/FishArtwork';
 import { Text } from '@/components/ui/Text';
-import { colors, getTint, radius, spacing } from '@/constants/theme';
+import { colors, getTint, MAX_PINNED_FONT_SCALE, radius, spacing } from '@/constants/theme';
 import { joinDetails } from '@/domain/numbers';
 import type { Post } from '@/services/api/schema';
 
@@ -39,9 +39,16 @@ export function PostPicture({ post }: { post: Post }) {
         </View>
       )}
       {post.weightLb !== null && <WeightFigure variant="hero" weightLb={post.weightLb} />}
-      <Text weight="bold">
+      {/* Larger text would climb out of the shaded part of a photo. */}
+      <Text weight="bold" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
         {post.species}
-        {details ? <Text variant="label" color="textSecondary">{` · ${details}`}</Text> : null}
+        {details ? (
+          <Text
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >{` · ${details}`}</Text>
+        ) : null}
       </Text>
     </View>
   );
