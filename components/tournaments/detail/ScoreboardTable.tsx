@@ -17,7 +17,7 @@ import { formatAge, formatDate } from '@/domain/time';
 import { formatOrdinal } from '@/domain/tournament/labels';
 import { formatWeight, getWeightUnitLabel, sumWeights } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
-import { useIsLargeText } from '@/hooks/tournaments/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useMovements } from '@/hooks/tournaments/useMovements';
 import { useNow } from '@/hooks/useNow';
 import type { BigFish, Result, Scoreboard, Tournament } from '@/services/api/schema';

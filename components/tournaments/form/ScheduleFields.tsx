@@ -1,11 +1,12 @@
 import { useController, useFormContext } from 'react-hook-form';
 
 import { DateTimeField } from '@/components/forms/DateTimeField';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { DAY_MS, formatDate, formatInTimeZone, formatZoneName, getTimeZoneAt } from '@/domain/time';
 import { addDays, type TournamentFormValues } from '@/domain/tournament/tournamentForm';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 // The form holds wall-clock values, which the pickers show unchanged in UTC.
 const WALL_CLOCK_ZONE = 'UTC';
@@ -20,6 +21,8 @@ export function ScheduleFields({ water }: Pick<TournamentFormValues, 'water'>) {
   const endDate = useController({ control, name: 'endDate', rules: { deps: 'endTime' } }).field;
   const { field: endTime, fieldState: endTimeState } = useController({ control, name: 'endTime' });
 
+  const isLargeText = useIsLargeText();
+  const TimeLayout = isLargeText ? Column : Row;
   const start = toDate(date.value, startTime.value);
   const end = toDate(endDate.value ?? date.value, endTime.value);
 
@@ -32,9 +35,9 @@ export function ScheduleFields({ water }: Pick<TournamentFormValues, 'water'>) {
   return (
     <>
       <DateTimeField label="Date" mode="date" timeZone={WALL_CLOCK_ZONE} value={start} onChange={moveDate} />
-      <Row gap="md" align="flex-start">
+      <TimeLayout gap="md" align="stretch">
         <DateTimeField
-          isFlexible
+          isFlexible={!isLargeText}
           label="Start"
           mode="time"
           timeZone={WALL_CLOCK_ZONE}
@@ -42,7 +45,7 @@ export function ScheduleFields({ water }: Pick<TournamentFormValues, 'water'>) {
           onChange={(value) => startTime.onChange(readTime(value))}
         />
         <DateTimeField
-          isFlexible
+          isFlexible={!isLargeText}
           label="End"
           mode="time"
           timeZone={WALL_CLOCK_ZONE}
@@ -50,7 +53,7 @@ export function ScheduleFields({ water }: Pick<TournamentFormValues, 'water'>) {
           error={endTimeState.error?.message}
           onChange={(value) => endTime.onChange(readTime(value))}
         />
-      </Row>
+      </TimeLayout>
       {water && (
         <Text variant="caption">
           Times are {formatZoneName(toDate(date.value, '18:00'), getTimeZoneAt(water.lat, water.lon))}, as at{' '}

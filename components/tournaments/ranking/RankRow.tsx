@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getTint, spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/numbers';
-import { useIsLargeText } from '@/hooks/tournaments/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface RankRowProps {
   id: string;

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radius, spacing } from '@/constants/theme';
+import { colors, radius, MAX_PINNED_FONT_SCALE, spacing } from '@/constants/theme';
 import { formatWeightFigure, getWeightUnitLabel, type WeightUnit } from '@/domain/weight';
 import type { BagDraft } from '@/hooks/tournaments/useBagDraft';
 import { useIsShortScreen } from '@/hooks/tournaments/useIsShortScreen';
@@ -58,7 +58,7 @@ export function BagEntry({ draft, maxFish, unit, isDisabled }: BagEntryProps) {
               onPress={() => draft.selectField(field)}
               style={[styles.field, field === activeField && styles.activeField]}
             >
-              <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+              <Text variant="secondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                 {label}
               </Text>
               <Figure

@@ -13,7 +13,7 @@ import { QueryFallback, QueryView } from '@/components/ui/QueryView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { spacing } from '@/constants/theme';
+import { MAX_PINNED_FONT_SCALE, spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/numbers';
 import { useTallies, useUnsentScoringWrites } from '@/hooks/tournaments/useEntrants';
 import { useExitRoute } from '@/hooks/tournaments/useExitRoute';
@@ -50,7 +50,7 @@ export function FinaliseReview({ tournament }: { tournament: Tournament }) {
       footer={
         <>
           {error && <Banner color="danger" message={getErrorMessage(error)} />}
-          <Text variant="secondary" align="center" maxFontSizeMultiplier={1.3}>
+          <Text variant="secondary" align="center" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {isOnline ? 'Nothing can change afterwards.' : 'Finalising needs a connection.'}
           </Text>
           <Button

@@ -5,13 +5,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { colors, MAX_PINNED_FONT_SCALE, radius, sizes, spacing } from '@/constants/theme';
 import { selectCountedWeighs } from '@/domain/tournament/unofficialOrder';
 import { formatWeight, formatWeightFigure, type WeightUnit } from '@/domain/weight';
 import type { Weigh } from '@/services/api/schema';
-
-// Larger chips would wrap and push the keypad off screen.
-const MAX_FONT_SCALE = 1.3;
 
 interface FishChipsProps {
   weighs: readonly Weigh[];
@@ -59,7 +56,7 @@ export function FishChips({
             <Text
               variant="label"
               color={isCulled ? 'textMuted' : 'textPrimary'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
               isTabular
               style={isCulled && styles.culled}
             >
@@ -75,7 +72,7 @@ export function FishChips({
       })}
       {weighs.length < maxFish && !isDisabled && (
         <Touchable onPress={() => onSelect(undefined)} style={[styles.chip, styles.nextChip]}>
-          <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             Fish {weighs.length + 1}
           </Text>
         </Touchable>
