@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { TeamChoices } from '@/components/tournaments/TeamChoices';
+import { MIN_SEARCHABLE_COUNT, TeamChoices } from '@/components/tournaments/TeamChoices';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { InlineConfirmation } from '@/components/ui/InlineConfirmation';
@@ -41,6 +41,7 @@ export function MergeTeamButton({ team, otherTeams, merge }: MergeTeamButtonProp
       <Sheet
         isOpen={isOpen && !merge.isSuccess}
         onClose={() => setIsOpen(false)}
+        isTall={!targetTeam && otherTeams.length >= MIN_SEARCHABLE_COUNT}
         title={`Merge ${team.name}`}
         subtitle={targetTeam ? undefined : 'Which team is it the same as?'}
       >

@@ -8,7 +8,7 @@ import type { RosterTeam } from '@/services/api/schema';
 
 // A sheet's content is not virtualised, and a roster holds up to 2,000 teams.
 const MAX_ROW_COUNT = 50;
-const MIN_SEARCHABLE_COUNT = 15;
+export const MIN_SEARCHABLE_COUNT = 15;
 
 interface TeamChoicesProps {
   teams: readonly RosterTeam[];

@@ -49,6 +49,11 @@ export function describeCatch(
   }
 }
 
+/** "17 of 24 weighed in", or null without teams. */
+export function describeWeighInProgress(weighedCount: number, teamCount: number): string | null {
+  return teamCount === 0 ? null : `${weighedCount} of ${teamCount} weighed in`;
+}
+
 /** "3 of 8 events · 1 live". */
 export function describeSeriesProgress({ eventCount, finalEventCount, liveEventCount }: Series): string {
   if (eventCount === 0) return 'No events yet';

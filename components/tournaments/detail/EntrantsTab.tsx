@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { BoatNumber } from '@/components/tournaments/BoatNumber';
 import { EntrantSheet } from '@/components/tournaments/weighIn/EntrantSheet';
+import { TrailingIcon } from '@/components/tournaments/TrailingIcon';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -106,7 +106,7 @@ export function EntrantsTab({ tournament, scoreboardVersion, onShowCatch }: Entr
               trailing={
                 <Row>
                   {item.id === myEntrantId && <Badge label="You" color="primary" />}
-                  {canEdit && <Icon name="pencil-outline" color="textMuted" />}
+                  {canEdit && <TrailingIcon name="pencil-outline" />}
                 </Row>
               }
               onPress={getPressHandler(item)}

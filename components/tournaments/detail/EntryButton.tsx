@@ -12,12 +12,14 @@ import { entrySchema } from '@/domain/tournament/entrantForm';
 import { useRequireSignIn } from '@/hooks/account/useRequireSignIn';
 import { useSession } from '@/hooks/account/useSession';
 import { useJoinTournament, useWithdrawFromTournament } from '@/hooks/tournaments/useTournamentMutations';
+import { useIsHost } from '@/hooks/tournaments/useTournaments';
 import { getErrorMessage } from '@/services/api/ApiError';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
 import type { Tournament } from '@/services/api/schema';
 
 /** Joins an upcoming tournament, or withdraws from it. */
 export function EntryButton({ tournament }: { tournament: Tournament }) {
+  const isHost = useIsHost(tournament);
   const requireSignIn = useRequireSignIn();
   const [openSheet, setOpenSheet] = useState<'join' | 'withdraw' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -26,7 +28,11 @@ export function EntryButton({ tournament }: { tournament: Tournament }) {
   return (
     <>
       {tournament.myEntrantId === null ? (
-        <Button label="Join tournament" onPress={() => requireSignIn(() => setOpenSheet('join'))} />
+        <Button
+          label={isHost ? 'Enter your own team' : 'Join tournament'}
+          variant={isHost ? 'secondary' : 'primary'}
+          onPress={() => requireSignIn(() => setOpenSheet('join'))}
+        />
       ) : (
         <Button label="Withdraw" variant="secondary" onPress={() => setOpenSheet('withdraw')} />
       )}

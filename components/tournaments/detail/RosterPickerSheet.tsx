@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { TeamChoices } from '@/components/tournaments/TeamChoices';
+import { MIN_SEARCHABLE_COUNT, TeamChoices } from '@/components/tournaments/TeamChoices';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
@@ -55,6 +55,7 @@ export function RosterPickerSheet({
       isOpen={isOpen}
       onClose={onClose}
       onHidden={() => setExcludedIds([])}
+      isTall={teams.length >= MIN_SEARCHABLE_COUNT}
       title="Add from roster"
       footer={
         teams.length > 0 && (

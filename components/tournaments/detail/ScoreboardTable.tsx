@@ -14,7 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatCount, joinDetails } from '@/domain/numbers';
 import { formatAge, formatDate } from '@/domain/time';
-import { formatOrdinal } from '@/domain/tournament/labels';
+import { describeWeighInProgress, formatOrdinal } from '@/domain/tournament/labels';
 import { formatWeight, getWeightUnitLabel, sumWeights } from '@/domain/weight';
 import { useSession } from '@/hooks/account/useSession';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -93,7 +93,10 @@ export function ScoreboardTable(props: ScoreboardTableProps) {
             <Text variant="secondary">
               {isFinal
                 ? joinDetails(formatCount(results.length, 'team'), formatDate(tournament.date, 'UTC', 'full'))
-                : joinDetails(`${weighedCount} of ${results.length} weighed in`, formatAge(updatedAt, now))}
+                : joinDetails(
+                    describeWeighInProgress(weighedCount, results.length),
+                    formatAge(updatedAt, now),
+                  )}
             </Text>
           </Row>
           {results.length === 0 && (

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { TrailingIcon } from '@/components/tournaments/TrailingIcon';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Divider } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -25,7 +25,7 @@ export function ClubRulesSection({ summary, hasErrors, children }: ClubRulesSect
         title="Club rules"
         subtitle={summary}
         leading={<IconTile icon="gavel" color="info" />}
-        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
+        trailing={<TrailingIcon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen && (

@@ -2,10 +2,10 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LiveBadge } from '@/components/tournaments/ranking/LiveBadge';
+import { TrailingIcon } from '@/components/tournaments/TrailingIcon';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -73,7 +73,7 @@ function SeriesCard({ series }: { series: Series }) {
         title={name}
         subtitle={joinDetails(`${year} season`, hostName)}
         leading={<IconTile icon="flag-outline" color="info" />}
-        trailing={<Icon name="chevron-right" color="textMuted" />}
+        trailing={<TrailingIcon name="chevron-right" />}
       />
       <Row isWrapping>
         {liveEventCount > 0 && <LiveBadge />}

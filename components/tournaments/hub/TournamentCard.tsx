@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 
 import { LiveBadge } from '@/components/tournaments/ranking/LiveBadge';
+import { TrailingIcon } from '@/components/tournaments/TrailingIcon';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { DateTile } from '@/components/ui/DateTile';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
-import { Icon } from '@/components/ui/Icon';
 import { formatCount, joinDetails } from '@/domain/numbers';
 import { describeFormat } from '@/domain/tournament/labels';
 import { formatHours } from '@/domain/tournament/schedule';
@@ -32,7 +32,7 @@ export function TournamentCard({ tournament, isInSeries }: TournamentCardProps) 
         title={name}
         subtitle={joinDetails(`${water.name}, ${water.state}`, !isFinal && formatHours(tournament))}
         leading={<DateTile date={date} timeZone="UTC" />}
-        trailing={<Icon name="chevron-right" color="textMuted" />}
+        trailing={<TrailingIcon name="chevron-right" />}
       />
       <Row isWrapping>
         {status === 'live' && <LiveBadge />}

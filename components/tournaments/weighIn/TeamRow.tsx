@@ -1,4 +1,5 @@
 import { BoatNumber } from '@/components/tournaments/BoatNumber';
+import { TrailingIcon } from '@/components/tournaments/TrailingIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -34,7 +35,7 @@ export function TeamRow({ tally, unit, syncStatus, onPress }: TeamRowProps) {
               {formatWeightFigure(totalLb, unit)}
             </Text>
           ) : (
-            <Icon name="chevron-right" color="textMuted" />
+            <TrailingIcon name="chevron-right" />
           )}
         </Row>
       }

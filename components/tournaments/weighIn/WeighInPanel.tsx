@@ -16,6 +16,7 @@ import { QueryFallback } from '@/components/ui/QueryView';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { SearchField } from '@/components/ui/SearchField';
 import { joinDetails } from '@/domain/numbers';
+import { describeWeighInProgress } from '@/domain/tournament/labels';
 import { findSearchedTeam, matchesTeamSearch } from '@/domain/tournament/teamSearch';
 import { sortUnofficially } from '@/domain/tournament/unofficialOrder';
 import { useSession } from '@/hooks/account/useSession';
@@ -74,10 +75,7 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
         <>
           <StackHeader
             title="Weigh-in"
-            subtitle={joinDetails(
-              tallies.length > 0 && `${weighedCount} of ${tallies.length} weighed in`,
-              name,
-            )}
+            subtitle={joinDetails(describeWeighInProgress(weighedCount, tallies.length), name)}
             actions={
               canAddTeam && (
                 <IconButton icon="account-plus-outline" label="Add a walk-up team" onPress={addWalkUp} />
