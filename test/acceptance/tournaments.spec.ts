@@ -199,6 +199,20 @@ test('385 is refused, and one tap saves 3.85', async ({ page, signIn }) => {
   await expect(getButton(page, 'Fish 1, 3.85 lb')).toBeVisible();
 });
 
+test('the keypad stays in pounds and ounces after a restart', async ({ page, signIn }) => {
+  await openKeypad(page, await signIn());
+  await closeSheet(page);
+  await page.getByRole('checkbox', { name: 'lb-oz' }).click();
+
+  await page.reload();
+  await openTeam(page, 'Reel Deal');
+  await typeWeight(page, '3');
+  await getButton(page, 'Pounds').click();
+  await weighFish(page, '8');
+
+  await expect(getButton(page, 'Fish 1, 3 lb 8 oz')).toBeVisible();
+});
+
 test('closing the keypad asks before it drops a typed weight', async ({ page, signIn }) => {
   await openKeypad(page, await signIn());
   await typeWeight(page, '3.85');

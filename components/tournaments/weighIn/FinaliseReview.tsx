@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { MAX_PINNED_FONT_SCALE, spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/numbers';
+import { useIsSyncDelayed } from '@/hooks/sync/useQueuedWrites';
 import { useTallies, useUnsentScoringWrites } from '@/hooks/tournaments/useEntrants';
 import { useExitRoute } from '@/hooks/tournaments/useExitRoute';
 import { useScoring } from '@/hooks/tournaments/useScoring';
@@ -34,6 +35,7 @@ export function FinaliseReview({ tournament }: { tournament: Tournament }) {
   const scoreboardQuery = useLiveScoreboard(tournament).query;
   const { query: entrantsQuery, tallies } = useTallies(tournament, scoreboardQuery.data?.version);
   const unsentCount = useUnsentScoringWrites(id).length;
+  const isScoreboardBehind = useIsSyncDelayed() && unsentCount > 0;
   const scoring = useScoring(id);
   const finalise = useFinaliseTournament(id);
   // Also covers a lost response, and Finalise on the host's other phone.
@@ -101,14 +103,13 @@ export function FinaliseReview({ tournament }: { tournament: Tournament }) {
       )}
       ListFooterComponent={
         <Column style={waitingEntrants.length > 0 && styles.afterList}>
-          {entrantsQuery.data ? (
+          {!entrantsQuery.data && <QueryFallback query={entrantsQuery} />}
+          {entrantsQuery.data && !isScoreboardBehind && (
             <QueryView query={scoreboardQuery} subject="results">
               {(scoreboard) => (
                 <TopPlaces tournament={tournament} scoreboard={scoreboard} tallies={tallies} />
               )}
             </QueryView>
-          ) : (
-            <QueryFallback query={entrantsQuery} />
           )}
         </Column>
       }

@@ -25,6 +25,7 @@ import { useLiveScoreboard } from '@/hooks/tournaments/useTournaments';
 import { useActionAfterSheet } from '@/hooks/useActionAfterSheet';
 import { useLastValue } from '@/hooks/useLastValue';
 import type { Tournament } from '@/services/api/schema';
+import { setScaleUnit, useWeighInStore } from '@/store/weighIn';
 
 import { EntrantSheet } from './EntrantSheet';
 import { TeamRow } from './TeamRow';
@@ -38,7 +39,8 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
   const scoreboardVersion = useLiveScoreboard(tournament).query.data?.version;
   const { query, tallies } = useTallies(tournament, scoreboardVersion);
   const getSyncStatus = useEntrantSyncStatus(id);
-  const [unit, setUnit] = useState(useSession().weightUnit);
+  const { weightUnit } = useSession();
+  const unit = useWeighInStore(({ scaleUnit }) => scaleUnit ?? weightUnit);
   const [searchText, setSearchText] = useState('');
   const [isByWeight, setIsByWeight] = useState(false);
   const [openEntrantId, setOpenEntrantId] = useState<string | null>(null);
@@ -125,7 +127,7 @@ export function WeighInPanel({ tournament }: { tournament: Tournament }) {
                 icon="scale"
                 variant="tinted"
                 isSelected={unit === 'poundsOunces'}
-                onPress={() => setUnit(unit === 'poundsOunces' ? 'decimalPounds' : 'poundsOunces')}
+                onPress={() => setScaleUnit(unit === 'poundsOunces' ? 'decimalPounds' : 'poundsOunces')}
               />
             </Row>
           </>
