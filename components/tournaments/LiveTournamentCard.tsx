@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 
+import { WeightFigure } from '@/components/account/WeightFigure';
 import { HeroCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -12,7 +13,6 @@ import { useLiveScoreboard, useTournamentList } from '@/hooks/tournaments/useTou
 import type { Tournament } from '@/services/api/schema';
 
 import { LiveBadge } from './ranking/LiveBadge';
-import { WeightFigure } from '@/components/account/WeightFigure';
 
 /** Home's "Live now" section: the viewer's own live event, or else any. Renders nothing when none is live. */
 export function LiveTournamentCard() {
