@@ -9,12 +9,12 @@ test('standings', async ({ page, signIn, captureScreen }) => {
   await expect(getRankRow(page, '1st')).toBeVisible();
   await captureScreen('series-standings');
 
-  await page.getByText('How points work').scrollIntoViewIfNeeded();
-  await captureScreen('series-standings-end');
-
   await setOffline(page, true);
   await expect(page.getByText('Not live').last()).toBeVisible();
   await captureScreen('series-offline');
+
+  await page.getByText('How points work').scrollIntoViewIfNeeded();
+  await captureScreen('series-standings-end');
 });
 
 test('a club season as its host', async ({ page, signIn, captureScreen }) => {
