@@ -23,11 +23,8 @@ type Viewer struct {
 // ConnectViewer opens the socket of the server at serverURL until the test ends, and subscribes to topics.
 func ConnectViewer(t testing.TB, serverURL string, topics ...string) Viewer {
 	t.Helper()
-	conn, _, err := websocket.Dial(
-		t.Context(),
-		serverURL+"/realtime",
-		nil,
-	) //nolint:bodyclose // The connection owns the body.
+	//nolint:bodyclose // The connection owns the body.
+	conn, _, err := websocket.Dial(t.Context(), serverURL+"/realtime", nil)
 	expect.NoError(t, err)
 	t.Cleanup(func() { _ = conn.CloseNow() })
 	conn.SetReadLimit(-1)
