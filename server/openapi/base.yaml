@@ -95,5 +95,6 @@ components:
       type: object
       required: [field, message]
       properties:
-        field: { type: string, description: A parameter name or a dotted body path., example: catches.0.weightLb }
+        field:
+          { type: string, description: A parameter name or a dotted body path., example: catches.0.weightLb }
         message: { type: string }

@@ -182,7 +182,8 @@ components:
       required: [id, spotId, waterId, lat, lon, start, end, timeZone, conditions, notes, updatedAt]
       properties:
         id: { type: string, format: uuid }
-        spotId: { type: string, format: uuid, nullable: true, description: An unknown spot is stored as null. }
+        spotId:
+          { type: string, format: uuid, nullable: true, description: An unknown spot is stored as null. }
         waterId: { type: string, maxLength: 64, nullable: true }
         lat: { $ref: '#/components/schemas/Latitude' }
         lon: { $ref: '#/components/schemas/Longitude' }
@@ -258,7 +259,8 @@ components:
         sky: { type: string, maxLength: 100, nullable: true }
         activityScore: { type: integer, minimum: 0, maximum: 100, nullable: true }
         moonPhase: { type: string, maxLength: 30, nullable: true, example: Waxing gibbous }
-        illumination: { type: number, format: double, minimum: 0, maximum: 100, nullable: true, description: Percent. }
+        illumination:
+          { type: number, format: double, minimum: 0, maximum: 100, nullable: true, description: Percent. }
         solunar:
           type: array
           description: The windows of every day that the trip touches.
@@ -306,7 +308,8 @@ components:
           required: [photoUrl, waterTempF]
           properties:
             photoUrl: { type: string, nullable: true }
-            waterTempF: { type: number, format: double, nullable: true, description: From the conditions of the trip. }
+            waterTempF:
+              { type: number, format: double, nullable: true, description: From the conditions of the trip. }
     CatchDeletion:
       type: object
       required: [id, deletedAt]
@@ -405,14 +408,16 @@ components:
           allOf: [{ $ref: '#/components/schemas/InsightGroup' }]
     InsightGroup:
       type: object
-      required: [key, catchCount, tripCount, hoursFished, catchesPerHour, otherCatchesPerHour, averageWeightLb]
+      required:
+        [key, catchCount, tripCount, hoursFished, catchesPerHour, otherCatchesPerHour, averageWeightLb]
       properties:
         key: { type: string, description: docs/insights.md lists the keys of each breakdown. }
         catchCount: { type: integer }
         tripCount: { type: integer }
         hoursFished: { type: number, format: double }
         catchesPerHour: { type: number, format: double, nullable: true }
-        otherCatchesPerHour: { type: number, format: double, nullable: true, description: The rate in all other groups. }
+        otherCatchesPerHour:
+          { type: number, format: double, nullable: true, description: The rate in all other groups. }
         averageWeightLb: { type: number, format: double, nullable: true }
     PersonalBest:
       type: object

@@ -69,4 +69,9 @@ components:
       required: [id, url]
       properties:
         id: { type: string, format: uuid }
-        url: { type: string, description: Relative to the API's base URL., example: /media/0b0f6c2e-6a53-4a0c-9d52-3f1f3c1a7e11 }
+        url:
+          {
+            type: string,
+            description: Relative to the API's base URL.,
+            example: /media/0b0f6c2e-6a53-4a0c-9d52-3f1f3c1a7e11,
+          }

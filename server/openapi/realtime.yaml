@@ -10,7 +10,11 @@ components:
       required: [type]
       properties:
         type: { $ref: '#/components/schemas/RealtimeRequestType' }
-        topic: { type: string, description: '`tournament:{id}` or `series:{id}`; the public pages append `:html`.' }
+        topic:
+          {
+            type: string,
+            description: '`tournament:{id}` or `series:{id}`; the public pages append `:html`.',
+          }
     RealtimeMessageType:
       type: string
       enum: [scoreboard, standings, html, error, pong]

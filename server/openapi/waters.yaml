@@ -87,13 +87,20 @@ components:
         name: { type: string }
         type: { $ref: '#/components/schemas/WaterType' }
         state: { type: string, description: Two-letter postal code. }
-        county: { type: string, nullable: true, description: 'The name without "County", "Parish" or "Borough".' }
+        county:
+          { type: string, nullable: true, description: 'The name without "County", "Parish" or "Borough".' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lon: { $ref: '#/components/schemas/Longitude' }
         parentId: { type: string, nullable: true, description: The water of which this one is a reach. }
         gaugeSiteId: { type: string, nullable: true, description: The USGS gauge that defines this reach. }
-        tideStationId: { type: string, nullable: true, description: The CO-OPS station that defines this reach. }
-        alias: { type: string, description: A former or popular name; present on a few waters., example: Lake Ontario }
+        tideStationId:
+          { type: string, nullable: true, description: The CO-OPS station that defines this reach. }
+        alias:
+          {
+            type: string,
+            description: A former or popular name; present on a few waters.,
+            example: Lake Ontario,
+          }
         distanceKm: { type: number, format: double, description: Present only in a search by coordinate. }
     WaterList:
       type: object
