@@ -109,7 +109,9 @@ func convertPost(row db.ListPostsRow) contract.Post {
 			Fire: int(row.FireCount),
 			Wow:  int(row.WowCount),
 		},
-		OwnReaction: (*contract.ReactionKind)(row.OwnReaction),
+	}
+	if row.OwnReaction != "" {
+		post.OwnReaction = new(contract.ReactionKind(row.OwnReaction))
 	}
 	if row.Weight != nil {
 		post.WeightLb = new(weight.Weight(*row.Weight).Pounds())

@@ -38,15 +38,15 @@ LIMIT @row_limit;
 SELECT catches.id, catches.species, catches.weight, catches.length_in, catches.bait, catches.photo_id,
        catches.caught_at, catches.owner_id, users.display_name, users.avatar_url,
        catches.water_id, waters.name AS water_name,
-       counts.like_count, counts.fire_count, counts.wow_count, own.kind AS own_reaction
+       counts.like_count, counts.fire_count, counts.wow_count, counts.own_reaction
 FROM catches
 JOIN users ON users.id = catches.owner_id
 LEFT JOIN waters ON waters.id = catches.water_id
-LEFT JOIN reactions AS own ON own.catch_id = catches.id AND own.user_id = @viewer_id
 CROSS JOIN LATERAL (
     SELECT count(*) FILTER (WHERE kind = 'like') AS like_count,
            count(*) FILTER (WHERE kind = 'fire') AS fire_count,
-           count(*) FILTER (WHERE kind = 'wow') AS wow_count
+           count(*) FILTER (WHERE kind = 'wow') AS wow_count,
+           coalesce(max(kind) FILTER (WHERE user_id = @viewer_id), '')::text AS own_reaction
     FROM reactions WHERE catch_id = catches.id
 ) AS counts
 WHERE catches.id = ANY(@catch_ids::uuid[]) AND catches.is_public
