@@ -11,16 +11,18 @@ export function useFollow(anglerId: string, onError: (error: Error) => void) {
   const api = useApi();
   const queryClient = useQueryClient();
   const followedAnglers = useAnglerList('followed');
-  const mutationKey = ['follow', anglerId];
   const params = { path: { id: anglerId } };
-
-  const { mutate } = useMutation({
-    mutationKey,
-    scope: { id: anglerId },
+  const mutation = {
+    mutationKey: ['follow', anglerId],
     mutationFn: (shouldFollow: boolean) =>
       shouldFollow
         ? api.PUT('/anglers/{id}/follow', { params })
         : api.DELETE('/anglers/{id}/follow', { params }),
+  };
+
+  const { mutate } = useMutation({
+    ...mutation,
+    scope: { id: anglerId },
     // Returning the promise keeps the mutation pending until the list agrees with it.
     onSuccess: () =>
       Promise.all(
@@ -32,6 +34,6 @@ export function useFollow(anglerId: string, onError: (error: Error) => void) {
   });
 
   const isListed = followedAnglers.data?.some(({ angler }) => angler.id === anglerId) ?? false;
-  const isFollowing = usePendingVariables<boolean>(mutationKey) ?? isListed;
+  const isFollowing = usePendingVariables(mutation) ?? isListed;
   return { isFollowing, setFollowing: mutate };
 }

@@ -15,17 +15,19 @@ interface ReactionChange {
 export function useReaction(post: Post, onError: (error: Error) => void) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const mutationKey = ['reaction', post.id];
   const params = { path: { id: post.id } };
-
-  const { mutate } = useMutation({
-    mutationKey,
-    // A scope sends quick taps in order.
-    scope: { id: post.id },
+  const mutation = {
+    mutationKey: ['reaction', post.id],
     mutationFn: ({ kind }: ReactionChange) =>
       kind
         ? api.PUT('/catches/{id}/reaction', { params, body: { kind } })
         : api.DELETE('/catches/{id}/reaction', { params }),
+  };
+
+  const { mutate } = useMutation({
+    ...mutation,
+    // A scope sends quick taps in order.
+    scope: { id: post.id },
     onSuccess: (_, { kind }) => {
       const updatePage = (page: PostPage) => ({
         ...page,
@@ -39,7 +41,7 @@ export function useReaction(post: Post, onError: (error: Error) => void) {
     onError,
   });
 
-  const pending = usePendingVariables<ReactionChange>(mutationKey);
+  const pending = usePendingVariables(mutation);
   const { reactionCounts, ownReaction } = pending ? applyReaction(post, pending.kind) : post;
   const toggleReaction = (kind: ReactionKind) => mutate({ kind: kind === ownReaction ? null : kind });
   return { reactionCounts, ownReaction, toggleReaction };
