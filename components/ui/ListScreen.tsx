@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
 import { Column } from './Layout';
+import { ItemCountContext, ListCell } from './ListCell';
 import { ScreenFrame, useBottomInset, useRefreshControl, type ScreenFrameProps } from './ScreenFrame';
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
@@ -24,21 +25,29 @@ function ItemGap() {
 export function List<Item>({ listHeader, gap = 'md', onRefresh, hasFooter, ...listProps }: ListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = useBottomInset();
+  const itemCountRef = useRef(0);
+  useLayoutEffect(() => {
+    itemCountRef.current = listProps.data?.length ?? 0;
+  });
+
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
-      // By default FlashList keeps its scroll anchor, which hides an item inserted at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      ListHeaderComponent={listHeader ? <Column style={styles.listHeader}>{listHeader}</Column> : null}
-      ItemSeparatorComponent={gap === 'md' ? ItemGap : null}
-      contentContainerStyle={{
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.xl + (hasFooter ? 0 : bottomInset),
-      }}
-      {...listProps}
-    />
+    <ItemCountContext value={itemCountRef}>
+      <FlashList
+        CellRendererComponent={ListCell}
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+        // By default FlashList keeps its scroll anchor, which hides an item inserted at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        ListHeaderComponent={listHeader ? <Column style={styles.listHeader}>{listHeader}</Column> : null}
+        ItemSeparatorComponent={gap === 'md' ? ItemGap : null}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: spacing.xl + (hasFooter ? 0 : bottomInset),
+        }}
+        {...listProps}
+      />
+    </ItemCountContext>
   );
 }
 
